@@ -1,0 +1,86 @@
+import type { Profile } from '../profile';
+import { LETTER, normalizeText, type NormalizedText } from './normalize';
+import type { IdentifierKind } from './placeholders';
+import { getMatchSpan, type Span } from './span';
+
+/** Values to remove wherever they occur, in addition to those that the detectors find. */
+export type KnownIdentifiers = {
+  names?: string[];
+  addresses?: string[];
+  phones?: string[];
+  memberIds?: string[];
+  claimNumbers?: string[];
+  /** Words that the user tapped in the preview. */
+  hiddenWords?: string[];
+  /** Maps a plan's name to its alias, such as `Plan A`. An alias is not restored. */
+  replacements?: Record<string, string>;
+};
+
+export type KnownValue = { pattern: RegExp; kind: IdentifierKind; alias?: string };
+
+const MIN_NUMBER_LENGTH = 4;
+const ALPHANUMERIC_PATTERN = new RegExp(`[${LETTER}\\d]`);
+const WORD_PATTERN = new RegExp(`[${LETTER}\\d]+`, 'g');
+/** Characters that text recognition confuses with each other. */
+const CONFUSABLE_CLASSES = ['[0o]', '[1il]', '[5s]', '[8b]'];
+
+export function getKnownIdentifiers(profile: Profile): KnownIdentifiers {
+  return {
+    names: [profile.name, ...profile.householdNames],
+    addresses: [profile.address],
+    phones: [profile.phone],
+    memberIds: [profile.memberId],
+  };
+}
+
+function splitWords(value: string): string[] {
+  return normalizeText(value).lowerCaseText.match(WORD_PATTERN) ?? [];
+}
+
+/** Matches the words of `phrase` in order, whatever punctuation separates them. */
+function compilePhrase(phrase: string, kind: IdentifierKind, alias?: string): KnownValue[] {
+  const words = splitWords(phrase);
+  if (words.length === 0) return [];
+  const source = `${words.join(`[^${LETTER}\\d]{0,3}`)}(?![${LETTER}\\d])`;
+  return [{ pattern: new RegExp(source, 'g'), kind, alias }];
+}
+
+/** Matches `value` with any grouping, and with the characters that a scan confuses. */
+function compileNumber(value: string, kind: IdentifierKind): KnownValue[] {
+  const characters = [...splitWords(value).join('')];
+  if (characters.length < MIN_NUMBER_LENGTH) return [];
+  const source = characters
+    .map((character) => CONFUSABLE_CLASSES.find((set) => set.includes(character)) ?? character)
+    .join('[ .-]?');
+  return [{ pattern: new RegExp(`${source}(?![${LETTER}\\d]|\\.\\d\\d\\b)`, 'g'), kind }];
+}
+
+/** A part without both a letter and a second word, such as `OH` or `44240`, is too common to match. */
+function splitAddress(address: string): string[] {
+  const parts = [...address.split(/[\r\n]/), ...address.split(/[\r\n,]/)];
+  return [...new Set(parts)].filter((part) => /[a-z]/i.test(part) && splitWords(part).length > 1);
+}
+
+/** Compiles every known value except names, which are matched word by word. */
+export function compileKnownValues(known: KnownIdentifiers): KnownValue[] {
+  const { addresses = [], phones = [], memberIds = [], claimNumbers = [] } = known;
+  const { hiddenWords = [], replacements = {} } = known;
+  return [
+    ...Object.entries(replacements)
+      .filter(([name]) => /[a-z]{2}/i.test(name))
+      .flatMap(([name, alias]) => compilePhrase(name, 'HIDDEN', alias)),
+    ...memberIds.flatMap((memberId) => compileNumber(memberId, 'MEMBER_ID')),
+    ...claimNumbers.flatMap((claimNumber) => compileNumber(claimNumber, 'CLAIM')),
+    ...phones.flatMap((phone) => compileNumber(phone, 'PHONE')),
+    ...addresses.flatMap(splitAddress).flatMap((part) => compilePhrase(part, 'ADDRESS')),
+    ...hiddenWords.flatMap((word) => compilePhrase(word, 'HIDDEN')),
+  ];
+}
+
+export function findKnownValues({ lowerCaseText }: NormalizedText, values: KnownValue[]): Span[] {
+  return values.flatMap(({ pattern, kind, alias }) =>
+    Array.from(lowerCaseText.matchAll(pattern))
+      .filter((match) => !ALPHANUMERIC_PATTERN.test(lowerCaseText.charAt(match.index - 1)))
+      .map((match) => ({ ...getMatchSpan(match, kind), alias })),
+  );
+}

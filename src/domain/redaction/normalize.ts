@@ -1,0 +1,62 @@
+/** Character class contents for a letter of normalized text, in any script. */
+export const LETTER = 'A-Za-z\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u1fff\\u3040-\\ud7ff';
+
+export type NormalizedText = {
+  /** No accents or invisible characters; ASCII dashes and quotes; one character per whitespace run. */
+  text: string;
+  /** `text` in lower case, with the same indexes. */
+  lowerCaseText: string;
+  /** Maps an index of `text` to the index in the source text. */
+  getSourceIndex: (index: number) => number;
+};
+
+/** From `index` of the normalized text on, source indexes are larger by `shift`. */
+type IndexShift = { index: number; shift: number };
+
+const IRREGULAR_PATTERN = /\s{2,}|[^\n -~]/g;
+const INVISIBLE_PATTERN = /[\u00ad\u0300-\u036f\u200b-\u200f\u2060\ufeff]/;
+
+function normalizeFragment(fragment: string): string {
+  if (fragment.length === 1 && INVISIBLE_PATTERN.test(fragment)) return '';
+  if (fragment.trim() === '') return /[\n\r\f\u2028\u2029]/.test(fragment) ? '\n' : ' ';
+  if (/[\u2010-\u2015\u2212]/.test(fragment)) return '-';
+  if (/[\u00b4\u02bc\u2018\u2019]/.test(fragment)) return "'";
+  // Accented Latin letters and full-width forms decompose to their base character first.
+  if (/[\u00c0-\u024f\u1e00-\u1eff\uff01-\uff5e]/.test(fragment)) {
+    return fragment.normalize('NFKD').charAt(0);
+  }
+  return fragment;
+}
+
+function findShift(shifts: IndexShift[], index: number): number {
+  let low = 0;
+  let high = shifts.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if ((shifts[middle]?.index ?? 0) <= index) low = middle + 1;
+    else high = middle;
+  }
+  return shifts[low - 1]?.shift ?? 0;
+}
+
+/** Reduces `source` to the one spelling that the detectors match. */
+export function normalizeText(source: string): NormalizedText {
+  const shifts: IndexShift[] = [];
+  const replacements = new Map<string, string>();
+  let shift = 0;
+  const text = source.replace(IRREGULAR_PATTERN, (fragment, sourceIndex: number) => {
+    const replacement = replacements.get(fragment) ?? normalizeFragment(fragment);
+    replacements.set(fragment, replacement);
+    if (replacement.length < fragment.length) {
+      const index = sourceIndex - shift + replacement.length;
+      shift += fragment.length - replacement.length;
+      shifts.push({ index, shift });
+    }
+    return replacement;
+  });
+  return {
+    text,
+    lowerCaseText: text.toLowerCase(),
+    getSourceIndex: (index) => index + findShift(shifts, index),
+  };
+}
