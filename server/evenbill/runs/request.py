@@ -1,0 +1,48 @@
+"""Validation of a `POST /v1/runs` body."""
+
+from dataclasses import dataclass
+from typing import Any
+
+from django.conf import settings
+
+from evenbill.api.errors import ApiError, ErrorCode
+from evenbill.runs.serializers import REQUEST_SERIALIZERS, ToolChoiceSerializer
+from evenbill.tools.definition import Tool
+from evenbill.tools.registry import TOOLS
+
+
+@dataclass(frozen=True)
+class RunRequest:
+    tool: Tool
+    inputs: dict[str, Any]
+    plan_fields: dict[str, Any] | None
+
+
+def parse_run_request(body: Any) -> RunRequest:
+    """Validate `body` with its tool's serializer. Undeclared properties are dropped."""
+    tool_choice = ToolChoiceSerializer(data=body)
+    tool_choice.is_valid(raise_exception=True)
+    tool = TOOLS[tool_choice.validated_data["tool"]]
+
+    if count_characters(body.get("inputs")) > settings.MAX_RUN_CHARACTERS:
+        raise ApiError(ErrorCode.INPUT_TOO_LONG)
+
+    serializer = REQUEST_SERIALIZERS[tool.id](data=body)
+    serializer.is_valid(raise_exception=True)
+    validated = serializer.validated_data
+    return RunRequest(tool, validated["inputs"], validated.get("planFields"))
+
+
+def count_characters(json_value: Any) -> int:
+    """Return the total length of the string values in `json_value`, however deeply nested."""
+    character_count = 0
+    pending_values = [json_value]
+    while pending_values:
+        value = pending_values.pop()
+        if isinstance(value, str):
+            character_count += len(value)
+        elif isinstance(value, dict):
+            pending_values.extend(value.values())
+        elif isinstance(value, list):
+            pending_values.extend(value)
+    return character_count

@@ -1,0 +1,998 @@
+openapi: 3.1.0
+info:
+  title: Evenbill API
+  version: 1.0.0
+paths:
+  /healthz:
+    get:
+      operationId: getHealth
+      description: Report that the process is serving and the database answers.
+      tags:
+      - healthz
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        '500':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: '`server_error`'
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: '`service_unavailable`'
+  /v1/devices:
+    post:
+      operationId: createDevice
+      description: Create an anonymous device. Its token is returned only once.
+      tags:
+      - v1
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeviceToken'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: '`too_many_devices`'
+        '500':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: '`server_error`'
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: '`service_unavailable`'
+  /v1/entitlement:
+    get:
+      operationId: getEntitlement
+      description: Return the device's subscription status and run counts.
+      tags:
+      - v1
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entitlement'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: '`invalid_token`'
+        '500':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: '`server_error`'
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: '`service_unavailable`'
+  /v1/purchases:
+    post:
+      operationId: createPurchase
+      description: Verify the store receipt of a purchase or a restore.
+      tags:
+      - v1
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PurchaseRequest'
+        required: true
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entitlement'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: '`invalid_request`, `invalid_receipt`'
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: '`invalid_token`'
+        '411':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: '`length_required`'
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: '`request_too_large`'
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: '`unsupported_media_type`'
+        '500':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: '`server_error`'
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: '`purchases_unavailable`, `service_unavailable`'
+  /v1/runs:
+    post:
+      operationId: createRun
+      description: Run a tool and stream its answer. Only a run that ends in `done`
+        is counted.
+      parameters:
+      - in: header
+        name: X-Time-Zone
+        schema:
+          type: string
+        description: IANA zone whose midnight ends the quota day. The default is UTC.
+      tags:
+      - v1
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RunRequest'
+      security:
+      - deviceToken: []
+      responses:
+        '200':
+          content:
+            text/event-stream:
+              schema:
+                $ref: '#/components/schemas/RunEvent'
+          description: Any number of `delta` events, then one `done` or `error` event.
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: '`invalid_request`, `input_too_long`'
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: '`invalid_token`'
+        '402':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: '`premium_required`'
+        '411':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: '`length_required`'
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: '`request_too_large`'
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: '`unsupported_media_type`'
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: '`daily_limit_reached`, `too_many_concurrent_runs`, `too_many_aborted_runs`,
+            `too_many_failed_runs`, `free_runs_paused`'
+        '500':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: '`server_error`'
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: '`service_unavailable`'
+components:
+  schemas:
+    AppealDoneEvent:
+      type: object
+      properties:
+        result:
+          $ref: '#/components/schemas/AppealOutput'
+        entitlement:
+          $ref: '#/components/schemas/Entitlement'
+        tool:
+          enum:
+          - appeal
+          type: string
+      required:
+      - entitlement
+      - result
+      - tool
+    AppealInput:
+      type: object
+      properties:
+        details:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - details
+    AppealOutput:
+      type: object
+      properties:
+        summary:
+          type: string
+          minLength: 1
+          maxLength: 300
+      required:
+      - summary
+    AppealRunRequest:
+      type: object
+      properties:
+        inputs:
+          $ref: '#/components/schemas/AppealInput'
+        planFields:
+          oneOf:
+          - $ref: '#/components/schemas/PlanFields'
+          - type: 'null'
+        tool:
+          enum:
+          - appeal
+          type: string
+      required:
+      - inputs
+      - tool
+    CoverageDoneEvent:
+      type: object
+      properties:
+        result:
+          $ref: '#/components/schemas/CoverageOutput'
+        entitlement:
+          $ref: '#/components/schemas/Entitlement'
+        tool:
+          enum:
+          - coverage
+          type: string
+      required:
+      - entitlement
+      - result
+      - tool
+    CoverageInput:
+      type: object
+      properties:
+        procedure:
+          type: string
+          minLength: 3
+          maxLength: 300
+        calculation:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 300
+          maxItems: 20
+      required:
+      - calculation
+      - procedure
+    CoverageOutput:
+      type: object
+      properties:
+        priceRange:
+          $ref: '#/components/schemas/PriceRange'
+        suggestedCodes:
+          type: array
+          items:
+            $ref: '#/components/schemas/SuggestedCode'
+          maxItems: 5
+      required:
+      - suggestedCodes
+    CoverageRunRequest:
+      type: object
+      properties:
+        inputs:
+          $ref: '#/components/schemas/CoverageInput'
+        planFields:
+          oneOf:
+          - $ref: '#/components/schemas/PlanFields'
+          - type: 'null'
+        tool:
+          enum:
+          - coverage
+          type: string
+      required:
+      - inputs
+      - tool
+    DeltaEvent:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+      required:
+      - text
+    DeviceToken:
+      type: object
+      properties:
+        token:
+          type: string
+          minLength: 1
+      required:
+      - token
+    DoneEvent:
+      oneOf:
+      - $ref: '#/components/schemas/CoverageDoneEvent'
+      - $ref: '#/components/schemas/AppealDoneEvent'
+      - $ref: '#/components/schemas/EnrollmentDoneEvent'
+      - $ref: '#/components/schemas/EobDoneEvent'
+      - $ref: '#/components/schemas/NegotiatorDoneEvent'
+      - $ref: '#/components/schemas/EstimatorDoneEvent'
+      - $ref: '#/components/schemas/PrescriptionDoneEvent'
+      - $ref: '#/components/schemas/MentalHealthDoneEvent'
+      - $ref: '#/components/schemas/YearEndDoneEvent'
+      discriminator:
+        propertyName: tool
+        mapping:
+          coverage: '#/components/schemas/CoverageDoneEvent'
+          appeal: '#/components/schemas/AppealDoneEvent'
+          enrollment: '#/components/schemas/EnrollmentDoneEvent'
+          eob: '#/components/schemas/EobDoneEvent'
+          negotiator: '#/components/schemas/NegotiatorDoneEvent'
+          estimator: '#/components/schemas/EstimatorDoneEvent'
+          prescription: '#/components/schemas/PrescriptionDoneEvent'
+          mental_health: '#/components/schemas/MentalHealthDoneEvent'
+          year_end: '#/components/schemas/YearEndDoneEvent'
+    EnrollmentDoneEvent:
+      type: object
+      properties:
+        result:
+          $ref: '#/components/schemas/EnrollmentOutput'
+        entitlement:
+          $ref: '#/components/schemas/Entitlement'
+        tool:
+          enum:
+          - enrollment
+          type: string
+      required:
+      - entitlement
+      - result
+      - tool
+    EnrollmentInput:
+      type: object
+      properties:
+        details:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - details
+    EnrollmentOutput:
+      type: object
+      properties:
+        summary:
+          type: string
+          minLength: 1
+          maxLength: 300
+      required:
+      - summary
+    EnrollmentRunRequest:
+      type: object
+      properties:
+        inputs:
+          $ref: '#/components/schemas/EnrollmentInput'
+        planFields:
+          oneOf:
+          - $ref: '#/components/schemas/PlanFields'
+          - type: 'null'
+        tool:
+          enum:
+          - enrollment
+          type: string
+      required:
+      - inputs
+      - tool
+    Entitlement:
+      type: object
+      properties:
+        premium:
+          type: boolean
+        expiresAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          description: In the past once the subscription has lapsed.
+        runsToday:
+          type: integer
+          minimum: 0
+        freeRunsUsed:
+          type: integer
+          maximum: 3
+          minimum: 0
+      required:
+      - expiresAt
+      - freeRunsUsed
+      - premium
+      - runsToday
+    EobDoneEvent:
+      type: object
+      properties:
+        result:
+          $ref: '#/components/schemas/EobOutput'
+        entitlement:
+          $ref: '#/components/schemas/Entitlement'
+        tool:
+          enum:
+          - eob
+          type: string
+      required:
+      - entitlement
+      - result
+      - tool
+    EobInput:
+      type: object
+      properties:
+        details:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - details
+    EobOutput:
+      type: object
+      properties:
+        summary:
+          type: string
+          minLength: 1
+          maxLength: 300
+      required:
+      - summary
+    EobRunRequest:
+      type: object
+      properties:
+        inputs:
+          $ref: '#/components/schemas/EobInput'
+        planFields:
+          oneOf:
+          - $ref: '#/components/schemas/PlanFields'
+          - type: 'null'
+        tool:
+          enum:
+          - eob
+          type: string
+      required:
+      - inputs
+      - tool
+    ErrorCode:
+      type: string
+      enum:
+      - invalid_request
+      - input_too_long
+      - invalid_receipt
+      - invalid_token
+      - premium_required
+      - not_found
+      - method_not_allowed
+      - length_required
+      - request_too_large
+      - unsupported_media_type
+      - daily_limit_reached
+      - too_many_concurrent_runs
+      - too_many_aborted_runs
+      - too_many_failed_runs
+      - too_many_devices
+      - free_runs_paused
+      - server_error
+      - service_unavailable
+      - purchases_unavailable
+      - provider_unavailable
+      - provider_timeout
+      - provider_refused
+      - output_limit_reached
+      - invalid_output
+    ErrorDetail:
+      type: object
+      properties:
+        code:
+          allOf:
+          - $ref: '#/components/schemas/ErrorCode'
+          minLength: 1
+        fields:
+          type: array
+          items:
+            $ref: '#/components/schemas/FieldError'
+      required:
+      - code
+    ErrorEvent:
+      type: object
+      properties:
+        code:
+          allOf:
+          - $ref: '#/components/schemas/ErrorCode'
+          minLength: 1
+      required:
+      - code
+    ErrorResponse:
+      type: object
+      properties:
+        error:
+          $ref: '#/components/schemas/ErrorDetail'
+      required:
+      - error
+    EstimatorDoneEvent:
+      type: object
+      properties:
+        result:
+          $ref: '#/components/schemas/EstimatorOutput'
+        entitlement:
+          $ref: '#/components/schemas/Entitlement'
+        tool:
+          enum:
+          - estimator
+          type: string
+      required:
+      - entitlement
+      - result
+      - tool
+    EstimatorInput:
+      type: object
+      properties:
+        details:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - details
+    EstimatorOutput:
+      type: object
+      properties:
+        summary:
+          type: string
+          minLength: 1
+          maxLength: 300
+      required:
+      - summary
+    EstimatorRunRequest:
+      type: object
+      properties:
+        inputs:
+          $ref: '#/components/schemas/EstimatorInput'
+        planFields:
+          oneOf:
+          - $ref: '#/components/schemas/PlanFields'
+          - type: 'null'
+        tool:
+          enum:
+          - estimator
+          type: string
+      required:
+      - inputs
+      - tool
+    FieldError:
+      type: object
+      properties:
+        path:
+          type: string
+          description: Such as `inputs.lines.0.code`.
+        code:
+          type: string
+          minLength: 1
+          description: Such as `required` or `max_length`.
+      required:
+      - code
+      - path
+    Health:
+      type: object
+      properties:
+        status:
+          enum:
+          - ok
+          type: string
+        database:
+          enum:
+          - ok
+          type: string
+      required:
+      - database
+      - status
+    MentalHealthDoneEvent:
+      type: object
+      properties:
+        result:
+          $ref: '#/components/schemas/MentalHealthOutput'
+        entitlement:
+          $ref: '#/components/schemas/Entitlement'
+        tool:
+          enum:
+          - mental_health
+          type: string
+      required:
+      - entitlement
+      - result
+      - tool
+    MentalHealthInput:
+      type: object
+      properties:
+        details:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - details
+    MentalHealthOutput:
+      type: object
+      properties:
+        summary:
+          type: string
+          minLength: 1
+          maxLength: 300
+      required:
+      - summary
+    MentalHealthRunRequest:
+      type: object
+      properties:
+        inputs:
+          $ref: '#/components/schemas/MentalHealthInput'
+        planFields:
+          oneOf:
+          - $ref: '#/components/schemas/PlanFields'
+          - type: 'null'
+        tool:
+          enum:
+          - mental_health
+          type: string
+      required:
+      - inputs
+      - tool
+    NegotiatorDoneEvent:
+      type: object
+      properties:
+        result:
+          $ref: '#/components/schemas/NegotiatorOutput'
+        entitlement:
+          $ref: '#/components/schemas/Entitlement'
+        tool:
+          enum:
+          - negotiator
+          type: string
+      required:
+      - entitlement
+      - result
+      - tool
+    NegotiatorInput:
+      type: object
+      properties:
+        details:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - details
+    NegotiatorOutput:
+      type: object
+      properties:
+        summary:
+          type: string
+          minLength: 1
+          maxLength: 300
+      required:
+      - summary
+    NegotiatorRunRequest:
+      type: object
+      properties:
+        inputs:
+          $ref: '#/components/schemas/NegotiatorInput'
+        planFields:
+          oneOf:
+          - $ref: '#/components/schemas/PlanFields'
+          - type: 'null'
+        tool:
+          enum:
+          - negotiator
+          type: string
+      required:
+      - inputs
+      - tool
+    PlanFields:
+      type: object
+      description: The terms of the user's plan, without names. An absent or null
+        amount is unknown.
+      properties:
+        type:
+          enum:
+          - hmo
+          - ppo
+          - epo
+          - hdhp
+          - other
+          type: string
+        coverageSource:
+          enum:
+          - employer
+          - individual
+          - medicare_advantage
+          - part_d
+          - original_medicare
+          - medicaid
+          - other
+          type: string
+        funding:
+          enum:
+          - insured
+          - self_funded
+          - unknown
+          type: string
+        year:
+          type: integer
+          maximum: 2100
+          minimum: 2000
+        deductibleCents:
+          type:
+          - integer
+          - 'null'
+          maximum: 1000000000
+          minimum: 0
+        deductibleMetCents:
+          type:
+          - integer
+          - 'null'
+          maximum: 1000000000
+          minimum: 0
+        oopMaxCents:
+          type:
+          - integer
+          - 'null'
+          maximum: 1000000000
+          minimum: 0
+        oopMetCents:
+          type:
+          - integer
+          - 'null'
+          maximum: 1000000000
+          minimum: 0
+        coinsurancePct:
+          type:
+          - integer
+          - 'null'
+          maximum: 100
+          minimum: 0
+      required:
+      - coverageSource
+      - funding
+      - type
+      - year
+    PrescriptionDoneEvent:
+      type: object
+      properties:
+        result:
+          $ref: '#/components/schemas/PrescriptionOutput'
+        entitlement:
+          $ref: '#/components/schemas/Entitlement'
+        tool:
+          enum:
+          - prescription
+          type: string
+      required:
+      - entitlement
+      - result
+      - tool
+    PrescriptionInput:
+      type: object
+      properties:
+        details:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - details
+    PrescriptionOutput:
+      type: object
+      properties:
+        summary:
+          type: string
+          minLength: 1
+          maxLength: 300
+      required:
+      - summary
+    PrescriptionRunRequest:
+      type: object
+      properties:
+        inputs:
+          $ref: '#/components/schemas/PrescriptionInput'
+        planFields:
+          oneOf:
+          - $ref: '#/components/schemas/PlanFields'
+          - type: 'null'
+        tool:
+          enum:
+          - prescription
+          type: string
+      required:
+      - inputs
+      - tool
+    PriceRange:
+      type: object
+      description: An estimated price in cents, where lowCents <= typicalCents <=
+        highCents.
+      properties:
+        lowCents:
+          type: integer
+          maximum: 1000000000
+          minimum: 0
+        typicalCents:
+          type: integer
+          maximum: 1000000000
+          minimum: 0
+        highCents:
+          type: integer
+          maximum: 1000000000
+          minimum: 0
+      required:
+      - highCents
+      - lowCents
+      - typicalCents
+    PurchaseRequest:
+      type: object
+      properties:
+        store:
+          enum:
+          - apple
+          - google
+          type: string
+        receipt:
+          type: string
+          minLength: 1
+          maxLength: 200000
+      required:
+      - receipt
+      - store
+    RunEvent:
+      oneOf:
+      - $ref: '#/components/schemas/DeltaEvent'
+      - $ref: '#/components/schemas/DoneEvent'
+      - $ref: '#/components/schemas/ErrorEvent'
+    RunRequest:
+      oneOf:
+      - $ref: '#/components/schemas/CoverageRunRequest'
+      - $ref: '#/components/schemas/AppealRunRequest'
+      - $ref: '#/components/schemas/EnrollmentRunRequest'
+      - $ref: '#/components/schemas/EobRunRequest'
+      - $ref: '#/components/schemas/NegotiatorRunRequest'
+      - $ref: '#/components/schemas/EstimatorRunRequest'
+      - $ref: '#/components/schemas/PrescriptionRunRequest'
+      - $ref: '#/components/schemas/MentalHealthRunRequest'
+      - $ref: '#/components/schemas/YearEndRunRequest'
+      discriminator:
+        propertyName: tool
+        mapping:
+          coverage: '#/components/schemas/CoverageRunRequest'
+          appeal: '#/components/schemas/AppealRunRequest'
+          enrollment: '#/components/schemas/EnrollmentRunRequest'
+          eob: '#/components/schemas/EobRunRequest'
+          negotiator: '#/components/schemas/NegotiatorRunRequest'
+          estimator: '#/components/schemas/EstimatorRunRequest'
+          prescription: '#/components/schemas/PrescriptionRunRequest'
+          mental_health: '#/components/schemas/MentalHealthRunRequest'
+          year_end: '#/components/schemas/YearEndRunRequest'
+    SuggestedCode:
+      type: object
+      description: A medical code for the user to confirm against their documents.
+      properties:
+        system:
+          enum:
+          - CPT
+          - HCPCS
+          - ICD-10
+          type: string
+        code:
+          type: string
+          minLength: 1
+          maxLength: 10
+          pattern: ^[A-Z0-9][A-Z0-9.-]{2,9}$
+        description:
+          type: string
+          minLength: 1
+          description: In plain words, not the official descriptor.
+          maxLength: 200
+      required:
+      - code
+      - description
+      - system
+    YearEndDoneEvent:
+      type: object
+      properties:
+        result:
+          $ref: '#/components/schemas/YearEndOutput'
+        entitlement:
+          $ref: '#/components/schemas/Entitlement'
+        tool:
+          enum:
+          - year_end
+          type: string
+      required:
+      - entitlement
+      - result
+      - tool
+    YearEndInput:
+      type: object
+      properties:
+        details:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - details
+    YearEndOutput:
+      type: object
+      properties:
+        summary:
+          type: string
+          minLength: 1
+          maxLength: 300
+      required:
+      - summary
+    YearEndRunRequest:
+      type: object
+      properties:
+        inputs:
+          $ref: '#/components/schemas/YearEndInput'
+        planFields:
+          oneOf:
+          - $ref: '#/components/schemas/PlanFields'
+          - type: 'null'
+        tool:
+          enum:
+          - year_end
+          type: string
+      required:
+      - inputs
+      - tool
+  securitySchemes:
+    deviceToken:
+      type: http
+      scheme: bearer
