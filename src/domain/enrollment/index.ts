@@ -1,0 +1,25 @@
+export {
+  createCoveredPlan,
+  getAnnualPremium,
+  getDefaultStartDate,
+  MAX_CANDIDATE_COUNT,
+  MIN_CANDIDATE_COUNT,
+} from './candidate';
+export { buildCostChart, formatAxisAmount, type CostChart } from './chart';
+export { listEnrollmentChecks } from './checklist';
+export {
+  comparePlans,
+  rankOutcomes,
+  SCENARIOS,
+  type Comparison,
+  type ComparisonInput,
+  type PlanOutcome,
+  type Scenario,
+} from './comparison';
+export { projectPlanCost, type PlanCost } from './projection';
+export { describeRanges, describeRecommendation } from './recommendation';
+export { getEnrollmentReminders } from './reminders';
+export { findTermQuestions, type TermContext } from './term-questions';
+export * from './usage';
+export { summarizeBilledUsage, type BillSource } from './usage-from-bills';
+export * from './usage-presets';
