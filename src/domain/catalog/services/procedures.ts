@@ -40,7 +40,7 @@ export const PROCEDURE_SERVICES = [
       [
         'knee-arthroscopy',
         'Knee arthroscopy',
-        ['meniscus surgery', 'meniscus repair', 'knee scope'],
+        ['meniscus surgery', 'meniscus repair', 'knee scope', 'arthroscopic knee surgery'],
       ],
       ['acl-surgery', 'ACL surgery', ['acl reconstruction', 'acl repair']],
       [
@@ -86,8 +86,8 @@ export const PROCEDURE_SERVICES = [
       otherBillers: ['surgeon', 'anesthesiologist', 'hospitalist'],
     },
     [
-      ['knee-replacement', 'Knee replacement', ['knee arthroplasty']],
-      ['hip-replacement', 'Hip replacement', ['hip arthroplasty']],
+      ['knee-replacement', 'Knee replacement', ['knee arthroplasty', 'knee replacement surgery']],
+      ['hip-replacement', 'Hip replacement', ['hip arthroplasty', 'hip replacement surgery']],
       ['spinal-fusion', 'Spinal fusion', ['back surgery', 'spine surgery', 'neck fusion']],
       ['hysterectomy', 'Hysterectomy', ['uterus removal']],
       ['mastectomy', 'Mastectomy', ['breast reconstruction']],

@@ -90,13 +90,7 @@ export const VISIT_SERVICES = [
   ]),
   ...defineServices(
     { category: 'emergency', otherBillers: ['emergency_physician', 'radiologist', 'laboratory'] },
-    [
-      [
-        'emergency-visit',
-        'Emergency room visit',
-        ['emergency room', 'er', 'emergency department', 'emergency'],
-      ],
-    ],
+    [['emergency-visit', 'Emergency room visit', ['emergency room', 'er', 'emergency department']]],
   ),
   ...defineServices({ category: 'ambulance' }, [
     [

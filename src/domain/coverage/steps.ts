@@ -1,0 +1,85 @@
+import type { CostShare } from '../cost-share';
+import { formatMoney } from '../money';
+import { formatPlanYear } from './plan-terms';
+import { EXCLUSION_REASONS } from './rule';
+import { getExclusion, getServiceTerms, type Scenario } from './scenario';
+
+export type ShareStep = {
+  kind: 'deductible' | 'copay' | 'coinsurance' | 'balance_bill' | 'not_covered' | 'plan';
+  label: string;
+  detail: string;
+  cents: number;
+};
+
+function describePlanPart(scenario: Scenario, share: CostShare): string {
+  if (getServiceTerms(scenario).preventive) return 'All of it, as preventive care';
+  if (share.maximumSavingsCents > 0) {
+    return `Includes ${formatMoney(share.maximumSavingsCents)} past your yearly maximum`;
+  }
+  if (share.planPaysCents === 0 && share.deductibleCents > 0)
+    return 'Nothing until your deductible is met';
+  return scenario.answers.approval === 'approved'
+    ? 'Approved in advance'
+    : 'If it approves the claim';
+}
+
+/** Lists the parts of `share` in the order they apply. Their amounts sum to the price. */
+export function listShareSteps(scenario: Scenario, share: CostShare): ShareStep[] {
+  const exclusion = getExclusion(scenario);
+  const { network } = getServiceTerms(scenario);
+  const isSeparateDeductible = network === 'out' && scenario.plan.outOfNetwork !== null;
+  const deductibleName = isSeparateDeductible ? 'out-of-network deductible' : 'deductible';
+  const isDeductibleFinished = share.deductibleRemainingAfterCents === 0;
+  const afterDeductibleCents = share.coinsuranceCents + share.planPaysCents;
+  const coinsuranceBase = `${share.coinsurancePct}% of ${share.deductibleCents > 0 ? 'the remaining ' : ''}${formatMoney(afterDeductibleCents)}`;
+
+  const userSteps: ShareStep[] = [
+    {
+      kind: 'deductible',
+      label: isDeductibleFinished
+        ? `Rest of your ${deductibleName}`
+        : `Toward your ${deductibleName}`,
+      detail: isDeductibleFinished
+        ? `This finishes it for ${formatPlanYear(scenario.plan)}`
+        : `${formatMoney(share.deductibleRemainingAfterCents)} left after this`,
+      cents: share.deductibleCents,
+    },
+    {
+      kind: 'copay',
+      label: 'Your copay',
+      detail:
+        share.maximumSavingsCents > 0
+          ? 'Stops at your yearly maximum'
+          : 'A flat fee, never above the price',
+      cents: share.copayCents,
+    },
+    {
+      kind: 'coinsurance',
+      label: `Your ${share.coinsurancePct}% coinsurance`,
+      detail:
+        share.maximumSavingsCents > 0
+          ? `${coinsuranceBase}, up to your yearly maximum`
+          : coinsuranceBase,
+      cents: share.coinsuranceCents,
+    },
+    {
+      kind: 'balance_bill',
+      label: 'Balance bill',
+      detail: 'The price above what your plan allows',
+      cents: share.balanceBillCents,
+    },
+    {
+      kind: 'not_covered',
+      label: 'The full price',
+      detail: exclusion ? EXCLUSION_REASONS[exclusion] : '',
+      cents: share.notCoveredCents,
+    },
+  ];
+  const planStep: ShareStep = {
+    kind: 'plan',
+    label: 'Your plan pays',
+    detail: exclusion ? 'Nothing counts toward your deductible' : describePlanPart(scenario, share),
+    cents: share.planPaysCents,
+  };
+  return [...userSteps.filter(({ cents }) => cents > 0), planStep];
+}
