@@ -239,6 +239,20 @@ paths:
           description: '`service_unavailable`'
 components:
   schemas:
+    AppealAnswer:
+      type: object
+      properties:
+        question:
+          type: string
+          minLength: 1
+          maxLength: 200
+        answer:
+          type: string
+          minLength: 1
+          maxLength: 4000
+      required:
+      - answer
+      - question
     AppealDoneEvent:
       type: object
       properties:
@@ -256,22 +270,104 @@ components:
       - tool
     AppealInput:
       type: object
+      description: The facts of a denial. The app assembles the letter; the model
+        writes only its argument.
       properties:
-        details:
+        reason:
+          enum:
+          - medical_necessity
+          - prior_authorization
+          - out_of_network
+          - emergency
+          - experimental
+          - coding
+          - timely_filing
+          - duplicate
+          - excluded
+          - coordination_of_benefits
+          - step_therapy
+          - preventive
+          - parity
+          - eligibility
+          - other
+          type: string
+        coverageSource:
+          enum:
+          - employer
+          - individual
+          - medicare_advantage
+          - part_d
+          - original_medicare
+          - medicaid
+          - other
+          type: string
+        stage:
+          enum:
+          - first
+          - second
+          - external
+          type: string
+        careStatus:
+          enum:
+          - received
+          - waiting
+          - ending
+          - urgent
+          type: string
+        patient:
+          enum:
+          - self
+          - child
+          - other
+          type: string
+        denialDate:
+          type: string
+          format: date
+        service:
           type: string
           minLength: 1
-          maxLength: 2000
+          maxLength: 600
+        amountCents:
+          type: integer
+          maximum: 1000000000
+          minimum: 0
+        noticeText:
+          type: string
+          minLength: 1
+          maxLength: 60000
+        answers:
+          type: array
+          items:
+            $ref: '#/components/schemas/AppealAnswer'
+          maxItems: 6
       required:
-      - details
+      - answers
+      - careStatus
+      - coverageSource
+      - denialDate
+      - patient
+      - reason
+      - stage
     AppealOutput:
       type: object
       properties:
-        summary:
-          type: string
-          minLength: 1
-          maxLength: 300
+        suggestedCodes:
+          type: array
+          items:
+            $ref: '#/components/schemas/SuggestedCode'
+          maxItems: 6
+        evidenceTips:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 200
+          description: Evidence that would strengthen this appeal, addressed to the
+            reader.
+          maxItems: 3
       required:
-      - summary
+      - evidenceTips
+      - suggestedCodes
     AppealRunRequest:
       type: object
       properties:
@@ -310,21 +406,73 @@ components:
           type: string
           minLength: 3
           maxLength: 300
+        category:
+          enum:
+          - primary_care
+          - specialist
+          - mental_health
+          - urgent_care
+          - emergency
+          - ambulance
+          - lab
+          - xray
+          - imaging
+          - rehabilitation
+          - outpatient_surgery
+          - hospital_stay
+          - generic_drug
+          - brand_drug
+          - equipment
+          - other
+          type: string
+        network:
+          enum:
+          - in
+          - out
+          - unknown
+          type: string
+        careSetting:
+          enum:
+          - office
+          - telehealth
+          - freestanding_center
+          - surgery_center
+          - hospital_outpatient
+          - hospital_inpatient
+          - emergency_room
+          type: string
+        rule:
+          type: string
+          minLength: 1
+          maxLength: 300
         calculation:
           type: array
           items:
             type: string
             minLength: 1
             maxLength: 300
-          maxItems: 20
+          maxItems: 10
+        warnings:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 400
+          maxItems: 15
       required:
       - calculation
+      - category
+      - network
       - procedure
+      - rule
+      - warnings
     CoverageOutput:
       type: object
       properties:
         priceRange:
-          $ref: '#/components/schemas/PriceRange'
+          allOf:
+          - $ref: '#/components/schemas/MarketRange'
+          description: Omit only when the procedure is not a health service.
         suggestedCodes:
           type: array
           items:
@@ -582,21 +730,74 @@ components:
     EstimatorInput:
       type: object
       properties:
-        details:
+        procedure:
+          type: string
+          minLength: 3
+          maxLength: 300
+        category:
+          enum:
+          - primary_care
+          - specialist
+          - mental_health
+          - urgent_care
+          - emergency
+          - ambulance
+          - lab
+          - xray
+          - imaging
+          - rehabilitation
+          - outpatient_surgery
+          - hospital_stay
+          - generic_drug
+          - brand_drug
+          - equipment
+          - other
+          type: string
+        zip:
           type: string
           minLength: 1
-          maxLength: 2000
+          maxLength: 5
+          pattern: ^[0-9]{5}$
       required:
-      - details
+      - category
+      - procedure
+      - zip
     EstimatorOutput:
       type: object
       properties:
-        summary:
-          type: string
-          minLength: 1
-          maxLength: 300
+        priceRange:
+          allOf:
+          - $ref: '#/components/schemas/MarketRange'
+          description: Omit only when the procedure is not a health service.
+        settingPrices:
+          type: array
+          items:
+            $ref: '#/components/schemas/EstimatorSettingPrice'
+          maxItems: 4
+        includedItems:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 100
+          maxItems: 4
+        extraItems:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 100
+          maxItems: 4
+        suggestedCodes:
+          type: array
+          items:
+            $ref: '#/components/schemas/SuggestedCode'
+          maxItems: 5
       required:
-      - summary
+      - extraItems
+      - includedItems
+      - settingPrices
+      - suggestedCodes
     EstimatorRunRequest:
       type: object
       properties:
@@ -613,6 +814,26 @@ components:
       required:
       - inputs
       - tool
+    EstimatorSettingPrice:
+      type: object
+      description: The price at one kind of place. It has no text field, so it cannot
+        name a provider.
+      properties:
+        careSetting:
+          enum:
+          - office
+          - telehealth
+          - freestanding_center
+          - surgery_center
+          - hospital_outpatient
+          - hospital_inpatient
+          - emergency_room
+          type: string
+        priceRange:
+          $ref: '#/components/schemas/MarketRange'
+      required:
+      - careSetting
+      - priceRange
     FieldError:
       type: object
       properties:
@@ -640,6 +861,27 @@ components:
       required:
       - database
       - status
+    MarketRange:
+      type: object
+      description: The estimated total price in cents, where 0 < lowCents <= typicalCents
+        <= highCents.
+      properties:
+        lowCents:
+          type: integer
+          maximum: 1000000000
+          minimum: 0
+        typicalCents:
+          type: integer
+          maximum: 1000000000
+          minimum: 0
+        highCents:
+          type: integer
+          maximum: 1000000000
+          minimum: 0
+      required:
+      - highCents
+      - lowCents
+      - typicalCents
     MentalHealthDoneEvent:
       type: object
       properties:
@@ -855,27 +1097,6 @@ components:
       required:
       - inputs
       - tool
-    PriceRange:
-      type: object
-      description: An estimated price in cents, where lowCents <= typicalCents <=
-        highCents.
-      properties:
-        lowCents:
-          type: integer
-          maximum: 1000000000
-          minimum: 0
-        typicalCents:
-          type: integer
-          maximum: 1000000000
-          minimum: 0
-        highCents:
-          type: integer
-          maximum: 1000000000
-          minimum: 0
-      required:
-      - highCents
-      - lowCents
-      - typicalCents
     PurchaseRequest:
       type: object
       properties:

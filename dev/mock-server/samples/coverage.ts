@@ -1,19 +1,35 @@
 import type { Sample, SampleRequest } from '../sample-types';
+import {
+  buildSampleRange,
+  isUnpriceable,
+  listSampleCodes,
+  UNPRICEABLE_TEXT,
+} from './market-prices';
 
-type Inputs = { procedure: string; calculation: string[] };
+type Inputs = {
+  procedure: string;
+  category: string;
+  rule: string;
+  calculation: string[];
+  warnings: string[];
+};
 
 export function buildSample({ inputs }: SampleRequest<Inputs>): Sample {
+  if (isUnpriceable(inputs.procedure))
+    return { text: UNPRICEABLE_TEXT, result: { suggestedCodes: [] } };
+  const total = inputs.calculation.at(-1);
+  const [firstWarning] = inputs.warnings;
   return {
     text: [
-      `Plans like Plan A usually cover **${inputs.procedure}** in network when a doctor orders it.`,
-      inputs.calculation.map((step) => `- ${step}`).join('\n'),
-      'Before you book, ask your insurer whether it needs prior authorization.',
-    ]
-      .filter(Boolean)
-      .join('\n\n'),
+      `${inputs.rule}${total ? ` **${total}** at the price you were quoted.` : ''}`,
+      `The final bill depends on what is done that day and how it is billed. ${firstWarning?.split(': ')[1] ?? ''}`,
+      inputs.category === 'emergency' || inputs.category === 'ambulance'
+        ? 'Don’t wait to check costs. Afterwards, compare the bill with your explanation of benefits before you pay.'
+        : 'Before you book, ask the provider for the billing codes, then read them to your insurer and write down the reference number.',
+    ].join('\n\n'),
     result: {
-      priceRange: { lowCents: 45_000, typicalCents: 120_000, highCents: 260_000 },
-      suggestedCodes: [{ system: 'CPT', code: '73721', description: 'Knee MRI, no contrast' }],
+      priceRange: buildSampleRange(inputs.category),
+      suggestedCodes: listSampleCodes(inputs.procedure),
     },
   };
 }
