@@ -2,6 +2,7 @@ import type { Profile } from '../profile';
 import { LETTER, normalizeText, type NormalizedText } from './normalize';
 import type { IdentifierKind } from './placeholders';
 import { getMatchSpan, type Span } from './span';
+import { splitWords } from './words';
 
 /** Values to remove wherever they occur, in addition to those that the detectors find. */
 export type KnownIdentifiers = {
@@ -20,7 +21,6 @@ export type KnownValue = { pattern: RegExp; kind: IdentifierKind; alias?: string
 
 const MIN_NUMBER_LENGTH = 4;
 const ALPHANUMERIC_PATTERN = new RegExp(`[${LETTER}\\d]`);
-const WORD_PATTERN = new RegExp(`[${LETTER}\\d]+`, 'g');
 /** Characters that text recognition confuses with each other. */
 const CONFUSABLE_CLASSES = ['[0o]', '[1il]', '[5s]', '[8b]'];
 
@@ -33,13 +33,14 @@ export function getKnownIdentifiers(profile: Profile): KnownIdentifiers {
   };
 }
 
-function splitWords(value: string): string[] {
-  return normalizeText(value).lowerCaseText.match(WORD_PATTERN) ?? [];
+/** Returns the words of `value`, normalized and in lower case. */
+export function getWordKeys(value: string): string[] {
+  return splitWords(normalizeText(value).text).map((word) => word.key);
 }
 
 /** Matches the words of `phrase` in order, whatever punctuation separates them. */
 function compilePhrase(phrase: string, kind: IdentifierKind, alias?: string): KnownValue[] {
-  const words = splitWords(phrase);
+  const words = getWordKeys(phrase);
   if (words.length === 0) return [];
   const source = `${words.join(`[^${LETTER}\\d]{0,3}`)}(?![${LETTER}\\d])`;
   return [{ pattern: new RegExp(source, 'g'), kind, alias }];
@@ -47,7 +48,7 @@ function compilePhrase(phrase: string, kind: IdentifierKind, alias?: string): Kn
 
 /** Matches `value` with any grouping, and with the characters that a scan confuses. */
 function compileNumber(value: string, kind: IdentifierKind): KnownValue[] {
-  const characters = [...splitWords(value).join('')];
+  const characters = [...getWordKeys(value).join('')];
   if (characters.length < MIN_NUMBER_LENGTH) return [];
   const source = characters
     .map((character) => CONFUSABLE_CLASSES.find((set) => set.includes(character)) ?? character)
@@ -58,17 +59,26 @@ function compileNumber(value: string, kind: IdentifierKind): KnownValue[] {
 /** A part without both a letter and a second word, such as `OH` or `44240`, is too common to match. */
 function splitAddress(address: string): string[] {
   const parts = [...address.split(/[\r\n]/), ...address.split(/[\r\n,]/)];
-  return [...new Set(parts)].filter((part) => /[a-z]/i.test(part) && splitWords(part).length > 1);
+  return [...new Set(parts)].filter((part) => /[a-z]/i.test(part) && getWordKeys(part).length > 1);
 }
 
-/** Compiles every known value except names, which are matched word by word. */
+/** A plan named `Medicare` or `2027` identifies nobody, and its alias would corrupt the text. */
+function isDistinctive(planName: string): boolean {
+  const words = splitWords(normalizeText(planName).text);
+  return words.length > 1 || ['unknown', 'given'].includes(words[0]?.wordClass ?? '');
+}
+
+/** Compiles the known values. The single words of a name are left to `findNameWords`. */
 export function compileKnownValues(known: KnownIdentifiers): KnownValue[] {
   const { addresses = [], phones = [], memberIds = [], claimNumbers = [] } = known;
-  const { hiddenWords = [], replacements = {} } = known;
+  const { names = [], hiddenWords = [], replacements = {} } = known;
   return [
     ...Object.entries(replacements)
-      .filter(([name]) => /[a-z]{2}/i.test(name))
+      .filter(([name]) => isDistinctive(name))
       .flatMap(([name, alias]) => compilePhrase(name, 'HIDDEN', alias)),
+    ...names
+      .filter((name) => getWordKeys(name).length > 1)
+      .flatMap((name) => compilePhrase(name, 'NAME')),
     ...memberIds.flatMap((memberId) => compileNumber(memberId, 'MEMBER_ID')),
     ...claimNumbers.flatMap((claimNumber) => compileNumber(claimNumber, 'CLAIM')),
     ...phones.flatMap((phone) => compileNumber(phone, 'PHONE')),

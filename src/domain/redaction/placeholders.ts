@@ -1,3 +1,5 @@
+import type { Span } from './span';
+
 /** Maps a token such as `[NAME_1]` to the exact text that it replaced. */
 export type Placeholders = Record<string, string>;
 
@@ -24,7 +26,7 @@ const IDENTIFIER_LABELS = {
 export type IdentifierKind = keyof typeof IDENTIFIER_LABELS;
 
 /** Also matches `\[NAME\_1\]`, which is how a model escapes a token in Markdown. */
-export const TOKEN_PATTERN = /\\?\[((?:[A-Z]{1,12}\\?_){1,3})\d{1,6}\\?\]/g;
+const TOKEN_PATTERN = /\\?\[((?:[A-Z]{1,12}\\?_){1,3})\d{1,6}\\?\]/g;
 const MAX_TOKEN_LENGTH = 52;
 const TRUNCATED_TOKEN_PATTERN = /\\?\[[A-Z_\\]*\d*\\?$|\\$/;
 
@@ -55,6 +57,14 @@ export class PlaceholderRegistry {
     this.placeholders[token] = value;
     return token;
   }
+}
+
+export function findTokens(text: string): Span[] {
+  return Array.from(text.matchAll(TOKEN_PATTERN), ({ 0: token, index }) => ({
+    start: index,
+    end: index + token.length,
+    kind: 'HIDDEN',
+  }));
 }
 
 /** Replaces each token with its value. A token absent from `placeholders` becomes plain words. */

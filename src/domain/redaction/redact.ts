@@ -1,35 +1,90 @@
+import { findAddresses } from './addresses';
 import { findContactDetails } from './contacts';
-import { compileKnownValues, findKnownValues, type KnownIdentifiers } from './known-identifiers';
-import { normalizeText } from './normalize';
-import { PlaceholderRegistry, TOKEN_PATTERN, type Placeholders } from './placeholders';
-import { getMatchSpan, mergeSpans } from './span';
+import { findBirthDates } from './dates';
+import { findIdNumbers } from './id-numbers';
+import {
+  compileKnownValues,
+  findKnownValues,
+  getWordKeys,
+  type KnownIdentifiers,
+  type KnownValue,
+} from './known-identifiers';
+import { findNameWords } from './name-words';
+import { findNames } from './names';
+import { normalizeText, type NormalizedText } from './normalize';
+import { findTokens, PlaceholderRegistry, type Placeholders } from './placeholders';
+import { findRepeatedValues } from './repeated-values';
+import { mergeSpans, type Span } from './span';
+import { findTableValues } from './table-values';
+import { splitWords, type Word } from './words';
 
+/** One text, and what the detectors found in it without the other texts. */
+type Analysis = {
+  source: string;
+  normalized: NormalizedText;
+  words: Word[];
+  spans: Span[];
+  nameWords: Word[];
+};
+
+function analyzeText(source: string, knownValues: KnownValue[]): Analysis {
+  const normalized = normalizeText(source);
+  const words = splitWords(normalized.text);
+  const valueSpans = [
+    ...findAddresses(normalized, words),
+    ...findBirthDates(normalized),
+    ...findContactDetails(normalized),
+    ...findIdNumbers(normalized),
+    ...findTableValues(normalized),
+  ];
+  const { spans: nameSpans, nameWords } = findNames(normalized, words, mergeSpans(valueSpans));
+  const spans = [
+    ...findKnownValues(normalized, knownValues),
+    ...valueSpans,
+    ...nameSpans,
+    // Text that already looks like a token is hidden too, so that restoring is exact.
+    ...findTokens(normalized.text),
+  ];
+  return { source, normalized, words, spans, nameWords };
+}
+
+function replaceSpans(analysis: Analysis, spans: Span[], registry: PlaceholderRegistry): string {
+  const { source, normalized } = analysis;
+  let output = '';
+  let offset = 0;
+  for (const span of mergeSpans(spans)) {
+    const start = normalized.getSourceIndex(span.start);
+    const end = normalized.getSourceIndex(span.end);
+    output += source.slice(offset, start);
+    output += span.alias ?? registry.getToken(span.kind, source.slice(start, end));
+    offset = end;
+  }
+  return output + source.slice(offset);
+}
+
+/**
+ * Replaces personal identifiers with numbered tokens. The texts share one numbering, and a name
+ * or number found in one of them is removed from all.
+ */
 export function redactTexts(
   texts: string[],
   known: KnownIdentifiers = {},
 ): { texts: string[]; placeholders: Placeholders } {
+  const knownValues = compileKnownValues(known);
+  const analyses = texts.map((text) => analyzeText(text, knownValues));
+  const nameKeys = new Set([
+    ...(known.names ?? []).flatMap(getWordKeys).filter((key) => key.length > 1),
+    ...analyses.flatMap(({ nameWords }) => nameWords.map((word) => word.key)),
+  ]);
+  const repeatedSpans = findRepeatedValues(analyses);
   const registry = new PlaceholderRegistry();
-  const values = compileKnownValues({
-    ...known,
-    hiddenWords: [...(known.hiddenWords ?? []), ...(known.names ?? [])],
-  });
-  const redactedTexts = texts.map((source) => {
-    const normalized = normalizeText(source);
+  const redactedTexts = analyses.map((analysis, index) => {
     const spans = [
-      ...findKnownValues(normalized, values),
-      ...findContactDetails(normalized),
-      ...Array.from(normalized.text.matchAll(TOKEN_PATTERN), (m) => getMatchSpan(m, 'HIDDEN')),
+      ...analysis.spans,
+      ...(repeatedSpans[index] ?? []),
+      ...findNameWords(analysis.words, nameKeys),
     ];
-    let output = '';
-    let offset = 0;
-    for (const span of mergeSpans(spans)) {
-      const start = normalized.getSourceIndex(span.start);
-      const end = normalized.getSourceIndex(span.end);
-      output += source.slice(offset, start);
-      output += span.alias ?? registry.getToken(span.kind, source.slice(start, end));
-      offset = end;
-    }
-    return output + source.slice(offset);
+    return replaceSpans(analysis, spans, registry);
   });
   return { texts: redactedTexts, placeholders: registry.placeholders };
 }

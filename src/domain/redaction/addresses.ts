@@ -1,0 +1,130 @@
+import { isVocabulary } from './lexicon/classify-word';
+import { isState, isZipOfState } from './lexicon/states';
+import type { NormalizedText } from './normalize';
+import { findPatternSpans, mergeSpans, type Span } from './span';
+import { isLineStart, type Word } from './words';
+
+const MAX_STREET_WORD_COUNT = 5;
+const MAX_CITY_WORD_COUNT = 4;
+const STREET_TYPES = new Set(
+  'street avenue ave road rd boulevard blvd lane ln parkway pkwy highway hwy terrace crescent mews turnpike plaza'.split(
+    ' ',
+  ),
+);
+/** Also medical abbreviations or ordinary words: `1 Head CT`, `2 visits Dr`. */
+const AMBIGUOUS_STREET_TYPES = new Set(
+  'st dr drive ct court way pl place cir circle loop trail trl ter square sq pike row run path cove ridge crossing alley route broadway'.split(
+    ' ',
+  ),
+);
+const STREET_SUFFIX_PATTERN =
+  /(?:\.? (?:[ns][ew]|[nsew]|north|south|east|west)\b)?(?:\.?,?[ \n](?:(?:apt|apartment|unit|suite|ste|lot|bldg|floor|fl)\b\.? ?#? ?|# ?)(?:[a-z]?-?\d{1,5}-?[a-z]?|[a-z])\b)?/y;
+const BOX_PATTERN =
+  /\b(?:p\.? ?[o0]\.? ?|post office |(?:rr|hc|psc) \d{1,4},? )b[o0]x ?#?\d{1,7}\b/g;
+const LABELLED_STREET_PATTERN =
+  /\b(?:address|addr|street|live at|lives at)(?: is)?[ :\n]{1,3}(\d{1,6}[a-z]? [a-z][^\n,.:$]{2,40}?)(?=[\n,.]|$| [a-z]+:| and )/g;
+const LABELLED_ZIP_PATTERN = /\b(?:zip|postal)(?: ?code)?(?: is)?[ :\n]{1,3}(\d{5}(?:-\d{4})?)\b/g;
+const ZIP_WORD_PATTERN = /^[\do]{5}(?:\d{4})?$/;
+const ZIP_EXTENSION_PATTERN = /^ ?- ?\d{4}\b/;
+const ADDRESS_GAP_PATTERN = /^\.?,? ?$|^-$|^'$/;
+
+function isHouseNumber({ key, gap }: Word): boolean {
+  return /^[nsew]?\d{1,6}[a-z]?$/.test(key) && !/[$/.,]$/.test(gap);
+}
+
+/** Returns the index of the house number before the street type at `typeIndex`, or -1. */
+function findHouseNumberIndex(words: Word[], typeIndex: number, isTypeCertain: boolean): number {
+  const minIndex = Math.max(0, typeIndex - MAX_STREET_WORD_COUNT);
+  for (let index = typeIndex - 1; index >= minIndex; index -= 1) {
+    const word = words[index];
+    if (!word || !/^\.? $|^[-']$/.test(words[index + 1]?.gap ?? '')) break;
+    if (index < typeIndex - 1 && isHouseNumber(word)) return index;
+    if (word.wordClass === 'function' && word.key !== 'of') break;
+    const isOrdinary = word.wordClass === 'common' || word.key === 'head';
+    if (isOrdinary && !isTypeCertain && word.key !== 'main') break;
+  }
+  return -1;
+}
+
+function findStreets(text: string, words: Word[]): Span[] {
+  const spans: Span[] = [];
+  words.forEach((word, index) => {
+    const isTypeCertain = STREET_TYPES.has(word.key);
+    if (!isTypeCertain && !AMBIGUOUS_STREET_TYPES.has(word.key)) return;
+    const houseNumber = words[findHouseNumberIndex(words, index, isTypeCertain)];
+    if (!houseNumber) return;
+    STREET_SUFFIX_PATTERN.lastIndex = word.end;
+    const suffixLength = STREET_SUFFIX_PATTERN.exec(text)?.[0].length ?? 0;
+    spans.push({ start: houseNumber.start, end: word.end + suffixLength, kind: 'ADDRESS' });
+  });
+  return spans;
+}
+
+/** Returns the index of the first word of the city before the state at `stateIndex`. */
+function findCityIndex(words: Word[], stateIndex: number): number {
+  let index = stateIndex;
+  while (stateIndex - index < MAX_CITY_WORD_COUNT) {
+    const previous = words[index - 1];
+    if (!previous || !ADDRESS_GAP_PATTERN.test(words[index]?.gap ?? '')) break;
+    if (previous.wordClass === 'number' || previous.wordClass === 'function') break;
+    if (previous.letterCase === 'lower' && words[stateIndex]?.letterCase !== 'lower') break;
+    index -= 1;
+  }
+  return index;
+}
+
+/** Returns the index of a house number that starts the line, or the clause, before `cityIndex`. */
+function findLeadingStreetIndex(words: Word[], cityIndex: number): number {
+  const minIndex = Math.max(0, cityIndex - 2 * MAX_STREET_WORD_COUNT);
+  for (let index = cityIndex - 1; index >= minIndex; index -= 1) {
+    const word = words[index];
+    if (!word) break;
+    if (isLineStart(word) || word.gap.includes(':')) {
+      return index < cityIndex - 1 && isHouseNumber(word) ? index : -1;
+    }
+    if (/[$/]|^\.$/.test(word.gap) && word.wordClass === 'number') break;
+  }
+  return -1;
+}
+
+/** Finds `City, ST 12345`, with the street before it even when its type is unknown. */
+function findLocalities(text: string, words: Word[], streetEnds: Set<number>): Span[] {
+  const spans: Span[] = [];
+  words.forEach((zip, zipIndex) => {
+    if (zip.wordClass !== 'number' || !ZIP_WORD_PATTERN.test(zip.key)) return;
+    const state = words[zipIndex - 1];
+    if (!state || !/^[.,]?[ \n]$/.test(zip.gap)) return;
+    if (!isState(state.key) && state.key.length !== 2) return;
+    const cityIndex = findCityIndex(words, zipIndex - 1);
+    const city = words.slice(cityIndex, zipIndex - 1);
+    const followsStreet = [words[cityIndex - 1], ...city].some(
+      (word) => word && streetEnds.has(word.end),
+    );
+    const hasComma = state.gap.includes(',');
+    const hasProperName = city.some((word) => !isVocabulary(word.wordClass));
+    const isWholeLine = isLineStart(words[cityIndex]) && isLineStart(words[zipIndex + 1]);
+    const isLocality = isZipOfState(zip.key.replaceAll('o', '0'), state.key)
+      ? hasProperName || (hasComma && state.letterCase !== 'lower') || state.key.length > 2
+      : isWholeLine && hasComma && hasProperName && isState(state.key) && state.key !== 'ct';
+    if (!isLocality && !(followsStreet && city.length > 0)) return;
+
+    const first = words[findLeadingStreetIndex(words, cityIndex)] ?? city[0] ?? state;
+    const extension = ZIP_EXTENSION_PATTERN.exec(text.slice(zip.end, zip.end + 8))?.[0] ?? '';
+    spans.push({ start: first.start, end: zip.end + extension.length, kind: 'ADDRESS' });
+  });
+  return spans;
+}
+
+/** Finds street addresses, post office boxes and localities, in text order. */
+export function findAddresses({ lowerCaseText: text }: NormalizedText, words: Word[]): Span[] {
+  const streets = [
+    ...findStreets(text, words),
+    ...findPatternSpans(text, BOX_PATTERN, 'ADDRESS'),
+    ...findPatternSpans(text, LABELLED_STREET_PATTERN, 'ADDRESS'),
+  ];
+  return mergeSpans([
+    ...streets,
+    ...findLocalities(text, words, new Set(streets.map((street) => street.end))),
+    ...findPatternSpans(text, LABELLED_ZIP_PATTERN, 'ADDRESS'),
+  ]);
+}

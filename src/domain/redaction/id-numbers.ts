@@ -1,0 +1,113 @@
+import { DATE_SOURCE } from './dates';
+import type { NormalizedText } from './normalize';
+import type { IdentifierKind } from './placeholders';
+import { getMatchSpan, type Span } from './span';
+
+/** Labels that announce an identifier by themselves. */
+const LABEL_SOURCES: [IdentifierKind, string][] = [
+  ['MEMBER_ID', '(?:m|rn)e(?:m|rn)ber|mbr|subscriber|policy|enrollee|insured|medicaid'],
+  ['GROUP', '(?:rx)?(?:gr[o0]up|grp)'],
+  ['CLAIM', 'c[l1i]a[il1](?:m|rn)s?|clm|[id]cn'],
+  ['ACCOUNT', 'acc[o0]unt|acct|invoice|guarantor'],
+  ['RECORD', 'mrn|record|chart|encounter'],
+  ['MEDICARE_ID', 'medicare|mbi|hicn'],
+  ['SSN', 'ssn|social(?: security)?'],
+  ['ID', '[il1]\\.?d|npi|tin|ref|reference|case|confirmation|ending(?: in)?'],
+];
+const LABEL_KINDS = LABEL_SOURCES.map(([kind, source]) => ({
+  kind,
+  pattern: new RegExp(`^(?:${source})$`),
+}));
+export const ID_LABEL_SOURCE = LABEL_SOURCES.map(([, source]) => source).join('|');
+const NUMBER_WORD = '(?:number|num|nbr|no\\b|[il1]\\.?d\\b|identification|#)';
+
+/** Space-separated groups, as in `LMH 882 410 573`, but not a following amount, date or count. */
+const TRAILING_GROUP =
+  ' (?:\\d{2,4}|\\d[a-z\\d]{2,3}|[a-z]{1,2}\\d{1,2})(?![a-z\\d%]|[-/.,]\\d| (?:day|month|year|visit|unit|mg|of |jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec))';
+const VALUE = `(?:[a-z]{1,4} (?=\\d))?(?:[a-z]{1,8}[-*.]?)?\\d[a-z\\d]{0,30}(?:(?:[-_*]| - )[a-z]{0,8}\\d[a-z\\d]{0,30}|-[a-z]{1,4}\\b){0,6}(?:${TRAILING_GROUP}){0,4}`;
+const LABELLED_ID_PATTERN = new RegExp(
+  `(?:\\b(${ID_LABEL_SOURCE})\\.?|\\b(?=${NUMBER_WORD})|(?=#))` +
+    `((?:[ \\n]?${NUMBER_WORD}\\.?){0,2}(?: is| was)?[ \\n:#|=(-]{0,4})(${VALUE})`,
+  'g',
+);
+/** Short words that can stand between a label and a number without being a prefix of it. */
+const NON_PREFIX_PATTERN =
+  /^(?:for|of|on|in|to|is|was|at|by|and|or|the|a|from|with|has|had|paid|pays?|due|date|page|line|cpt|code|rev|plan|part|year|fee|only|over|jan|feb|mar|apr|may|june?|july?|aug|sept?|oct|nov|dec) /;
+const CODE_LABEL_PATTERN = /(?:code|cpt|hcpcs|icd|ndc|drg|procedure|rev|form|line|item) ?$/;
+const GROUP_THERAPY_CODE_PATTERN = /^(?:9085\d|90849|97150|92508)$/;
+
+const CANDIDATE_PATTERN = /\b[a-z]{0,12}-?\d[a-z\d]*(?:-[a-z\d]+)*/g;
+const MIN_UNLABELLED_LENGTH = 7;
+const MIN_UNLABELLED_DIGIT_COUNT = 5;
+const PROCEDURE_CODE = '(?:cpt|hcpcs)?-?[a-z\\d]\\d{3}[a-z\\d](?:-?[a-z][a-z\\d]|-\\d\\d?){0,3}';
+/** Long digit strings that carry meaning rather than identity. */
+const MEANINGFUL_NUMBER_PATTERN = new RegExp(
+  `^(?:${[
+    `${PROCEDURE_CODE}(?:-${PROCEDURE_CODE})?`,
+    `(?:[a-z]{2,8})?${DATE_SOURCE}(?:t\\d+|-${DATE_SOURCE})?`,
+    '20\\d\\d(?:0\\d|1[0-2])[0-3]\\d', // compact date
+    '[a-z]\\d{2}[a-z\\d]{3}[ads]', // ICD-10 code without its period
+    '0[a-z\\d][a-z][a-z\\d]{4}', // ICD-10 procedure code
+    '\\d{4,5}-\\d{3,4}-\\d\\d?', // national drug code
+    '\\d{1,4}0-\\d{1,4}0|20\\d\\d-20\\d\\d', // range of amounts or years
+    '\\d{1,3}0{5}', // round amount
+    '[\\d-]+(?:mc?g|iu|ml|units?)', // dose
+    '\\d{5}-?[a-z]{3,}(?:-[a-z]+)*', // code joined to its description
+  ].join('|')})$`,
+);
+const MEDICARE_NUMBER_PATTERN = /\b\d[a-z][a-z\d]\d[ -]?[a-z][a-z\d]\d[ -]?[a-z]{2}\d\d\b/g;
+const DATE_PREFIX_PATTERN = new RegExp(`^${DATE_SOURCE}(?![a-z-])`);
+
+function getLabelKind(label: string): IdentifierKind {
+  return LABEL_KINDS.find(({ pattern }) => pattern.test(label))?.kind ?? 'ID';
+}
+
+/** Whether the number at `span` is part of an amount, a percentage or a slash-separated date. */
+export function isQuantity(text: string, { start, end }: Span): boolean {
+  const before = text.slice(Math.max(0, start - 2), start);
+  return /\$ ?$|\d[.,/]$/.test(before) || /^(?:[.,/][\do]|%)/.test(text.slice(end, end + 2));
+}
+
+function isLabelledId(text: string, match: RegExpExecArray): boolean {
+  const { 1: label, 2: separator = '', 3: value = '', index } = match;
+  if (NON_PREFIX_PATTERN.test(value) || DATE_PREFIX_PATTERN.test(value)) return false;
+  if (label === undefined && CODE_LABEL_PATTERN.test(text.slice(Math.max(0, index - 10), index))) {
+    return false;
+  }
+  if (value.length < 3) return false;
+  if (/[a-z:#]/.test(separator)) return true;
+  // Nothing but a space follows the label, as in prose: `my claim 2026`, `group 90853`.
+  return value.length >= 4 && !/^20\d\d$/.test(value) && !GROUP_THERAPY_CODE_PATTERN.test(value);
+}
+
+function findLabelledIds(text: string): Span[] {
+  return Array.from(text.matchAll(LABELLED_ID_PATTERN))
+    .filter((match) => isLabelledId(text, match))
+    .map((match) => getMatchSpan(match, getLabelKind(match[1] ?? ''), match[3]));
+}
+
+function isUnlabelledId(value: string): boolean {
+  return (
+    value.length >= MIN_UNLABELLED_LENGTH &&
+    value.replace(/\D/g, '').length >= MIN_UNLABELLED_DIGIT_COUNT &&
+    !MEANINGFUL_NUMBER_PATTERN.test(value)
+  );
+}
+
+function findUnlabelledIds(text: string): Span[] {
+  return Array.from(text.matchAll(CANDIDATE_PATTERN))
+    .filter((match) => isUnlabelledId(match[0]))
+    .filter(({ index }) => !/ndc[ :#]*$/.test(text.slice(Math.max(0, index - 6), index)))
+    .map((match) => getMatchSpan(match, 'ID'));
+}
+
+/** Finds member, group, claim, account, record and Medicare numbers, with or without a label. */
+export function findIdNumbers({ lowerCaseText: text }: NormalizedText): Span[] {
+  return [
+    ...Array.from(text.matchAll(MEDICARE_NUMBER_PATTERN), (match) =>
+      getMatchSpan(match, 'MEDICARE_ID'),
+    ),
+    ...findLabelledIds(text),
+    ...findUnlabelledIds(text),
+  ].filter((span) => !isQuantity(text, span));
+}

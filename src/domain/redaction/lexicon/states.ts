@@ -1,0 +1,32 @@
+/** Postal code, name and the leading digits of the ZIP codes of each state and territory. */
+const STATES = `
+  al alabama 35 36, ak alaska 99, az arizona 85 86, ar arkansas 71 72, ca california 9,
+  co colorado 80 81, ct connecticut 06, de delaware 19, dc columbia 20, fl florida 32 33 34,
+  ga georgia 30 31 39, hi hawaii 96, id idaho 83, il illinois 60 61 62, in indiana 46 47,
+  ia iowa 50 51 52, ks kansas 66 67, ky kentucky 40 41 42, la louisiana 70 71, me maine 03 04,
+  md maryland 20 21, ma massachusetts 01 02, mi michigan 48 49, mn minnesota 55 56,
+  ms mississippi 38 39, mo missouri 63 64 65, mt montana 59, ne nebraska 68 69, nv nevada 88 89,
+  nh hampshire 03, nj jersey 07 08, nm mexico 87 88, ny york 1, nc carolina 27 28, nd dakota 58,
+  oh ohio 43 44 45, ok oklahoma 73 74, or oregon 97, pa pennsylvania 15 16 17 18 19, ri island 02,
+  sc carolina 29, sd dakota 57, tn tennessee 37 38, tx texas 7 88, ut utah 84, vt vermont 05,
+  va virginia 20 22 23 24, wa washington 98 99, wv virginia 24 25 26, wi wisconsin 53 54,
+  wy wyoming 82 83, pr rico 00, gu guam 96, vi islands 00
+`
+  .split(',')
+  .map((entry) => entry.trim().split(' '));
+
+/** Keyed by postal code, and by the last word of the name. */
+const ZIP_PREFIXES_BY_STATE = new Map<string, string[]>();
+for (const [code = '', name = '', ...prefixes] of STATES) {
+  ZIP_PREFIXES_BY_STATE.set(code, prefixes);
+  ZIP_PREFIXES_BY_STATE.set(name, [...(ZIP_PREFIXES_BY_STATE.get(name) ?? []), ...prefixes]);
+}
+
+export function isState(word: string): boolean {
+  return ZIP_PREFIXES_BY_STATE.has(word);
+}
+
+/** Tells `Hartford, CT 06103` from `Head, CT 70450`, which ends in a procedure code. */
+export function isZipOfState(zip: string, state: string): boolean {
+  return ZIP_PREFIXES_BY_STATE.get(state)?.some((prefix) => zip.startsWith(prefix)) ?? false;
+}

@@ -1,0 +1,78 @@
+import { isVocabulary } from './lexicon/classify-word';
+import type { NameCue } from './name-cues';
+import type { Word } from './words';
+
+/** Consecutive words that could form one name: `words[startIndex]` up to `words[endIndex]`. */
+export type NameCandidate = { startIndex: number; endIndex: number; cue: NameCue | undefined };
+
+const MAX_NAME_WORD_COUNT = 12;
+export const NAME_PARTICLES = new Set(
+  'al bin da de del della den der di dos du el la las le los st ter van von y'.split(' '),
+);
+export const GENERATION_SUFFIXES = new Set(['jr', 'sr', 'ii', 'iii', 'iv']);
+/** Vietnamese, Chinese and Korean names that are spelled like English function words. */
+const FUNCTION_WORD_NAMES = new Set(['an', 'do', 'he', 'her', 'my', 'no', 'so', 'to', 'you']);
+
+function canBeNameWord(word: Word, cue: NameCue | undefined): boolean {
+  if (word.wordClass === 'number') return false;
+  if (!isVocabulary(word.wordClass)) return true;
+  return cue === 'person' && word.letterCase !== 'lower' && FUNCTION_WORD_NAMES.has(word.key);
+}
+
+function isJoined(first: Word, previous: Word, word: Word): boolean {
+  if (word.gap === ' ' || word.gap === '-') return true;
+  if (word.gap === '. ' || word.gap === '.') {
+    return previous.wordClass === 'initial' || previous.key === 'st';
+  }
+  // `OKONKWO, ADAEZE`
+  return /^ ?, ?$/.test(word.gap) && word.letterCase === first.letterCase;
+}
+
+function hasMatchingCase(first: Word, word: Word): boolean {
+  if (NAME_PARTICLES.has(word.key) || NAME_PARTICLES.has(first.key)) return true;
+  if (first.letterCase === 'lower' || word.letterCase === 'lower') {
+    return first.letterCase === word.letterCase;
+  }
+  return true;
+}
+
+/** Drops what cannot end a name: the article in `gave Emma a`, the particle in `Emma de`. */
+function isDanglingWord({ key, letterCase }: Word): boolean {
+  return key === 'i' || (letterCase === 'lower' && (key === 'a' || NAME_PARTICLES.has(key)));
+}
+
+function findCandidateEnd(words: Word[], startIndex: number, cues: Map<number, NameCue>): number {
+  const first = words[startIndex];
+  if (!first) return startIndex;
+  const cue = cues.get(first.start);
+  let endIndex = startIndex + 1;
+  let previous = first;
+  let hasComma = false;
+  for (; endIndex - startIndex < MAX_NAME_WORD_COUNT; endIndex += 1) {
+    const word = words[endIndex];
+    if (!word || !canBeNameWord(word, cue) || cues.has(word.start)) break;
+    if (!isJoined(first, previous, word) || !hasMatchingCase(first, word)) break;
+    if (word.gap.includes(',')) {
+      if (hasComma || cue === 'prose') break;
+      hasComma = true;
+    }
+    previous = word;
+  }
+  return endIndex - startIndex > 1 && isDanglingWord(previous) ? endIndex - 1 : endIndex;
+}
+
+/** Splits `words` into maximal candidates, ignoring ordinary vocabulary and numbers. */
+export function findNameCandidates(words: Word[], cues: Map<number, NameCue>): NameCandidate[] {
+  const candidates: NameCandidate[] = [];
+  let endIndex = 0;
+  words.forEach((word, startIndex) => {
+    if (startIndex < endIndex || word.wordClass === 'number') return;
+    const cue = cues.get(word.start);
+    if (!canBeNameWord(word, cue)) return;
+    const isArticleOrPronoun = word.key === 'a' || word.key === 'i' || word.gap === "'";
+    if (isArticleOrPronoun && words[startIndex + 1]?.gap !== '. ') return;
+    endIndex = findCandidateEnd(words, startIndex, cues);
+    candidates.push({ startIndex, endIndex, cue });
+  });
+  return candidates;
+}

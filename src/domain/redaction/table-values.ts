@@ -1,0 +1,82 @@
+import { BIRTH_LABEL_SOURCE, DATE_SOURCE } from './dates';
+import { ID_LABEL_SOURCE, isQuantity } from './id-numbers';
+import type { NormalizedText } from './normalize';
+import { getMatchSpan, type Span } from './span';
+
+const MAX_HEADING_LINE_COUNT = 8;
+const MAX_HEADING_LENGTH = 120;
+const ID_HEADING_PATTERN = new RegExp(
+  `\\b(?:${ID_LABEL_SOURCE}) ?(?:number|no\\b|id\\b|#|:)|\\b(?:group|mrn|account|id)\\b`,
+);
+const BIRTH_HEADING_PATTERN = new RegExp(`${BIRTH_LABEL_SOURCE}\\b`);
+const CODE_HEADING_PATTERN = /\b(?:code|cpt|hcpcs|procedure|description)\b/;
+const SENTENCE_PATTERN = /\b(?:the|is|are|we|i|my|was|to|for)\b/;
+const DATE_PATTERN = new RegExp(`\\b${DATE_SOURCE}`, 'g');
+const CELL_PATTERN = new RegExp(`${DATE_SOURCE}|\\b([a-z]*\\d[a-z\\d-]{3,})`, 'g');
+
+/** Lines of labels, and the offset and text of as many following lines of values. */
+type Table = { heading: string; start: number; values: string };
+
+function isHeadingLine(line: string): boolean {
+  return line.length <= MAX_HEADING_LENGTH && !/\d/.test(line) && !SENTENCE_PATTERN.test(line);
+}
+
+function findTables(text: string): Table[] {
+  const lines = text.split('\n');
+  const tables: Table[] = [];
+  let headingLines: string[] = [];
+  let start = 0;
+  lines.forEach((line, index) => {
+    if (isHeadingLine(line)) {
+      headingLines = [...headingLines.slice(1 - MAX_HEADING_LINE_COUNT), line];
+    } else if (headingLines.length > 0) {
+      const firstLabelIndex = headingLines.findIndex(
+        (heading) => ID_HEADING_PATTERN.test(heading) || BIRTH_HEADING_PATTERN.test(heading),
+      );
+      if (firstLabelIndex >= 0) {
+        const labelLines = headingLines.slice(firstLabelIndex);
+        const values = lines.slice(index, index + labelLines.length).join('\n');
+        tables.push({ heading: labelLines.join('\n'), start, values });
+      }
+      headingLines = [];
+    }
+    start += line.length + 1;
+  });
+  return tables;
+}
+
+/** A value line that has its own label belongs to no heading above it. */
+function hasOwnLabel(values: string, index: number): boolean {
+  return /(?::|cpt|code) ?$/.test(values.slice(Math.max(0, index - 5), index));
+}
+
+function findIdCells({ heading, values }: Table): Span[] {
+  if (!ID_HEADING_PATTERN.test(heading) || CODE_HEADING_PATTERN.test(heading)) return [];
+  return Array.from(values.matchAll(CELL_PATTERN))
+    .filter(({ 1: cell, index }) => cell && !/^20\d\d$/.test(cell) && !hasOwnLabel(values, index))
+    .map((match) => getMatchSpan(match, 'ID'))
+    .filter((span) => !isQuantity(values, span));
+}
+
+/** The birth date has the same position among the dates as its label has among the date labels. */
+function findBirthDateCell({ heading, values }: Table): Span[] {
+  const labelIndex = heading.search(BIRTH_HEADING_PATTERN);
+  if (labelIndex < 0) return [];
+  const position = heading.slice(0, labelIndex).match(/\b(?:dates?|dos)\b/g)?.length ?? 0;
+  const match = Array.from(values.matchAll(DATE_PATTERN))[position];
+  return match && !hasOwnLabel(values, match.index) ? [getMatchSpan(match, 'BIRTH_DATE')] : [];
+}
+
+/**
+ * Finds values that are not next to their labels: a row under a row of headings, or a column of
+ * values that text recognition returned after its column of labels.
+ */
+export function findTableValues({ lowerCaseText }: NormalizedText): Span[] {
+  return findTables(lowerCaseText).flatMap((table) =>
+    [...findBirthDateCell(table), ...findIdCells(table)].map(({ start, end, kind }) => ({
+      start: table.start + start,
+      end: table.start + end,
+      kind,
+    })),
+  );
+}
