@@ -1,1 +1,17 @@
 export * from './adjustment-codes';
+export * from './appeal';
+export * from './authorities';
+export * from './contacts';
+export * from './deadlines';
+export * from './enclosures';
+export * from './follow-up-letters';
+export * from './letter';
+export { LETTER_SECTION_LABELS, writeSections } from './letter-sections';
+export * from './levels';
+export * from './next-level';
+export * from './reasons';
+export * from './reminders';
+export * from './screening';
+export * from './status';
+export * from './triage';
+export type { TriageStep } from './triage-steps';
