@@ -535,6 +535,94 @@ components:
           prescription: '#/components/schemas/PrescriptionDoneEvent'
           mental_health: '#/components/schemas/MentalHealthDoneEvent'
           year_end: '#/components/schemas/YearEndDoneEvent'
+    EnrollmentCandidate:
+      type: object
+      description: One plan's terms and the totals that the app calculated for it.
+      properties:
+        letter:
+          enum:
+          - A
+          - B
+          - C
+          - D
+          type: string
+        type:
+          enum:
+          - hmo
+          - ppo
+          - epo
+          - hdhp
+          - other
+          type: string
+        annualPremiumCents:
+          type: integer
+          maximum: 1000000000000000
+          minimum: -1000000000000000
+          format: int64
+        deductibleCents:
+          type: integer
+          maximum: 1000000000
+          minimum: 0
+        oopMaxCents:
+          type: integer
+          maximum: 1000000000
+          minimum: 0
+        coinsurancePct:
+          type: integer
+          maximum: 100
+          minimum: 0
+        familyLimits:
+          enum:
+          - none
+          - embedded
+          - aggregate
+          type: string
+        hasCopays:
+          type: boolean
+        isHsaEligible:
+          type: boolean
+        employerHsaCents:
+          type: integer
+          maximum: 1000000000
+          minimum: 0
+        healthyTotalCents:
+          type: integer
+          maximum: 1000000000000000
+          minimum: -1000000000000000
+          format: int64
+        expectedTotalCents:
+          type: integer
+          maximum: 1000000000000000
+          minimum: -1000000000000000
+          format: int64
+        worstTotalCents:
+          type: integer
+          maximum: 1000000000000000
+          minimum: -1000000000000000
+          format: int64
+        earlyCashCents:
+          type: integer
+          maximum: 1000000000000000
+          minimum: -1000000000000000
+          format: int64
+        isNeverCheapest:
+          type: boolean
+      required:
+      - annualPremiumCents
+      - coinsurancePct
+      - deductibleCents
+      - earlyCashCents
+      - employerHsaCents
+      - expectedTotalCents
+      - familyLimits
+      - hasCopays
+      - healthyTotalCents
+      - isHsaEligible
+      - isNeverCheapest
+      - letter
+      - oopMaxCents
+      - type
+      - worstTotalCents
     EnrollmentDoneEvent:
       type: object
       properties:
@@ -553,21 +641,86 @@ components:
     EnrollmentInput:
       type: object
       properties:
-        details:
+        year:
+          type: integer
+          maximum: 2100
+          minimum: 2000
+        memberCount:
+          type: integer
+          maximum: 10
+          minimum: 1
+        expectedCareCents:
+          type: integer
+          maximum: 1000000000000000
+          minimum: -1000000000000000
+          format: int64
+        careKinds:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 60
+          maxItems: 20
+        plans:
+          type: array
+          items:
+            $ref: '#/components/schemas/EnrollmentCandidate'
+          maxItems: 4
+          minItems: 2
+        lowestCostPlan:
+          enum:
+          - A
+          - B
+          - C
+          - D
+          type: string
+        isTie:
+          type: boolean
+        recommendation:
           type: string
           minLength: 1
-          maxLength: 2000
+          maxLength: 400
+        includesTaxSavings:
+          type: boolean
       required:
-      - details
+      - careKinds
+      - expectedCareCents
+      - includesTaxSavings
+      - isTie
+      - lowestCostPlan
+      - memberCount
+      - plans
+      - recommendation
+      - year
     EnrollmentOutput:
       type: object
       properties:
-        summary:
+        lowestCostPlan:
+          enum:
+          - A
+          - B
+          - C
+          - D
           type: string
-          minLength: 1
-          maxLength: 300
+          description: Copied from the inputs.
+        tradeoffs:
+          type: array
+          items:
+            $ref: '#/components/schemas/EnrollmentTradeoff'
+          description: Exactly one for each plan.
+          maxItems: 4
+        questions:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 160
+          description: To ask the benefits office or insurer.
+          maxItems: 3
       required:
-      - summary
+      - lowestCostPlan
+      - questions
+      - tradeoffs
     EnrollmentRunRequest:
       type: object
       properties:
@@ -584,6 +737,30 @@ components:
       required:
       - inputs
       - tool
+    EnrollmentTradeoff:
+      type: object
+      properties:
+        letter:
+          enum:
+          - A
+          - B
+          - C
+          - D
+          type: string
+        strength:
+          type: string
+          minLength: 1
+          description: 'One sentence: what this plan does best for the reader.'
+          maxLength: 200
+        drawback:
+          type: string
+          minLength: 1
+          description: 'One sentence: what the reader gives up with it.'
+          maxLength: 200
+      required:
+      - drawback
+      - letter
+      - strength
     Entitlement:
       type: object
       properties:
@@ -625,21 +802,148 @@ components:
     EobInput:
       type: object
       properties:
-        details:
+        documentText:
           type: string
           minLength: 1
-          maxLength: 2000
+          maxLength: 60000
+        parsedLines:
+          type: array
+          items:
+            $ref: '#/components/schemas/EobParsedLine'
+          maxItems: 200
+        youOweCents:
+          type: integer
+          maximum: 1000000000
+          minimum: 0
+        findings:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 300
+          maxItems: 20
       required:
-      - details
+      - documentText
+      - findings
+      - parsedLines
+    EobLine:
+      type: object
+      description: A service line as printed. Amounts are negative on a reversal.
+      properties:
+        billedCents:
+          type: integer
+          maximum: 1000000000
+          minimum: -1000000000
+        allowedCents:
+          type: integer
+          maximum: 1000000000
+          minimum: -1000000000
+        planPaidCents:
+          type: integer
+          maximum: 1000000000
+          minimum: -1000000000
+        youOweCents:
+          type: integer
+          maximum: 1000000000
+          minimum: -1000000000
+        code:
+          type: string
+          minLength: 1
+          maxLength: 20
+        parsedIndex:
+          type: integer
+          maximum: 199
+          minimum: 0
+          description: The zero-based index in inputs.parsedLines. Omit for a line
+            that is not there.
+        description:
+          type: string
+          minLength: 1
+          description: The service in plain words.
+          maxLength: 120
+        serviceDate:
+          type: string
+          format: date
+        isDenied:
+          type: boolean
+      required:
+      - description
+      - isDenied
     EobOutput:
       type: object
       properties:
-        summary:
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/EobLine'
+          maxItems: 200
+        youOweCents:
+          type: integer
+          maximum: 1000000000
+          minimum: 0
+          description: The total that the reader owes.
+        deductibleCents:
+          type: integer
+          maximum: 1000000000
+          minimum: 0
+          description: The part of this claim applied to the deductible.
+        remarks:
+          type: array
+          items:
+            $ref: '#/components/schemas/EobRemark'
+          maxItems: 20
+        nextSteps:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 200
+          maxItems: 4
+      required:
+      - lines
+      - nextSteps
+      - remarks
+    EobParsedLine:
+      type: object
+      description: A service line that the app has read. Amounts are negative on a
+        reversal.
+      properties:
+        billedCents:
+          type: integer
+          maximum: 1000000000
+          minimum: -1000000000
+        allowedCents:
+          type: integer
+          maximum: 1000000000
+          minimum: -1000000000
+        planPaidCents:
+          type: integer
+          maximum: 1000000000
+          minimum: -1000000000
+        youOweCents:
+          type: integer
+          maximum: 1000000000
+          minimum: -1000000000
+        code:
           type: string
           minLength: 1
-          maxLength: 300
+          maxLength: 20
+    EobRemark:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          description: Exactly as printed.
+          maxLength: 12
+        meaning:
+          type: string
+          minLength: 1
+          description: The document's own explanation, in plain words.
+          maxLength: 240
       required:
-      - summary
+      - code
+      - meaning
     EobRunRequest:
       type: object
       properties:
@@ -758,6 +1062,16 @@ components:
           minLength: 1
           maxLength: 5
           pattern: ^[0-9]{5}$
+        coverageSource:
+          enum:
+          - employer
+          - individual
+          - medicare_advantage
+          - part_d
+          - original_medicare
+          - medicaid
+          - other
+          type: string
       required:
       - category
       - procedure
@@ -900,21 +1214,50 @@ components:
     MentalHealthInput:
       type: object
       properties:
-        details:
+        question:
           type: string
-          minLength: 1
-          maxLength: 2000
+          minLength: 3
+          maxLength: 1000
+        calculation:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 300
+          maxItems: 10
+        rights:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 500
+          maxItems: 10
       required:
-      - details
+      - calculation
+      - question
+      - rights
     MentalHealthOutput:
       type: object
       properties:
-        summary:
+        shortAnswer:
           type: string
           minLength: 1
-          maxLength: 300
+          description: The answer in one sentence, without an amount.
+          maxLength: 140
+        insurerQuestions:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 160
+          maxItems: 4
+        isCrisis:
+          type: boolean
+          description: True if the question suggests that someone may be in danger.
       required:
-      - summary
+      - insurerQuestions
+      - isCrisis
+      - shortAnswer
     MentalHealthRunRequest:
       type: object
       properties:
@@ -931,6 +1274,26 @@ components:
       required:
       - inputs
       - tool
+    NegotiatorConcern:
+      type: object
+      properties:
+        lineIndex:
+          type: integer
+          maximum: 199
+          minimum: 0
+          description: The zero-based index in inputs.lines.
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 240
+        fairPriceCents:
+          type: integer
+          maximum: 1000000000
+          minimum: 1
+          description: An estimated cash price for all units of the line.
+      required:
+      - lineIndex
+      - reason
     NegotiatorDoneEvent:
       type: object
       properties:
@@ -949,21 +1312,124 @@ components:
     NegotiatorInput:
       type: object
       properties:
-        details:
+        careSetting:
+          enum:
+          - emergency
+          - hospital
+          - office
+          - ground_ambulance
+          - air_ambulance
+          type: string
+        insuranceStatus:
+          enum:
+          - in
+          - out
+          - unknown
+          - self_pay
+          type: string
+        askedCents:
+          type: integer
+          maximum: 1000000000
+          minimum: 0
+        eobOwedCents:
+          type: integer
+          maximum: 1000000000
+          minimum: 0
+        targetCents:
+          type: integer
+          maximum: 1000000000
+          minimum: 0
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/NegotiatorLine'
+          maxItems: 200
+        issues:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 500
+          maxItems: 20
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/NegotiatorStep'
+          maxItems: 15
+          minItems: 1
+      required:
+      - askedCents
+      - careSetting
+      - insuranceStatus
+      - issues
+      - lines
+      - steps
+      - targetCents
+    NegotiatorLine:
+      type: object
+      properties:
+        code:
           type: string
           minLength: 1
-          maxLength: 2000
+          maxLength: 20
+        description:
+          type: string
+          maxLength: 200
+        units:
+          type: number
+          format: double
+          maximum: 1000000
+          minimum: 0
+        billedCents:
+          type: integer
+          maximum: 1000000000
+          minimum: -1000000000
       required:
-      - details
+      - billedCents
+      - description
+      - units
     NegotiatorOutput:
       type: object
       properties:
-        summary:
+        pushback:
+          type: array
+          items:
+            $ref: '#/components/schemas/NegotiatorPushback'
+          maxItems: 8
+        concerns:
+          type: array
+          items:
+            $ref: '#/components/schemas/NegotiatorConcern'
+          maxItems: 4
+        selfPayDiscountPct:
+          type: integer
+          maximum: 60
+          minimum: 0
+      required:
+      - concerns
+      - pushback
+    NegotiatorPushback:
+      type: object
+      properties:
+        stepId:
           type: string
           minLength: 1
+          description: The id of one of inputs.steps.
+          maxLength: 40
+        objection:
+          type: string
+          minLength: 1
+          description: What the billing office might say.
+          maxLength: 160
+        reply:
+          type: string
+          minLength: 1
+          description: The reader's spoken answer, in the first person.
           maxLength: 300
       required:
-      - summary
+      - objection
+      - reply
+      - stepId
     NegotiatorRunRequest:
       type: object
       properties:
@@ -980,6 +1446,20 @@ components:
       required:
       - inputs
       - tool
+    NegotiatorStep:
+      type: object
+      properties:
+        id:
+          type: string
+          minLength: 1
+          maxLength: 40
+        say:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - id
+      - say
     PlanFields:
       type: object
       description: The terms of the user's plan, without names. An absent or null
@@ -1048,6 +1528,44 @@ components:
       - funding
       - type
       - year
+    PrescriptionAlternative:
+      type: object
+      description: An option, with its estimated price for as many days as the reader's
+        fill lasts.
+      properties:
+        lowCents:
+          type: integer
+          maximum: 1000000000
+          minimum: 0
+        highCents:
+          type: integer
+          maximum: 1000000000
+          minimum: 0
+        kind:
+          enum:
+          - same_drug
+          - different_drug
+          - copay_card
+          - assistance_program
+          type: string
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        description:
+          type: string
+          minLength: 1
+          maxLength: 260
+        isCashPrice:
+          type: boolean
+          description: True if it is bought outside insurance.
+      required:
+      - description
+      - highCents
+      - isCashPrice
+      - kind
+      - lowCents
+      - name
     PrescriptionDoneEvent:
       type: object
       properties:
@@ -1066,21 +1584,99 @@ components:
     PrescriptionInput:
       type: object
       properties:
-        details:
+        drug:
+          type: string
+          minLength: 2
+          maxLength: 100
+        dose:
           type: string
           minLength: 1
-          maxLength: 2000
+          maxLength: 60
+        quantity:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: 0.01
+        pricePaidCents:
+          type: integer
+          maximum: 1000000000
+          minimum: 0
+        refillInterval:
+          enum:
+          - '30'
+          - '60'
+          - '90'
+          - once
+          type: string
+        paymentMethod:
+          enum:
+          - insurance
+          - cash
+          type: string
       required:
-      - details
+      - dose
+      - drug
+      - paymentMethod
+      - pricePaidCents
+      - quantity
+      - refillInterval
     PrescriptionOutput:
       type: object
       properties:
-        summary:
+        isRecognized:
+          type: boolean
+        alternatives:
+          type: array
+          items:
+            $ref: '#/components/schemas/PrescriptionAlternative'
+          maxItems: 8
+        pricedProduct:
           type: string
           minLength: 1
-          maxLength: 300
+          description: What pharmacyPrices are for.
+          maxLength: 80
+        pharmacyPrices:
+          type: array
+          items:
+            $ref: '#/components/schemas/PrescriptionPharmacyPrice'
+          maxItems: 6
+        pharmacistQuestions:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 160
+          maxItems: 4
       required:
-      - summary
+      - alternatives
+      - isRecognized
+      - pharmacistQuestions
+      - pharmacyPrices
+    PrescriptionPharmacyPrice:
+      type: object
+      description: The estimated cash price of the reader's fill at one kind of pharmacy.
+      properties:
+        lowCents:
+          type: integer
+          maximum: 1000000000
+          minimum: 0
+        highCents:
+          type: integer
+          maximum: 1000000000
+          minimum: 0
+        kind:
+          enum:
+          - chain
+          - supermarket
+          - warehouse_club
+          - independent
+          - mail_order
+          - discount_card
+          type: string
+      required:
+      - highCents
+      - kind
+      - lowCents
     PrescriptionRunRequest:
       type: object
       properties:
@@ -1179,24 +1775,137 @@ components:
       - entitlement
       - result
       - tool
+    YearEndFsa:
+      type: object
+      properties:
+        rule:
+          enum:
+          - forfeit
+          - grace_period
+          - carryover
+          - unknown
+          type: string
+        phase:
+          enum:
+          - spending
+          - claiming
+          - closed
+          type: string
+        expiringCents:
+          type: integer
+          maximum: 1000000000
+          minimum: 0
+        carryoverCents:
+          type: integer
+          maximum: 1000000000
+          minimum: 0
+        spendDeadline:
+          type: string
+          format: date
+        claimDeadline:
+          type: string
+          format: date
+        isClaimDeadlineAssumed:
+          type: boolean
+      required:
+      - carryoverCents
+      - claimDeadline
+      - expiringCents
+      - isClaimDeadlineAssumed
+      - phase
+      - rule
+      - spendDeadline
+    YearEndHsa:
+      type: object
+      properties:
+        taxYear:
+          type: integer
+          maximum: 2101
+          minimum: 2000
+        deadline:
+          type: string
+          format: date
+        remainingCents:
+          type:
+          - integer
+          - 'null'
+          maximum: 1000000000
+          minimum: 0
+      required:
+      - deadline
+      - remainingCents
+      - taxYear
+    YearEndIdea:
+      type: object
+      description: One way to use or claim FSA money.
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 60
+        detail:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - detail
+      - title
     YearEndInput:
       type: object
       properties:
-        details:
+        today:
           type: string
-          minLength: 1
-          maxLength: 2000
+          format: date
+        planEndDate:
+          type: string
+          format: date
+        deductibleRemainingCents:
+          type: integer
+          maximum: 1000000000
+          minimum: 0
+        oopRemainingCents:
+          type: integer
+          maximum: 1000000000
+          minimum: 0
+        fsa:
+          oneOf:
+          - $ref: '#/components/schemas/YearEndFsa'
+          - type: 'null'
+        hsa:
+          oneOf:
+          - $ref: '#/components/schemas/YearEndHsa'
+          - type: 'null'
+        plannedCare:
+          type: string
+          maxLength: 500
       required:
-      - details
+      - deductibleRemainingCents
+      - fsa
+      - hsa
+      - oopRemainingCents
+      - planEndDate
+      - plannedCare
+      - today
     YearEndOutput:
       type: object
       properties:
-        summary:
-          type: string
-          minLength: 1
-          maxLength: 300
+        fsaIdeas:
+          type: array
+          items:
+            $ref: '#/components/schemas/YearEndIdea'
+          description: Empty unless FSA money is expiring and its phase is not closed.
+          maxItems: 5
+        questions:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 160
+          description: To ask the benefits office or insurer.
+          maxItems: 3
       required:
-      - summary
+      - fsaIdeas
+      - questions
     YearEndRunRequest:
       type: object
       properties:

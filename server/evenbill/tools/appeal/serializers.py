@@ -2,12 +2,60 @@ from typing import Any
 
 from rest_framework import serializers
 
-from evenbill.tools.fields import TextField
+from evenbill.tools.fields import CentsField, SuggestedCodeSerializer, TextField, TextListField
+from evenbill.tools.plan_fields import COVERAGE_SOURCES
+
+REASONS = [
+    "medical_necessity",
+    "prior_authorization",
+    "out_of_network",
+    "emergency",
+    "experimental",
+    "coding",
+    "timely_filing",
+    "duplicate",
+    "excluded",
+    "coordination_of_benefits",
+    "step_therapy",
+    "preventive",
+    "parity",
+    "eligibility",
+    "other",
+]
+
+
+class AnswerSerializer(serializers.Serializer[Any]):
+    question = TextField(200)
+    answer = TextField(4_000)
 
 
 class InputSerializer(serializers.Serializer[Any]):
-    details = TextField(2_000)
+    """The facts of a denial. The app assembles the letter; the model writes only its argument."""
+
+    reason = serializers.ChoiceField(REASONS)
+    # An appeal needs no saved plan, so this is not taken from planFields.
+    coverageSource = serializers.ChoiceField(COVERAGE_SOURCES)
+    stage = serializers.ChoiceField(["first", "second", "external"])
+    careStatus = serializers.ChoiceField(["received", "waiting", "ending", "urgent"])
+    patient = serializers.ChoiceField(["self", "child", "other"])
+    denialDate = serializers.DateField()
+    service = TextField(600, required=False)
+    amountCents = CentsField(required=False)
+    noticeText = TextField(60_000, required=False)
+    answers = AnswerSerializer(many=True, max_length=6)
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if not (attrs.get("noticeText") or attrs.get("service") or attrs["answers"]):
+            raise serializers.ValidationError(
+                "Expected at least one of noticeText, service and answers.", code="no_facts"
+            )
+        return attrs
 
 
 class OutputSerializer(serializers.Serializer[Any]):
-    summary = TextField(300)
+    suggestedCodes = SuggestedCodeSerializer(many=True, max_length=6)
+    evidenceTips = TextListField(
+        max_items=3,
+        max_item_length=200,
+        help_text="Evidence that would strengthen this appeal, addressed to the reader.",
+    )
