@@ -2,12 +2,61 @@ from typing import Any
 
 from rest_framework import serializers
 
-from evenbill.tools.fields import TextField
+from evenbill.tools.fields import MAX_CENTS, CentsField, TextField, TextListField
+
+MAX_LINE_COUNT = 200
+CARE_SETTINGS = ["emergency", "hospital", "office", "ground_ambulance", "air_ambulance"]
+INSURANCE_STATUSES = ["in", "out", "unknown", "self_pay"]
+
+
+class LineSerializer(serializers.Serializer[Any]):
+    code = TextField(20, required=False)
+    description = TextField(200, allow_blank=True)
+    units = serializers.FloatField(min_value=0, max_value=1_000_000)
+    billedCents = CentsField(min_value=-MAX_CENTS)
+
+
+class StepSerializer(serializers.Serializer[Any]):
+    id = TextField(40)
+    say = TextField(1_000)
 
 
 class InputSerializer(serializers.Serializer[Any]):
-    details = TextField(2_000)
+    careSetting = serializers.ChoiceField(CARE_SETTINGS)
+    insuranceStatus = serializers.ChoiceField(INSURANCE_STATUSES)
+    askedCents = CentsField()
+    eobOwedCents = CentsField(required=False)
+    targetCents = CentsField()
+    lines = serializers.ListField(child=LineSerializer(), max_length=MAX_LINE_COUNT)
+    issues = TextListField(max_items=20, max_item_length=500)
+    steps = serializers.ListField(child=StepSerializer(), min_length=1, max_length=15)
+
+
+class PushbackSerializer(serializers.Serializer[Any]):
+    stepId = TextField(40, help_text="The id of one of inputs.steps.")
+    objection = TextField(160, help_text="What the billing office might say.")
+    reply = TextField(300, help_text="The reader's spoken answer, in the first person.")
+
+
+class ConcernSerializer(serializers.Serializer[Any]):
+    lineIndex = serializers.IntegerField(
+        min_value=0, max_value=MAX_LINE_COUNT - 1, help_text="The zero-based index in inputs.lines."
+    )
+    reason = TextField(240)
+    fairPriceCents = CentsField(
+        min_value=1, required=False, help_text="An estimated cash price for all units of the line."
+    )
 
 
 class OutputSerializer(serializers.Serializer[Any]):
-    summary = TextField(300)
+    pushback = serializers.ListField(child=PushbackSerializer(), max_length=8)
+    concerns = serializers.ListField(child=ConcernSerializer(), max_length=4)
+    selfPayDiscountPct = serializers.IntegerField(min_value=0, max_value=60, required=False)
+
+    def validate_concerns(self, concerns: list[dict[str, Any]]) -> list[dict[str, Any]]:
+        line_count = len(self.context["inputs"]["lines"])
+        if any(concern["lineIndex"] >= line_count for concern in concerns):
+            raise serializers.ValidationError(
+                f"Expected lineIndex values below {line_count}.", code="invalid_index"
+            )
+        return concerns
