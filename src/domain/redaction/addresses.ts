@@ -24,6 +24,9 @@ const BOX_PATTERN =
 const LABELLED_STREET_PATTERN =
   /\b(?:address|addr|street|live at|lives at)(?: is)?[ :\n]{1,3}(\d{1,6}[a-z]? [a-z][^\n,.:$]{2,40}?)(?=[\n,.]|$| [a-z]+:| and )/g;
 const LABELLED_ZIP_PATTERN = /\b(?:zip|postal)(?: ?code)?(?: is)?[ :\n]{1,3}(\d{5}(?:-\d{4})?)\b/g;
+const CITY_AND_STATE_PATTERN =
+  /^\.?(?:,| in) [a-z .'-]{3,24}, (?:(?:new|north|south|west|rhode) )?([a-z]+)(?=[.,\n]|$)/;
+const MAX_LOCALITY_LENGTH = 50;
 const ZIP_WORD_PATTERN = /^[\do]{5}(?:\d{4})?$/;
 const ZIP_EXTENSION_PATTERN = /^ ?- ?\d{4}\b/;
 const ADDRESS_GAP_PATTERN = /^\.?,? ?$|^-$|^'$/;
@@ -38,7 +41,11 @@ function findHouseNumberIndex(words: Word[], typeIndex: number, isTypeCertain: b
   for (let index = typeIndex - 1; index >= minIndex; index -= 1) {
     const word = words[index];
     if (!word || !/^\.? $|^[-']$/.test(words[index + 1]?.gap ?? '')) break;
-    if (index < typeIndex - 1 && isHouseNumber(word)) return index;
+    if (index < typeIndex - 1 && isHouseNumber(word)) {
+      const isHyphenated = word.gap === '-' && words[index - 1]?.wordClass === 'number';
+      return isHyphenated ? index - 1 : index;
+    }
+    if (word.wordClass === 'number' && !/^\d{1,3}(?:st|nd|rd|th)?$/.test(word.key)) break;
     if (word.wordClass === 'function' && word.key !== 'of') break;
     const isOrdinary = word.wordClass === 'common' || word.key === 'head';
     if (isOrdinary && !isTypeCertain && word.key !== 'main') break;
@@ -80,8 +87,10 @@ function findLeadingStreetIndex(words: Word[], cityIndex: number): number {
     const word = words[index];
     if (!word) break;
     if (isLineStart(word) || word.gap.includes(':')) {
-      return index < cityIndex - 1 && isHouseNumber(word) ? index : -1;
+      return isHouseNumber(word) && !isLineStart(words[index + 1]) ? index : -1;
     }
+    if (index === cityIndex - 1 && isHouseNumber(word) && words[cityIndex]?.gap === ' ')
+      return index;
     if (/[$/]|^\.$/.test(word.gap) && word.wordClass === 'number') break;
   }
   return -1;
@@ -115,6 +124,15 @@ function findLocalities(text: string, words: Word[], streetEnds: Set<number>): S
   return spans;
 }
 
+/** Finds `, Salem, Oregon` after a street, where no ZIP code marks the end of the address. */
+function findCitiesAfterStreets(text: string, streets: Span[]): Span[] {
+  return streets.flatMap(({ end }): Span[] => {
+    const match = CITY_AND_STATE_PATTERN.exec(text.slice(end, end + MAX_LOCALITY_LENGTH));
+    if (!match || !isState(match[1] ?? '')) return [];
+    return [{ start: end, end: end + match[0].length, kind: 'ADDRESS' }];
+  });
+}
+
 /** Finds street addresses, post office boxes and localities, in text order. */
 export function findAddresses({ lowerCaseText: text }: NormalizedText, words: Word[]): Span[] {
   const streets = [
@@ -125,6 +143,7 @@ export function findAddresses({ lowerCaseText: text }: NormalizedText, words: Wo
   return mergeSpans([
     ...streets,
     ...findLocalities(text, words, new Set(streets.map((street) => street.end))),
+    ...findCitiesAfterStreets(text, streets),
     ...findPatternSpans(text, LABELLED_ZIP_PATTERN, 'ADDRESS'),
   ]);
 }

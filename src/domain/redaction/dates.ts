@@ -28,12 +28,12 @@ const LABELLED_BIRTH_DATE_PATTERN = new RegExp(
     `(${DATE_SOURCE}|\\d\\d? \\d\\d? \\d{4}|\\d{6,8}|\\d\\d?/\\d{1,4}|${MONTH} \\d{1,4}|\\d{4}\\b)`,
   'g',
 );
-/** No claim that can still be disputed has a service date in the 1900s. */
-const LAST_CENTURY_DATE_PATTERN = new RegExp(`\\b${buildDateSource('19\\d\\d')}`, 'g');
+/** No claim that can still be disputed has a service date before 2010. */
+const OLD_DATE_PATTERN = new RegExp(`\\b${buildDateSource('(?:19\\d|200)\\d')}`, 'g');
 
 export function findBirthDates({ lowerCaseText: text }: NormalizedText): Span[] {
   return [
     ...findPatternSpans(text, LABELLED_BIRTH_DATE_PATTERN, 'BIRTH_DATE'),
-    ...findPatternSpans(text, LAST_CENTURY_DATE_PATTERN, 'BIRTH_DATE'),
+    ...findPatternSpans(text, OLD_DATE_PATTERN, 'BIRTH_DATE'),
   ];
 }

@@ -24,9 +24,11 @@ const NUMBER_WORD = '(?:number|num|nbr|no\\b|[il1]\\.?d\\b|identification|#)';
 /** Space-separated groups, as in `LMH 882 410 573`, but not a following amount, date or count. */
 const TRAILING_GROUP =
   ' (?:\\d{2,4}|\\d[a-z\\d]{2,3}|[a-z]{1,2}\\d{1,2})(?![a-z\\d%]|[-/.,]\\d| (?:day|month|year|visit|unit|mg|of |jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec))';
-const VALUE = `(?:[a-z]{1,4} (?=\\d))?(?:[a-z]{1,8}[-*.]?)?\\d[a-z\\d]{0,30}(?:(?:[-_*]| - )[a-z]{0,8}\\d[a-z\\d]{0,30}|-[a-z]{1,4}\\b){0,6}(?:${TRAILING_GROUP}){0,4}`;
+/** A group as long as a procedure code counts only where it ends the field. */
+const FINAL_GROUP = ' \\d{5,9}(?= ?(?:[\\n|]|[.,](?!\\d)|$|[a-z ]{2,20}[:#]))';
+const VALUE = `(?:[a-z]{1,4} (?=\\d))?(?:[a-z]{1,8}[-*/]){0,2}[a-z]{0,8}\\d[a-z\\d]{0,30}(?:(?:[-_*/]| - )[a-z]{0,8}\\d[a-z\\d]{0,30}|\\.\\d{3,8}|-[a-z]{1,4}\\b){0,6}(?:${TRAILING_GROUP}){0,4}(?:${FINAL_GROUP})?`;
 const LABELLED_ID_PATTERN = new RegExp(
-  `(?:\\b(${ID_LABEL_SOURCE})\\.?|\\b(?=${NUMBER_WORD})|(?=#))` +
+  `(?:\\b(?=[a-z1])(?:(${ID_LABEL_SOURCE})\\.?|(?=${NUMBER_WORD}))|(?=#))` +
     `((?:[ \\n]?${NUMBER_WORD}\\.?){0,2}(?: is| was)?[ \\n:#|=(-]{0,4})(${VALUE})`,
   'g',
 );
@@ -36,8 +38,8 @@ const NON_PREFIX_PATTERN =
 const CODE_LABEL_PATTERN = /(?:code|cpt|hcpcs|icd|ndc|drg|procedure|rev|form|line|item) ?$/;
 const GROUP_THERAPY_CODE_PATTERN = /^(?:9085\d|90849|97150|92508)$/;
 
-const CANDIDATE_PATTERN = /\b[a-z]{0,12}-?\d[a-z\d]*(?:-[a-z\d]+)*/g;
-const MIN_UNLABELLED_LENGTH = 7;
+/** At least seven characters, one of them a digit. */
+const CANDIDATE_PATTERN = /\b(?=[a-z\d-]{7})[a-z]{0,12}-?\d[a-z\d]*(?:-[a-z\d]+)*/g;
 const MIN_UNLABELLED_DIGIT_COUNT = 5;
 const PROCEDURE_CODE = '(?:cpt|hcpcs)?-?[a-z\\d]\\d{3}[a-z\\d](?:-?[a-z][a-z\\d]|-\\d\\d?){0,3}';
 /** Long digit strings that carry meaning rather than identity. */
@@ -56,6 +58,7 @@ const MEANINGFUL_NUMBER_PATTERN = new RegExp(
   ].join('|')})$`,
 );
 const MEDICARE_NUMBER_PATTERN = /\b\d[a-z][a-z\d]\d[ -]?[a-z][a-z\d]\d[ -]?[a-z]{2}\d\d\b/g;
+const LINE_ITEM_PATTERN = /[a-z\d]\d{3,4}(?:-\w\w)?[ \n|-]{1,3}[a-z][^:$]{1,60}?(?:\$|\d\.\d\d)/y;
 const DATE_PREFIX_PATTERN = new RegExp(`^${DATE_SOURCE}(?![a-z-])`);
 
 function getLabelKind(label: string): IdentifierKind {
@@ -68,6 +71,12 @@ export function isQuantity(text: string, { start, end }: Span): boolean {
   return /\$ ?$|\d[.,/]$/.test(before) || /^(?:[.,/][\do]|%)/.test(text.slice(end, end + 2));
 }
 
+/** Whether a procedure code, a description and an amount start at `index`. */
+export function isLineItem(text: string, index: number): boolean {
+  LINE_ITEM_PATTERN.lastIndex = index;
+  return LINE_ITEM_PATTERN.test(text);
+}
+
 function isLabelledId(text: string, match: RegExpExecArray): boolean {
   const { 1: label, 2: separator = '', 3: value = '', index } = match;
   if (NON_PREFIX_PATTERN.test(value) || DATE_PREFIX_PATTERN.test(value)) return false;
@@ -76,6 +85,9 @@ function isLabelledId(text: string, match: RegExpExecArray): boolean {
   }
   if (value.length < 3) return false;
   if (/[a-z:#]/.test(separator)) return true;
+  if (separator.includes('\n') && isLineItem(text, index + match[0].length - value.length)) {
+    return false;
+  }
   // Nothing but a space follows the label, as in prose: `my claim 2026`, `group 90853`.
   return value.length >= 4 && !/^20\d\d$/.test(value) && !GROUP_THERAPY_CODE_PATTERN.test(value);
 }
@@ -88,7 +100,6 @@ function findLabelledIds(text: string): Span[] {
 
 function isUnlabelledId(value: string): boolean {
   return (
-    value.length >= MIN_UNLABELLED_LENGTH &&
     value.replace(/\D/g, '').length >= MIN_UNLABELLED_DIGIT_COUNT &&
     !MEANINGFUL_NUMBER_PATTERN.test(value)
   );

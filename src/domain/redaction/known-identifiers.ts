@@ -1,4 +1,5 @@
 import type { Profile } from '../profile';
+import { isDistinctive } from './lexicon/classify-word';
 import { LETTER, normalizeText, type NormalizedText } from './normalize';
 import type { IdentifierKind } from './placeholders';
 import { getMatchSpan, type Span } from './span';
@@ -63,9 +64,9 @@ function splitAddress(address: string): string[] {
 }
 
 /** A plan named `Medicare` or `2027` identifies nobody, and its alias would corrupt the text. */
-function isDistinctive(planName: string): boolean {
+function isReplaceable(planName: string): boolean {
   const words = splitWords(normalizeText(planName).text);
-  return words.length > 1 || ['unknown', 'given'].includes(words[0]?.wordClass ?? '');
+  return words.length > 1 || words.some(({ wordClass }) => isDistinctive(wordClass));
 }
 
 /** Compiles the known values. The single words of a name are left to `findNameWords`. */
@@ -74,7 +75,7 @@ export function compileKnownValues(known: KnownIdentifiers): KnownValue[] {
   const { names = [], hiddenWords = [], replacements = {} } = known;
   return [
     ...Object.entries(replacements)
-      .filter(([name]) => isDistinctive(name))
+      .filter(([name]) => isReplaceable(name))
       .flatMap(([name, alias]) => compilePhrase(name, 'HIDDEN', alias)),
     ...names
       .filter((name) => getWordKeys(name).length > 1)

@@ -13,16 +13,20 @@ export const GENERATION_SUFFIXES = new Set(['jr', 'sr', 'ii', 'iii', 'iv']);
 /** Vietnamese, Chinese and Korean names that are spelled like English function words. */
 const FUNCTION_WORD_NAMES = new Set(['an', 'do', 'he', 'her', 'my', 'no', 'so', 'to', 'you']);
 
-function canBeNameWord(word: Word, cue: NameCue | undefined): boolean {
-  if (word.wordClass === 'number') return false;
-  if (!isVocabulary(word.wordClass)) return true;
-  return cue === 'person' && word.letterCase !== 'lower' && FUNCTION_WORD_NAMES.has(word.key);
+function canBeNameWord({ wordClass }: Word): boolean {
+  return wordClass !== 'number' && !isVocabulary(wordClass);
+}
+
+/** After a cue, `Do` in `Minh Do` is a name if it is capitalized or ends the clause. */
+function isFunctionWordName(word: Word, next: Word | undefined): boolean {
+  if (!FUNCTION_WORD_NAMES.has(word.key) || word.gap.includes(',')) return false;
+  return word.letterCase === 'title' || (next?.gap !== ' ' && !next?.gap.includes(':'));
 }
 
 function isJoined(first: Word, previous: Word, word: Word): boolean {
   if (word.gap === ' ' || word.gap === '-') return true;
   if (word.gap === '. ' || word.gap === '.') {
-    return previous.wordClass === 'initial' || previous.key === 'st';
+    return previous.wordClass === 'initial' || previous.key === 'st' || previous.key === 'ma';
   }
   // `OKONKWO, ADAEZE`
   return /^ ?, ?$/.test(word.gap) && word.letterCase === first.letterCase;
@@ -50,7 +54,8 @@ function findCandidateEnd(words: Word[], startIndex: number, cues: Map<number, N
   let hasComma = false;
   for (; endIndex - startIndex < MAX_NAME_WORD_COUNT; endIndex += 1) {
     const word = words[endIndex];
-    if (!word || !canBeNameWord(word, cue) || cues.has(word.start)) break;
+    if (!word || cues.has(word.start)) break;
+    if (!canBeNameWord(word) && !(cue && isFunctionWordName(word, words[endIndex + 1]))) break;
     if (!isJoined(first, previous, word) || !hasMatchingCase(first, word)) break;
     if (word.gap.includes(',')) {
       if (hasComma || cue === 'prose') break;
@@ -68,7 +73,11 @@ export function findNameCandidates(words: Word[], cues: Map<number, NameCue>): N
   words.forEach((word, startIndex) => {
     if (startIndex < endIndex || word.wordClass === 'number') return;
     const cue = cues.get(word.start);
-    if (!canBeNameWord(word, cue)) return;
+    if (
+      !canBeNameWord(word) &&
+      !(cue === 'person' && isFunctionWordName(word, words[startIndex + 1]))
+    )
+      return;
     const isArticleOrPronoun = word.key === 'a' || word.key === 'i' || word.gap === "'";
     if (isArticleOrPronoun && words[startIndex + 1]?.gap !== '. ') return;
     endIndex = findCandidateEnd(words, startIndex, cues);

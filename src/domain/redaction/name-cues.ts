@@ -2,16 +2,18 @@
  * What the text before a word says about it.
  * - `person`: a form label or title; whatever follows is a name.
  * - `party`: a label or greeting that a person or an organization follows.
+ * - `subject`: a label that a person, a drug or a service follows.
  * - `prose`: an introduction in a sentence, which ordinary words follow just as often.
  */
-export type NameCue = 'person' | 'party' | 'prose';
+const NAME_CUES = ['person', 'party', 'subject', 'prose'] as const;
+export type NameCue = (typeof NAME_CUES)[number];
 
 const PERSON_ROLE =
-  'pat[il1]ent|pt|(?:m|rn)e(?:m|rn)ber|subscriber|insured|guarantor|enrollee|beneficiary|claimant|policy ?holder|(?:card|account) ?holder|dependent|employee|customer|client|spouse|parent|guardian|child|responsible party';
+  'pat[il1]ent|pt|(?:m|rn)e(?:m|rn)ber|subscriber|insured|guarantor|enrollee|beneficiary|claimant|policy ?holder|(?:card|account) ?holder|dependent|employee|customer|client|spouse|parent|guardian|child|responsible party|person';
 const PARTY_ROLE =
-  'provider|physician|doctor|surgeon|therapist|prescriber|clinician|attending|pcp|reviewer|director|representative|rep|agent|contact|manager|payee|signature|signed|attn|attention|cc|re|to|from|for|by';
+  'provider|physician|doctor|surgeon|therapist|prescriber|clinician|attending|pcp|reviewer|director|representative|rep|agent|contact|manager|payee|signature|signed|attn|attention|cc|by|prepared for|bill to';
 const RELATION =
-  'son|daughter|child|kid|baby|teen(?:ager)?|wife|husband|spouse|partner|fiancee?|(?:boy|girl)?friend|mother|father|mom|dad|brother|sister|aunt|uncle|niece|nephew|cousin|(?:grand|step)(?:son|daughter|child|mother|father|ma|pa)|year[ -]old|dependent|representative|caregiver|doctor|therapist|counselor|psychiatrist|surgeon|nurse|manager|agent';
+  'son|daughter|child|kid|baby|teen(?:ager)?|wife|husband|spouse|partner|fiancee?|(?:boy|girl)?friend|mother|father|mom|dad|brother|sister|aunt|uncle|niece|nephew|cousin|(?:grand|step)(?:son|daughter|child|mother|father|ma|pa)|year[ -]old|dependent|representative|caregiver|doctor|therapist|counselor|psychiatrist|prescriber|physician|surgeon|nurse|manager|agent';
 const NAME_LABEL = `(?:${PERSON_ROLE}|first|last|middle|full)(?:'?s|\\(s\\))? ?na(?:m|rn)e|name of (?:${PERSON_ROLE})`;
 const LABEL_END = '(?: ?\\([a-z ,.]{1,24}\\))? ?[:;|\\n][ \\n|]{0,3}';
 
@@ -20,31 +22,31 @@ const CUE_SOURCES: Record<NameCue, string[]> = {
     `(?:${NAME_LABEL})(?:${LABEL_END}|[ -]{1,3})`,
     `(?:${PERSON_ROLE})(?:\\(s\\))? ?:[ \\n|]{0,3}`,
     '(?:mr|mrs|ms|mx|miss|dr)(?:\\. ?| )',
-    "(?:my|his|her|their|[a-z]+'s) (?:full |first |last )?name(?: is|'s) ",
+    // `s` is the end of a possessive, as in `my son's name is`.
+    "(?:my|his|her|their|s) (?:full |first |last )?name(?: is|'s) ",
     '(?:guardians?|parents?|estate|behalf) of:?[ \\n]',
   ],
   party: [
     `(?:${PARTY_ROLE})(?: name)? ?:[ \\n|]{0,3}`,
     `(?:${PERSON_ROLE}|provider|physician) ?(?:[\\n|-][ |]{0,2})`,
     `na(?:m|rn)e${LABEL_END}`,
-    'dear,?[ \\n]',
+    'dear,?[ \\n]|hi |hello ',
+    '(?:spoke|talked) (?:with|to) ',
+    '(?:signed|reviewed|ordered|referred|seen|performed) by ',
     '(?:sincerely|regards|respectfully|cordially|truly|yours|thanks|thank you|best)(?:,[ \\n]|\\n)',
-    '(?:c/o|s/|attn\\.?|prepared for|statement for|bill to) ',
+    '(?:c/o|s/|attn\\.?|prepared for|statement for|bill to|ship to) ',
   ],
+  subject: ['(?:re|to|from|for) ?:[ \\n]?'],
   prose: [
     `(?:${RELATION})(?:,| is| named| called)? \\(?`,
     `(?:${PERSON_ROLE})(?: is)? `,
-    "(?:i am|i'?m|this is|hi|hello),? ",
-    '(?:spoke|talked|speak|talk) (?:with|to) ',
-    '(?:signed|reviewed|ordered|referred|seen|treated|performed) by ',
+    "(?:i am|i'?m|this is) |(?:hi|hello), ",
     '(?:provided|rendered|addressed) to ',
   ],
 };
 
-const CUE_PATTERN = new RegExp(
-  `\\b(?:(${CUE_SOURCES.person.join('|')})|(${CUE_SOURCES.party.join('|')})|${CUE_SOURCES.prose.join('|')})`,
-  'g',
-);
+const CUE_GROUPS = NAME_CUES.map((cue) => `(${CUE_SOURCES[cue].join('|')})`);
+const CUE_PATTERN = new RegExp(`\\b(?=[a-z])(?:${CUE_GROUPS.join('|')})`, 'g');
 /** `Plan name:` and `Drug name:` label things, not people. */
 const THING_PATTERN =
   /(?:plan|drug|medication|brand|generic|group|test|procedure|service|product|insurance|insurer|company|facility|pharmacy|payer|network) $/;
@@ -55,11 +57,12 @@ const ABBREVIATION_PATTERN = /^(?:MS|MR|DR)\.? ?[A-Z]?[a-z]/;
 export function findNameCues(text: string, lowerCaseText: string): Map<number, NameCue> {
   const cues = new Map<number, NameCue>();
   for (const match of lowerCaseText.matchAll(CUE_PATTERN)) {
-    const { 0: cueText, 1: personCue, 2: partyCue, index } = match;
+    const { 0: cueText, index } = match;
     const before = lowerCaseText.slice(Math.max(0, index - 12), index);
     if (cueText.startsWith('na') && THING_PATTERN.test(before)) continue;
     if (ABBREVIATION_PATTERN.test(text.slice(index, index + 6))) continue;
-    cues.set(index + cueText.length, personCue ? 'person' : partyCue ? 'party' : 'prose');
+    const cue = NAME_CUES.find((_cue, groupIndex) => match[groupIndex + 1] !== undefined);
+    if (cue) cues.set(index + cueText.length, cue);
   }
   return cues;
 }

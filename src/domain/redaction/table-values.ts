@@ -1,18 +1,19 @@
 import { BIRTH_LABEL_SOURCE, DATE_SOURCE } from './dates';
-import { ID_LABEL_SOURCE, isQuantity } from './id-numbers';
+import { ID_LABEL_SOURCE, isLineItem, isQuantity } from './id-numbers';
 import type { NormalizedText } from './normalize';
 import { getMatchSpan, type Span } from './span';
 
 const MAX_HEADING_LINE_COUNT = 8;
 const MAX_HEADING_LENGTH = 120;
 const ID_HEADING_PATTERN = new RegExp(
-  `\\b(?:${ID_LABEL_SOURCE}) ?(?:number|no\\b|id\\b|#|:)|\\b(?:group|mrn|account|id)\\b`,
+  `\\b(?:${ID_LABEL_SOURCE}) ?(?:number|no\\b|id\\b|#|:?$)|\\b(?:mrn|id)\\b`,
+  'm',
 );
 const BIRTH_HEADING_PATTERN = new RegExp(`${BIRTH_LABEL_SOURCE}\\b`);
 const CODE_HEADING_PATTERN = /\b(?:code|cpt|hcpcs|procedure|description)\b/;
 const SENTENCE_PATTERN = /\b(?:the|is|are|we|i|my|was|to|for)\b/;
 const DATE_PATTERN = new RegExp(`\\b${DATE_SOURCE}`, 'g');
-const CELL_PATTERN = new RegExp(`${DATE_SOURCE}|\\b([a-z]*\\d[a-z\\d-]{3,})`, 'g');
+const CELL_PATTERN = new RegExp(`${DATE_SOURCE}|\\b([a-z]*-?\\d[a-z\\d-]{3,})`, 'g');
 
 /** Lines of labels, and the offset and text of as many following lines of values. */
 type Table = { heading: string; start: number; values: string };
@@ -36,7 +37,8 @@ function findTables(text: string): Table[] {
       if (firstLabelIndex >= 0) {
         const labelLines = headingLines.slice(firstLabelIndex);
         const values = lines.slice(index, index + labelLines.length).join('\n');
-        tables.push({ heading: labelLines.join('\n'), start, values });
+        if (!SENTENCE_PATTERN.test(line))
+          tables.push({ heading: labelLines.join('\n'), start, values });
       }
       headingLines = [];
     }
@@ -55,7 +57,7 @@ function findIdCells({ heading, values }: Table): Span[] {
   return Array.from(values.matchAll(CELL_PATTERN))
     .filter(({ 1: cell, index }) => cell && !/^20\d\d$/.test(cell) && !hasOwnLabel(values, index))
     .map((match) => getMatchSpan(match, 'ID'))
-    .filter((span) => !isQuantity(values, span));
+    .filter((span) => !isQuantity(values, span) && !isLineItem(values, span.start));
 }
 
 /** The birth date has the same position among the dates as its label has among the date labels. */

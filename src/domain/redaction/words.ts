@@ -43,3 +43,7 @@ export function splitWords(text: string): Word[] {
 export function isLineStart(word: Word | undefined): boolean {
   return word === undefined || word.gap.includes('\n');
 }
+
+export function isSentenceStart(word: Word): boolean {
+  return /[.?!\n]/.test(word.gap);
+}

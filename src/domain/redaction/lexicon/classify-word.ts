@@ -1,5 +1,5 @@
 import { FUNCTION_WORDS, GENERAL_WORDS, INSURANCE_WORDS, MEDICAL_WORDS } from './common-words';
-import { AMBIGUOUS_GIVEN_NAMES, AMBIGUOUS_SURNAMES, GIVEN_NAMES } from './name-words';
+import { AMBIGUOUS_GIVEN_NAMES, AMBIGUOUS_SURNAMES, GIVEN_NAMES, SURNAMES } from './name-words';
 
 export type WordClass =
   | 'function'
@@ -7,6 +7,7 @@ export type WordClass =
   | 'number'
   | 'initial'
   | 'given'
+  | 'surname'
   | 'ambiguousGiven'
   | 'ambiguousSurname'
   | 'unknown';
@@ -16,7 +17,7 @@ const MIN_STEM_LENGTH = 3;
 const CONTRACTION_PATTERN = /'(?:t|m|d|ve|ll|re)$/;
 /** Endings of medical terms, generic drug names and abstract nouns. */
 const TECHNICAL_SUFFIX_PATTERN =
-  /(?:tomy|scop(?:y|ic)|plasty|graph(?:y|ic)|[dilmo]ogram|itis|[oya]sis|emia|algia|plasia|olog(?:y|ist)|opathy|therapy|centesis|tripsy|[iu]mab|nib|[aio]pril|sartan|statin|olol|azole|cillin|m[iy]cin|cycline|floxacin|etine|faxine|[ai]pine|idine|formin|[ua]tide|flozin|gliptin|[sd]one|opram|ze?pam|zolam|[sz]ide|phrine|xaban|triptan|vir|[st]ions?|ments?|ical|ility|ness|[at]tive|able)$/;
+  /(?:tomy|scop(?:y|ic)|plasty|graph(?:y|ic)|[dilmo]ogram|itis|[oya]sis|emia|algia|plasia|olog(?:y|ist)|opathy|therapy|metry|hamine|ated|centesis|tripsy|[iu]mab|nib|[aio]pril|sartan|statin|olol|azole|cillin|m[iy]cin|cycline|floxacin|etine|faxine|[ai]pine|idine|formin|[ua]tide|flozin|gliptin|[sd]one|opram|ze?pam|zolam|[sz]ide|phrine|xaban|triptan|vir|[st]ions?|ments?|ical|ility|ness|[at]tive|able)$/;
 const MIN_TECHNICAL_LENGTH = 7;
 /** A scan turns a letter of a word into 0, 1 or 5, as in `Bish0p`. */
 const MISREAD_WORD_PATTERN = /^[a-z]+[015][a-z]+$|^[015][a-z]{4,}$/;
@@ -25,6 +26,7 @@ const WORD_LISTS: [string, WordClass][] = [
   [FUNCTION_WORDS, 'function'],
   [`${GENERAL_WORDS} ${INSURANCE_WORDS} ${MEDICAL_WORDS}`, 'common'],
   [GIVEN_NAMES, 'given'],
+  [SURNAMES, 'surname'],
   [AMBIGUOUS_GIVEN_NAMES, 'ambiguousGiven'],
   [AMBIGUOUS_SURNAMES, 'ambiguousSurname'],
 ];
@@ -51,6 +53,11 @@ export function classifyWord(word: string): WordClass {
   if (CONTRACTION_PATTERN.test(word)) return 'function';
   const isTechnical = word.length >= MIN_TECHNICAL_LENGTH && TECHNICAL_SUFFIX_PATTERN.test(word);
   return isTechnical || isInflectedCommonWord(word) ? 'common' : 'unknown';
+}
+
+/** Whether a word of this class has no meaning other than, possibly, a name. */
+export function isDistinctive(wordClass: WordClass): boolean {
+  return wordClass === 'given' || wordClass === 'surname' || wordClass === 'unknown';
 }
 
 /** Whether a word of this class is ordinary language, and so not part of a name or street. */

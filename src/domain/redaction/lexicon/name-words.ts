@@ -74,6 +74,27 @@ export const GIVEN_NAMES = `
   yvonne zach zachary zainab zara zoe zoey
 `;
 
+/** Surnames that are frequent in the US and are not ordinary words. */
+export const SURNAMES = `
+  acosta adams aguilar alvarez anderson armstrong banerjee barnes bennett bryant butler campbell
+  carpenter carroll castillo castro chang chavez choi chung clark cohen coleman collins contreras
+  cooper cox crawford cruz cunningham davis delgado desai diaz dixon dominguez duncan dunn edwards
+  ellis espinoza estrada evans ferguson fernandez figueroa flores foster freeman garcia gardner
+  garza gibson goldberg gomez gonzales gonzalez griffin guerrero gupta gutierrez guzman hamilton
+  hansen hanson harris harrison hart hawkins hayes henderson hernandez herrera hicks hoffman
+  holmes huang hughes huynh jacobs jenkins jensen jimenez johnson johnston jones kaplan kaur
+  kennedy khan kowalski kumar larson lin liu lopez maldonado marquez marshall martinez mcdonald
+  medina mejia mendez mendoza meyer miller moore morales moreno morris munoz murphy murray myers
+  nakamura nguyen nichols nunez o'brien o'connor okafor olson ortega ortiz owens palmer parker
+  patel patterson payne pena perez perkins perry peters peterson pham phillips pierce porter
+  powell rahman ramirez ramos reddy reyes reynolds richards richardson rios rivera roberts
+  robertson robinson rodriguez rogers rojas romero ruiz salazar sanchez sanders sandoval santos
+  schmidt schneider schultz schwartz shah sharma shaw silva simmons simpson singh smith snyder
+  soto stephens stevens stewart sullivan suzuki tanaka thompson torres tran tucker turner valdez
+  vargas vasquez vazquez vega wagner wang watkins watson weaver webb weber wheeler williams willis
+  wilson wong wright yang zhang zhao zhou
+`;
+
 /** Given names that are also ordinary words or abbreviations. */
 export const AMBIGUOUS_GIVEN_NAMES = `
   al amber angel april art august autumn barb bill bob brook bud carol chance chase chip christian
