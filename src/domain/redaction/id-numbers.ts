@@ -53,6 +53,7 @@ const MEANINGFUL_NUMBER_PATTERN = new RegExp(
     '\\d{4,5}-\\d{3,4}-\\d\\d?', // national drug code
     '\\d{1,4}0-\\d{1,4}0|20\\d\\d-20\\d\\d', // range of amounts or years
     '\\d{1,3}0{5}', // round amount
+    '\\d{3,4}[a-z]{1,2}-\\d{1,3}[a-z]?', // section of the US Code
     '[\\d-]+(?:mc?g|iu|ml|units?)', // dose
     '\\d{5}-?[a-z]{3,}(?:-[a-z]+)*', // code joined to its description
   ].join('|')})$`,
