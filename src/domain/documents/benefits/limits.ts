@@ -1,0 +1,164 @@
+import { findAmounts } from '../text/amounts';
+
+/** The amounts of one limit: a deductible or an out-of-pocket maximum. */
+export type LimitAmounts = {
+  individualCents?: number;
+  familyCents?: number;
+  outOfNetworkCents?: number;
+};
+
+type Marker = { index: number; isSecond: boolean };
+
+const OUT_OF_POCKET = String.raw`out[- ]{0,2}of[- ]{0,2}pocket`;
+const TIER_PATTERN =
+  /(family|families)|individual|person|single|self[- ]?only|employee[- ]only|(?:per|each) ?member/g;
+const NETWORK_PATTERN =
+  /(out[- ]{0,2}of[- ]{0,2}network|non[- ]{0,2}(?:network|participating|preferred|plan|ppo)|\boon\b)|network|participating|preferred|plan ?providers?/g;
+const SEGMENT_END_PATTERN = new RegExp(
+  String.raw`are ?there|what ?is ?(?:not|the)|is ?there|will ?you|generally|\n.{0,30}(?:deductible(?!\?)|${OUT_OF_POCKET}|\boop\b|coinsurance|copay|premium|visit|\bmet\b|remaining|applied|drug|hsa)`,
+);
+const UNRELATED_LINE_PATTERN =
+  /\b(?:met|remaining|applied|toward|ytd|drugs?|rx|pharmacy|prescription|dental|other|specific|after|before|not included)\b/;
+const SEGMENT_LENGTH = 320;
+const MAX_MENTIONS = 40;
+
+export const DEDUCTIBLE_PATTERNS = {
+  question: /what ?is ?the ?overall(?:\s?deductible\??)?/,
+  label: /deductibles?/g,
+};
+export const OOP_MAX_PATTERNS = {
+  question: new RegExp(
+    String.raw`(?:what ?is ?the|is ?there ?an)\s?out[- ]{0,2}of[-\s]{0,2}(?:pocket)?(?:\s?limit)?(?:\s?(?:for\s?this\s?plan|on\s?my\s?expenses)\??)?`,
+  ),
+  label: new RegExp(
+    String.raw`${OUT_OF_POCKET} ?(?:max\w*|limit)|max\w*\.? ${OUT_OF_POCKET}|\boop ?(?:max\w*|limit)|\bmoop\b`,
+    'g',
+  ),
+};
+
+function findMarkers(text: string, pattern: RegExp): Marker[] {
+  return [...text.matchAll(pattern)].map((match) => ({
+    index: match.index,
+    isSecond: match[1] !== undefined,
+  }));
+}
+
+/**
+ * Returns, for the amount at each of `indexes`, whether it is the second kind: family, or out of
+ * network. Markers may precede their amounts, follow them, or head them as columns.
+ */
+function assignMarkers(indexes: number[], markers: Marker[]): (boolean | undefined)[] {
+  const leading = markers.filter(({ index }) => index < indexes[0]!);
+  const isColumns = leading.length === 2 && leading[0]!.isSecond !== leading[1]!.isSecond;
+  return indexes.map((amountIndex, position) => {
+    if (isColumns) return leading[position % 2]!.isSecond;
+    if (leading.length > 0)
+      return markers.filter(({ index }) => index < amountIndex).pop()?.isSecond;
+    return markers.find(({ index }) => index > amountIndex)?.isSecond;
+  });
+}
+
+/** `heading` is the line of column headings above the segment, if there is one. */
+function readSegment(segment: string, heading: string): LimitAmounts {
+  // In "$640 of $1,500", only the second amount is the limit.
+  const amounts = findAmounts(segment).filter(
+    ({ endIndex }) =>
+      !/^ (?:(?:met )?of|met|remaining|left|applied)\b/.test(
+        segment.slice(endIndex, endIndex + 12),
+      ),
+  );
+  if (amounts.length === 0)
+    return /^[\s:?]*(?:none|no deductible)\b/.test(segment.replace(/^.*?deductible/, ''))
+      ? { individualCents: 0 }
+      : {};
+  const indexes = amounts.map(({ startIndex }) => startIndex);
+  const assign = (pattern: RegExp): (boolean | undefined)[] => {
+    const own = findMarkers(segment, pattern);
+    const headed = findMarkers(heading, pattern).map((marker) => ({ ...marker, index: -1 }));
+    return assignMarkers(indexes, own.length > 0 ? own : headed);
+  };
+  const isFamily = assign(TIER_PATTERN);
+  let isOutOfNetwork = assign(NETWORK_PATTERN);
+  // Two network columns that each hold an individual and a family amount.
+  if (
+    amounts.length === 4 &&
+    isOutOfNetwork[0] !== isOutOfNetwork[1] &&
+    isFamily[0] !== isFamily[1]
+  ) {
+    isOutOfNetwork = [0, 0, 1, 1].map((column) => isOutOfNetwork[column]);
+  }
+  const findCents = (family: boolean, outOfNetwork: boolean): number | undefined => {
+    const cents = amounts.find(
+      (_, index) =>
+        Boolean(isFamily[index]) === family && Boolean(isOutOfNetwork[index]) === outOfNetwork,
+    )?.cents;
+    return cents === undefined ? undefined : Math.abs(cents);
+  };
+  return {
+    individualCents: findCents(false, false),
+    familyCents: findCents(true, false),
+    outOfNetworkCents: findCents(false, true),
+  };
+}
+
+function cutSegment(text: string, startIndex: number, labelEndIndex: number): string {
+  const rest = text.slice(labelEndIndex, labelEndIndex + SEGMENT_LENGTH);
+  const endIndex = rest.search(SEGMENT_END_PATTERN);
+  return text.slice(startIndex, labelEndIndex) + (endIndex < 0 ? rest : rest.slice(0, endIndex));
+}
+
+/** Returns the nearest line above `index` that has only network or tier headings. */
+function findHeading(text: string, index: number): string {
+  const lines = text
+    .slice(Math.max(0, index - 600), index)
+    .split('\n')
+    .reverse();
+  return (
+    lines.find(
+      (line) => line.length < 90 && !/\d|\.$/.test(line) && /network|individual.*family/.test(line),
+    ) ?? ''
+  );
+}
+
+/** Reads one limit from lower-case `text`: from the federal form's question, or else its labels. */
+export function readLimit(text: string, patterns: typeof DEDUCTIBLE_PATTERNS): LimitAmounts {
+  const question = patterns.question.exec(text);
+  if (question) {
+    const endIndex = question.index + question[0].length;
+    return readSegment(cutSegment(text, endIndex, endIndex), '');
+  }
+  // On an EOB, a bare "Deductible" is this claim's part of it.
+  const isClaim = /\bclaim (?:number|no|id|#)|explanation of benefits/.test(text);
+  const limit: LimitAmounts = {};
+  for (const match of [...text.matchAll(patterns.label)].slice(0, MAX_MENTIONS)) {
+    const endIndex = match.index + match[0].length;
+    const before = text
+      .slice(Math.max(0, match.index - 60), match.index)
+      .split(/\n|[.;,] /)
+      .pop()!;
+    const isAmountFirst =
+      /\$[\d,.]+ (?:[a-z-]+ ){0,2}$/.test(before) &&
+      !/^:? ?\$/.test(text.slice(endIndex, endIndex + 3));
+    const prefix = isAmountFirst
+      ? before.slice(before.lastIndexOf('$'))
+      : before.replace(/^.*\d/, '');
+    const segment = isAmountFirst
+      ? prefix
+      : cutSegment(text, match.index - prefix.length, endIndex).split(
+          new RegExp(String.raw`(?<=\d[^\n]{0,60})(?:deductible|${OUT_OF_POCKET}|\. )`),
+        )[0]!;
+    const label = segment.split(/\$|\n/)[0]!;
+    const isYearly = /annual|year|overall|individual|family|pocket|oop/.test(label);
+    if (
+      UNRELATED_LINE_PATTERN.test(label) ||
+      (isClaim && !isYearly) ||
+      (!isAmountFirst && /\d%|copay/.test(label))
+    )
+      continue;
+    const found = readSegment(segment, findHeading(text, match.index - before.length));
+    limit.individualCents ??= found.individualCents;
+    limit.familyCents ??= found.familyCents;
+    limit.outOfNetworkCents ??= found.outOfNetworkCents;
+  }
+  return limit;
+}

@@ -1,0 +1,98 @@
+import { isCalendarDate, type CalendarDate } from '../../calendar-date';
+import { DATE_SOURCE } from '../text/dates';
+import { repairDigits } from '../text/ocr-repair';
+import type { Source } from '../text/source';
+
+export type AppealTerms = {
+  appealWindowDays?: number;
+  appealWindowMonths?: number;
+  appealDeadline?: CalendarDate;
+};
+
+type Candidate = AppealTerms & { rank: number };
+
+const NUMBERS_BY_WORD: Record<string, number> = {
+  four: 4,
+  six: 6,
+  twelve: 12,
+  thirty: 30,
+  'forty five': 45,
+  sixty: 60,
+  'sixty five': 65,
+  ninety: 90,
+  'hundred twenty': 120,
+  'hundred eighty': 180,
+};
+const TERM_PATTERN = new RegExp(
+  String.raw`\b(?:([1-9l][\dol]{0,2})\)?|(hundred (?:and )?(?:twenty|eighty)|forty[- ]five|sixty[- ]five|four|six|twelve|thirty|sixty|ninety))[\s-]?(?:calendar[\s-])?(day|month)s?\b|\b(?:by|before|than|until|deadline(?: is|:)?|due:?)\s(${DATE_SOURCE})`,
+  'g',
+);
+const APPEAL_PATTERN =
+  /appeal|reconsideration|redetermination|(?:request|ask for) (?:an? )?(?:\w+ )?review|disagree|dispute/;
+const FILING_PATTERN =
+  /\b(?:file|filed|submit\w*|request\w*|write|send|ask|received?|deadline|you have)\b/;
+/** The plan's time to answer, and windows for something other than the appeal. */
+const OTHER_WINDOW_PATTERN =
+  /\b(?:we|plan|insurer) (?:will|must|shall|have|has|usually|normally|generally)\b(?! (?:receive|get|accept))|\b(?:decid\w+|respon[ds]\w*|answer\w*|notif(?:y|ied)|resolved?|completed?|reviewed|processed|takes?|copies|copy|pay|payment due|resubmit\w*|corrected claim|peer|supply|lawsuit|civil action|continue|continuation|keep (?:getting|receiving|your)|extend\w*|extension|claims? (?:must|was|were))\b|decision (?:\w+ ){0,4}(?:within|in) ?$|decision will|decisions? (?:is|are) (?:made|issued)/;
+const LATER_LEVEL_PATTERN = /second[- ]level|level (?:2|two|ii)\b|second appeal/;
+const EXTERNAL_PATTERN = /external|independent|fair hearing|state hearing/;
+const CONTEXT_LENGTH = 200;
+const MAX_TERMS = 200;
+
+/** Ranks a window by its sentence: 0 is an appeal by name; undefined is not the user's window. */
+function rankContext(before: string, after: string): number | undefined {
+  const sentenceBefore = before
+    .split(/[.!?;]\s|\n[-•*]/)
+    .pop()!
+    .replace(/\n/g, ' ');
+  const sentenceAfter = after
+    .split(/[.!?;](?:\s|$)|\n[-•*]|\n[\w ]{1,30}:/)[0]!
+    .replace(/\n/g, ' ');
+  // In "you have 60 days to appeal, and we answer in 30 days", each window has its own clause.
+  const clause = sentenceBefore
+    .split(/,? (?:and|but) (?=we |you |the plan )|, (?=you |we )|: (?=you )/)
+    .pop()!;
+  const purpose = /^[^,]{0,60}? ?\bto (\w+(?: \w+){0,3})/.exec(sentenceAfter)?.[1] ?? '';
+  const sentence = `${sentenceBefore} ${sentenceAfter}`;
+  if (OTHER_WINDOW_PATTERN.test(clause) || OTHER_WINDOW_PATTERN.test(purpose)) return undefined;
+  if (
+    EXTERNAL_PATTERN.test(`${clause} ${purpose}`) ||
+    /^ (?:supply|trial|of (?:\w+ )?(?:therapy|treatment|care))/.test(after)
+  )
+    return undefined;
+  if (LATER_LEVEL_PATTERN.test(sentence) && !/first[- ]level/.test(clause)) return 2;
+  if (APPEAL_PATTERN.test(sentence)) return 0;
+  return FILING_PATTERN.test(sentence) && APPEAL_PATTERN.test(before) ? 1 : undefined;
+}
+
+function readTerm([, digits, words, unit, date]: RegExpMatchArray): AppealTerms {
+  if (date) return isCalendarDate(date) ? { appealDeadline: date } : {};
+  const count = digits
+    ? Number(repairDigits(digits))
+    : NUMBERS_BY_WORD[words!.replace(/-| and /, ' ')];
+  if (unit === 'month') return { appealWindowMonths: count };
+  return count && count >= 10 && count <= 730 ? { appealWindowDays: count } : {};
+}
+
+/** Finds the time that the user has to appeal, among the other deadlines that a notice prints. */
+export function findAppealTerms(source: Source): AppealTerms {
+  const text = source.text.toLowerCase();
+  if (!APPEAL_PATTERN.test(text)) return {};
+  const candidates: Candidate[] = [];
+  for (const match of [...text.matchAll(TERM_PATTERN)].slice(0, MAX_TERMS)) {
+    const endIndex = match.index + match[0].length;
+    const rank = rankContext(
+      text.slice(Math.max(0, match.index - CONTEXT_LENGTH), match.index) +
+        (match[4] ? match[0].slice(0, -10) : ''),
+      text.slice(endIndex, endIndex + CONTEXT_LENGTH),
+    );
+    if (rank !== undefined) candidates.push({ ...readTerm(match), rank });
+  }
+  candidates.sort((first, second) => first.rank - second.rank);
+  const window = candidates.find((term) => term.appealWindowDays ?? term.appealWindowMonths);
+  return {
+    appealWindowDays: window?.appealWindowDays,
+    appealWindowMonths: window?.appealWindowMonths,
+    appealDeadline: candidates.find((term) => term.appealDeadline)?.appealDeadline,
+  };
+}

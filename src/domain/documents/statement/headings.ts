@@ -1,0 +1,146 @@
+import type { SourceLine } from '../text/source';
+import { isLabelWord } from '../text/vocabulary';
+import { findRoles, splitWords, type Role } from './roles';
+
+export type Header = {
+  /** Each reading lists the roles of the amount columns, from left to right. */
+  readings: Role[][];
+  hasUnits: boolean;
+  /** False for a strip of totals, whose headings name only amounts. */
+  hasDescriptionColumn: boolean;
+};
+
+const MAX_HEADING_LENGTH = 300;
+const MAX_HEADING_LINES = 40;
+const DESCRIPTION_COLUMN_PATTERN =
+  /\b(?:desc\w*|services?|procedures?|proc|code|cpt|hcpcs|item|dos|drug|medication|treatment|activity|details?|(?<!due |statement )date)\b/;
+const COST_SHARE_ROLES: Role[] = ['copayCents', 'deductibleCents', 'coinsuranceCents'];
+
+/** True when `text` has no value in it and consists mostly of the words of headings. */
+export function isHeadingLine(text: string): boolean {
+  if (
+    text.length > MAX_HEADING_LENGTH ||
+    /\d\d(?!%)|: ?[a-z\d]|[a-z]{3}\.$(?<!amt\.|amts\.|adj\.|ins\.|resp\.)/i.test(text)
+  )
+    return false;
+  const words = splitWords(text).filter((word) => !/^\d/.test(word));
+  return words.length > 0 && words.filter(isLabelWord).length >= words.length * 0.7;
+}
+
+/** A generic word such as "Amount" is a column only when no other word names the charge. */
+function resolveGenericRoles(roles: Role[]): Role[] {
+  const specific = roles.filter((role) => role !== 'generic' && role !== 'ignored');
+  if (specific.includes('billedCents')) return specific;
+  const index = roles.indexOf('generic', roles.indexOf('unitPrice') + 1);
+  return roles.flatMap((role, roleIndex) => {
+    if (roleIndex === index) return ['billedCents' as const];
+    return role === 'generic' || role === 'ignored' ? [] : [role];
+  });
+}
+
+function removeRepeats(roles: Role[]): Role[] {
+  return roles.filter((role, index) => role !== roles[index - 1]);
+}
+
+/** Reads headings in running order. "Copay/Deductible" may head one column or two. */
+function readSequence(text: string): Role[][] {
+  const phrase = splitWords(text.replace(/ ?[/&+] ?/g, ' and ')).join(' ');
+  const matches = findRoles(phrase);
+  const merged: Role[] = [];
+  matches.forEach(({ role, startIndex }, index) => {
+    const previous = matches[index - 1];
+    const isJoined = previous && /^ (?:and|or) $/.test(phrase.slice(previous.endIndex, startIndex));
+    if (!isJoined) merged.push(role);
+    else merged[merged.length - 1] = COST_SHARE_ROLES.includes(role) ? 'costShare' : 'credit';
+  });
+  const separate = matches.map(({ role }) => role);
+  // In "Amount Due" or "Amount Paid", the generic word is part of the next heading.
+  const attached = matches
+    .filter(
+      ({ role, endIndex }, index) =>
+        role !== 'generic' || matches[index + 1]?.startIndex !== endIndex + 1,
+    )
+    .map(({ role }) => role);
+  const specific = separate.filter((role) => role !== 'generic');
+  return [attached, separate, merged, specific].flatMap((roles) => {
+    const resolved = resolveGenericRoles(roles);
+    return [resolved, removeRepeats(resolved)];
+  });
+}
+
+/** Reads one role from each cell. */
+function readCells(cells: string[]): Role[] {
+  return resolveGenericRoles(
+    cells.flatMap((cell) => {
+      const roles = findRoles(splitWords(cell).join(' ')).map(({ role }) => role);
+      return roles.find((role) => role !== 'generic') ?? roles.slice(0, 1);
+    }),
+  );
+}
+
+/** Joins the cells of wrapped headings that have the same index, counted from the right. */
+function joinByIndex(rows: string[][]): string[] {
+  const columnCount = Math.max(...rows.map((cells) => cells.length));
+  return Array.from({ length: columnCount }, (_, index) =>
+    rows.map((cells) => cells[index - columnCount + cells.length] ?? '').join(' '),
+  );
+}
+
+/** Joins the cells of fixed-width headings that overlap horizontally. */
+function joinByPosition(lines: SourceLine[]): string[] {
+  const cells = lines
+    .flatMap(({ layout }, lineIndex) =>
+      [...layout.matchAll(/\S+(?: \S+)*/g)].map((match) => ({
+        text: match[0],
+        start: match.index,
+        lineIndex,
+      })),
+    )
+    .sort((first, second) => first.start - second.start);
+  const columns: (typeof cells)[] = [];
+  let columnEnd = -1;
+  for (const cell of cells) {
+    if (cell.start >= columnEnd) columns.push([]);
+    columns[columns.length - 1]!.push(cell);
+    columnEnd = Math.max(columnEnd, cell.start + cell.text.length);
+  }
+  return columns.map((column) =>
+    column
+      .sort((first, second) => first.lineIndex - second.lineIndex)
+      .map((cell) => cell.text)
+      .join(' '),
+  );
+}
+
+function listReadings(lines: SourceLine[]): Role[][] {
+  const texts = lines.map((line) => line.text);
+  const isRuled = lines.every(({ layout }) => /[|\t]/.test(layout));
+  const isStacked = lines.length <= 3 && texts.every((text) => text.includes(' '));
+  const readings: Role[][] = [];
+  if (isRuled)
+    readings.push(readCells(joinByIndex(lines.map(({ layout }) => layout.split(/[|\t]/)))));
+  if (isStacked) readings.push(readCells(joinByPosition(lines)));
+  readings.push(readCells(texts), ...readSequence(texts.join(' ')));
+  if (isStacked && lines.length > 1) {
+    readings.push(readCells(joinByIndex(texts.map((text) => text.split(' ')))));
+  }
+  return readings;
+}
+
+/** Reads consecutive heading lines. Returns undefined when they do not head a table of amounts. */
+export function readHeader(headingLines: SourceLine[]): Header | undefined {
+  const lines = headingLines.slice(-MAX_HEADING_LINES);
+  const phrase = splitWords(lines.map((line) => line.text).join(' ')).join(' ');
+  // The first lines may be a title, such as "Claim details" or "Summary of charges".
+  const titleCounts = [0, 1, 2].filter((count) => count < lines.length);
+  const readingsByKey = new Map(
+    titleCounts
+      .flatMap((count) => listReadings(lines.slice(count)))
+      .map((roles) => [roles.join(), roles]),
+  );
+  const readings = [...readingsByKey.values()].filter((roles) => roles.length > 0);
+  const hasDescriptionColumn = DESCRIPTION_COLUMN_PATTERN.test(phrase);
+  const isTable = readings.some((roles) => new Set(roles).size > (hasDescriptionColumn ? 0 : 1));
+  if (!isTable) return undefined;
+  return { readings, hasDescriptionColumn, hasUnits: /\b(?:qty|quantity|units?)\b/.test(phrase) };
+}

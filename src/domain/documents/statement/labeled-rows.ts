@@ -1,0 +1,46 @@
+import { findProcedureCodes } from '../text/codes';
+import type { LabeledAmount, Row, StatementContent } from './read-rows';
+
+const SERVICE_LINE_PATTERN =
+  /^(?:\d{1,2}[.)] |(?:service|description|procedure|drug|medication|line|item)(?: \w+)?:)/i;
+
+/** Returns the lines of `leadText` that name a service. */
+function findServiceText(leadText: string): string {
+  return leadText
+    .split('\n')
+    .filter(
+      (line) =>
+        findProcedureCodes(line).length > 0 ||
+        (SERVICE_LINE_PATTERN.test(line) && !/^service date/i.test(line)),
+    )
+    .join('\n');
+}
+
+/**
+ * Builds rows from a statement that prints each service as a list of labeled amounts. A row starts
+ * at a service's name, and ends before a total or a label that it already has.
+ */
+export function groupLabeledRows({ rows, labeledAmounts }: StatementContent): StatementContent {
+  const labeledRows: Row[] = [];
+  const ungrouped: LabeledAmount[] = [];
+  let row: Row | undefined;
+  for (const labeled of labeledAmounts) {
+    const { amount, isTotal, sectionDate } = labeled;
+    const role = labeled.role === 'generic' ? 'billedCents' : labeled.role;
+    const text = role === 'billedCents' && !isTotal ? findServiceText(labeled.leadText) : '';
+    if (text) {
+      row = { cells: {}, amounts: [], text, noteText: '', continuationText: '', sectionDate };
+      labeledRows.push(row);
+    }
+    if (isTotal || row?.cells[role] || (!text && /summary|totals/i.test(labeled.leadText)))
+      row = undefined;
+    if (row && role !== 'amountDue') {
+      row.cells[role] = amount;
+      row.amounts.push(amount);
+    } else ungrouped.push(labeled);
+  }
+  const hasTable = rows.some(({ header }) => header);
+  return hasTable
+    ? { rows, labeledAmounts }
+    : { rows: [...rows, ...labeledRows], labeledAmounts: ungrouped };
+}

@@ -1,0 +1,109 @@
+import { findDueDate, findStatementDate } from '../claim-dates';
+import { readClaimFields } from '../claim-fields';
+import { classifyDenialCode, classifyDenialText } from '../denial/reason';
+import { readRemarks } from '../remarks';
+import type { Source } from '../text/source';
+import type { LineAmounts, ParsedStatement, Remark, StatementLine } from '../types';
+import { groupLabeledRows } from './labeled-rows';
+import { readRows } from './read-rows';
+import { reconcileTotals } from './reconcile';
+import { scanLines } from './scan-lines';
+import { selectServiceRows, type ServiceRow } from './select-rows';
+import { transposeColumns } from './transpose';
+
+const AMOUNT_KEYS: (keyof LineAmounts)[] = [
+  'billedCents',
+  'allowedCents',
+  'discountCents',
+  'planPaidCents',
+  'otherPaidCents',
+  'deductibleCents',
+  'copayCents',
+  'coinsuranceCents',
+  'notCoveredCents',
+  'youOweCents',
+];
+const NETWORK_PATTERN = /\b(?:network(?: status)?|provider status): ?(in|out|non)\b/i;
+
+function isDenialRemark({ code, text = '' }: Remark): boolean {
+  return (
+    Boolean(classifyDenialCode(code) ?? classifyDenialText(text)) ||
+    /\b(?:denied|not paid)\b/i.test(text)
+  );
+}
+
+function isDeniedLine(line: StatementLine, denialCodes: Set<string>): boolean {
+  if (line.planPaidCents || (line.billedCents ?? 0) < 0) return false;
+  const { allowedCents, billedCents, notCoveredCents } = line;
+  const isWhollyUncovered =
+    Boolean(notCoveredCents) &&
+    (notCoveredCents === billedCents || notCoveredCents === allowedCents);
+  return (
+    line.isDenied ||
+    isWhollyUncovered ||
+    (allowedCents === 0 && Boolean(billedCents)) ||
+    line.remarkCodes.some((code) => denialCodes.has(code))
+  );
+}
+
+function createLine({ cells, details }: ServiceRow, denialCodes: Set<string>): StatementLine {
+  const { code, modifier, description, serviceDate, units, remarkCodes, isDenied } = details;
+  const line: StatementLine = {
+    code,
+    modifier,
+    description,
+    serviceDate,
+    units,
+    remarkCodes,
+    isDenied,
+  };
+  // Bills print payments as negative amounts, so only the charge tells a reversal.
+  const isReversal = (cells.billedCents?.cents ?? 0) < 0;
+  for (const key of AMOUNT_KEYS) {
+    const cents = cells[key]?.cents;
+    if (cents !== undefined) line[key] = isReversal ? 0 - Math.abs(cents) : Math.abs(cents);
+  }
+  line.isDenied = isDeniedLine(line, denialCodes);
+  const { billedCents, discountCents, planPaidCents } = line;
+  const isPriced =
+    !line.isDenied && Boolean(discountCents || planPaidCents || line.deductibleCents);
+  if (
+    isPriced &&
+    billedCents !== undefined &&
+    discountCents !== undefined &&
+    Math.abs(discountCents) <= Math.abs(billedCents)
+  ) {
+    line.allowedCents ??= billedCents - discountCents;
+  }
+  return line;
+}
+
+/** Reads the lines, totals and claim fields of `source`. */
+export function readStatement(source: Source): ParsedStatement {
+  const fields = readClaimFields(source);
+  const statementDate = findStatementDate(source.frontMatter);
+  const content = groupLabeledRows(readRows(transposeColumns(scanLines(source))));
+  const { rows, labeledAmounts } = selectServiceRows(content, fields.serviceDate ?? statementDate);
+  const totals = reconcileTotals(
+    rows.map(({ cells }) => cells),
+    labeledAmounts,
+  );
+  const remarks = readRemarks(
+    source,
+    rows.flatMap(({ details }) => details.remarkCodes),
+  );
+  const denialCodes = new Set(remarks.filter(isDenialRemark).map(({ code }) => code));
+  const lines = rows.map((row) => createLine(row, denialCodes));
+  const network = NETWORK_PATTERN.exec(source.frontMatter)?.[1]?.toLowerCase();
+  const lineDates = lines.flatMap(({ serviceDate }) => serviceDate ?? []).sort();
+  return {
+    ...fields,
+    ...totals,
+    serviceDate: lineDates[0] ?? fields.serviceDate,
+    statementDate,
+    dueDate: findDueDate(source.frontMatter),
+    network: network === undefined ? undefined : network === 'in' ? 'in' : 'out',
+    lines,
+    remarks,
+  };
+}

@@ -1,0 +1,146 @@
+import { isLabelWord } from '../text/vocabulary';
+import type { LineAmounts } from '../types';
+
+/** What an amount means. The roles beyond `LineAmounts` are read only to check the arithmetic. */
+export type Role =
+  | keyof LineAmounts
+  | 'amountDue'
+  | 'balance'
+  | 'costShare'
+  | 'credit'
+  | 'unitPrice'
+  | 'ignored'
+  | 'generic';
+
+const INSURER = String.raw`(?:(?:health )?plan|ins(?:urance|urer)?|medicare|medicaid|payer|carrier|benefits?|primary|we)`;
+const PATIENT = String.raw`(?:patient|pat|pt|member|you|your|my|i)(?: s)?`;
+const PAID = String.raw`(?:paid|pd|pays?|payments?|pmts?)`;
+
+/** At each position the first matching entry wins, so a phrase comes before the words in it. */
+const ROLE_SOURCES: [Role, string][] = [
+  [
+    'ignored',
+    String.raw`(?:date|dates) (?:paid|billed|due|submitted)(?= |$)(?! (?:amount|charges))|(?:due|payment|paid) date|service approved|${INSURER} (?:pending|balance|due)|pending(?: ins\w*)?|due from ins\w*|billed to ins\w*|(?:adj|adjustment|charge|denied) (?:codes?|reason|description)`,
+  ],
+  [
+    'youOweCents',
+    String.raw`(?:maximum )?you (?:may|can|might|will) be (?:billed|charged)|(?:provider|doctor) (?:may|can) bill(?: you)?|${PATIENT} (?:(?:may|might|will|should|total|estimated|est|net|are|need|have|to) ){0,3}(?:owes?|owed|pay|pays|resp|responsibility|responsible|liability|share|portion|costs?(?: share)?|out of pocket|amount(?! (?:paid|due))|total)|owed?|owes|responsibility|liability`,
+  ],
+  [
+    'amountDue',
+    String.raw`(?:amount|amt|balance|bal|total|payment|patient|pt) (?:now )?due|(?:please )?pay this amount|please pay|due now|${PATIENT} (?:balance|bal)|due from (?:patient|you)`,
+  ],
+  [
+    'otherPaidCents',
+    String.raw`(?:paid by )?(?:other|secondary) (?:ins\w*|plan|coverage|carrier|payer)(?: ${PAID})?|cob`,
+  ],
+  [
+    'credit',
+    String.raw`${PATIENT} (?:already |have )?(?:paid|payments?|pmts?)|(?:paid|payments?) by (?:you|patient|member)`,
+  ],
+  ['copayCents', String.raw`co ?pay(?:ments?|s)?`],
+  ['coinsuranceCents', String.raw`co ?ins(?:urance)?`],
+  ['deductibleCents', String.raw`ded(?:uct(?:ible)?)?`],
+  [
+    'planPaidCents',
+    String.raw`(?:paid|covered|payments?) (?:by|from) (?:your |the )?${INSURER}|${INSURER} (?:has |will )?(?:${PAID}|share|portion|covered)|benefit amount|provider paid|payable|paid|pd|pays`,
+  ],
+  [
+    'notCoveredCents',
+    String.raw`(?:not|non) ?(?:covered|cov|allowed|payable)(?: charges?)?|ineligible|excluded|denied`,
+  ],
+  [
+    'allowedCents',
+    String.raw`(?:allow(?:ed|able|ance)?|approved|eligible|covered|negotiated|contract(?:ed)?(?= rate| amount| fee| price)|member(?= rate)|plan(?= rate))(?: (?:charges?|rate|fee|price|cost)(?! (?:billed|submitted)))?(?! (?:discount|savings))`,
+  ],
+  [
+    'discountCents',
+    String.raw`(?:contractual )?(?:discounts?|disc|adjustments?|adjust|adjs?)|savings|saved|write ?off|contractual|reductions?|disallowed|provider (?:resp|responsibility|liability)`,
+  ],
+  [
+    'unitPrice',
+    String.raw`unit (?:price|cost|charge|rate)|(?:price|cost|charge) (?:each|per unit)|rate|each`,
+  ],
+  [
+    'billedCents',
+    String.raw`(?:billed|submitted)(?: charges?)?|charge[sd]?(?: (?:billed|submitted))?|chgs?|fees?|price|costs?`,
+  ],
+  ['credit', String.raw`payments?|pmts?|credits?`],
+  ['balance', String.raw`balance|bal|due`],
+  ['generic', String.raw`amounts?|amts?|totals?|subtotal|ext(?:ended)?`],
+];
+const ROLE_PATTERN = new RegExp(
+  String.raw`\b(?:${ROLE_SOURCES.map(([, source]) => `(${source})`).join('|')})\b`,
+  'g',
+);
+
+export type RoleMatch = { role: Role; startIndex: number; endIndex: number };
+
+/** Returns the lower-case words of `text`. */
+export function splitWords(text: string): string[] {
+  return text.toLowerCase().match(/[a-z\d]+/g) ?? [];
+}
+
+/** Returns the roles that `phrase` names, in order. `phrase` is lower-case words and spaces. */
+export function findRoles(phrase: string): RoleMatch[] {
+  return [...phrase.matchAll(ROLE_PATTERN)].map((match) => ({
+    role: ROLE_SOURCES[match.findIndex((group, index) => index > 0 && group !== undefined) - 1]![0],
+    startIndex: match.index,
+    endIndex: match.index + match[0].length,
+  }));
+}
+
+export type Label = {
+  role: Role;
+  isTotal: boolean;
+  isSubtotal: boolean;
+};
+
+/** Amounts that belong to the plan year, an earlier statement or an offer, not to this claim. */
+const UNRELATED_LABEL_PATTERN =
+  /\b(?:ytd|year|annual|met|remaining (?:ded|out)\w*|limit|lifetime|pocket max\w*|oop|previous|prior (?:bal|state|amount)\w*|forward|last (?:payment|statement)|minimum|min due|past due|overdue|enclosed|monthly|installment|if (?:you )?pa(?:y|id)|prompt pay|finance|interest|late fee|\d+ days)\b/;
+const PROCEDURE_TOTAL_PATTERN =
+  /\btotal (?:knee|hip|shoulder|joint|body|protein|bili\w*|cholesterol|t[34]|psa|iron|\w+(?:ectomy|plasty))\b/;
+const MAX_LABEL_LENGTH = 80;
+
+/** Classifies the text in front of an amount. Returns undefined when it describes a service. */
+export function classifyLabel(text: string): Label | undefined {
+  const clause = text
+    .slice(-MAX_LABEL_LENGTH)
+    .split(/[.;!?] (?=\w+ \w)/)
+    .pop()!;
+  const allWords = splitWords(clause).join(' ');
+  if (
+    UNRELATED_LABEL_PATTERN.test(allWords) &&
+    !/\b(?:visit|exam|physical|therapy)\b/.test(allWords)
+  ) {
+    return { role: 'ignored', isTotal: false, isSubtotal: false };
+  }
+  if (PROCEDURE_TOTAL_PATTERN.test(allWords)) return undefined;
+
+  const words = splitWords(clause.replace(/\([^)]*\)|\S*\d\S*/g, ' '));
+  const isWholeLabel = words.every(isLabelWord);
+  const isTotal = words.includes('total') || words.includes('totals');
+  const isSubtotal = /\bsub ?totals?\b/.test(allWords);
+  const roles = findRoles(words.join(' ')).map(({ role }) => role);
+  const role =
+    roles.find((found) => found === 'ignored') ??
+    roles.find((found) => found === 'amountDue' || found === 'youOweCents') ??
+    roles.find((found) => found !== 'generic') ??
+    roles[0];
+  if (role === undefined) return undefined;
+
+  // "Pharmacy charges" is a line, and "Total pharmacy charges" a subtotal.
+  if (role === 'billedCents' || role === 'generic' || role === 'unitPrice') {
+    if (!isWholeLabel)
+      return isTotal || isSubtotal ? { role, isTotal, isSubtotal: true } : undefined;
+    const isService = /\b(?:facility|hospital|doctor|drug|medication) (?:fees?|charges?)$/.test(
+      words.join(' '),
+    );
+    if (isService && !isTotal) return undefined;
+  }
+  if (role === 'discountCents' && /\b(?:chiro\w*|spinal|disc)\b/.test(allWords) && !isWholeLabel)
+    return undefined;
+  const isCombined = role === 'planPaidCents' && roles.includes('discountCents');
+  return { role: isCombined ? 'credit' : role, isTotal, isSubtotal };
+}

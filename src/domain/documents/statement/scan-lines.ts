@@ -1,0 +1,88 @@
+import { findAmounts, type Amount } from '../text/amounts';
+import type { Source, SourceLine } from '../text/source';
+import { isHeadingLine } from './headings';
+
+export type ScannedLine = SourceLine & {
+  amounts: Amount[];
+  /** The text before each amount, then the text after the last. */
+  gaps: string[];
+  /** True when the line has amounts and no words. */
+  isAmountOnly: boolean;
+  isHeading: boolean;
+};
+
+/** A longer line is a paragraph, not a table row or a label. */
+const MAX_LINE_LENGTH = 600;
+const BLANK_CELL_PATTERN = /(?<=^| )(?:0|--?|n\/a)(?= |$)/gi;
+const TRAILING_INTEGERS_PATTERN = /(?: \d{1,4}){1,8}$/;
+const TOTAL_LABEL_PATTERN = /\b(?:total|due|owe|billed|charges|paid|allowed):? \d{1,4}$/i;
+
+function createAmount(dollars: number, startIndex: number, length: number): Amount {
+  return { cents: dollars * 100, startIndex, endIndex: startIndex + length, hasDollarSign: false };
+}
+
+/** Adds the cells that print zero as `0`, a dash or `N/A`. They follow the row's first amount. */
+function addBlankCells(text: string, amounts: Amount[]): Amount[] {
+  const firstEndIndex = amounts[0]!.endIndex;
+  if (!/ (?:0|--?|n\/a)(?: |$)/i.test(text.slice(firstEndIndex))) return amounts;
+  const blanks = [...text.matchAll(BLANK_CELL_PATTERN)]
+    .filter(({ index }) => index > firstEndIndex && !/^\S+ [a-z]{3}/i.test(text.slice(index)))
+    .map((match) => createAmount(0, match.index, match[0].length));
+  return [...amounts, ...blanks].sort((first, second) => first.startIndex - second.startIndex);
+}
+
+/** Reads whole dollars without a sign, as people type them. */
+function findIntegerAmounts(text: string): Amount[] {
+  const trailing = TRAILING_INTEGERS_PATTERN.exec(text);
+  if (!trailing) return [];
+  return [...trailing[0].matchAll(/\d+/g)].map((match) =>
+    createAmount(Number(match[0]), trailing.index + match.index, match[0].length),
+  );
+}
+
+/** An empty cell between the amounts of a ruled row holds a column's position. */
+function fillEmptyCells({ text, layout }: SourceLine): string {
+  if (!/\| *\|/.test(layout) || !/\d\.\d\d/.test(layout)) return text;
+  const cells = layout
+    .trim()
+    .replace(/^\||\|$/g, '')
+    .split('|')
+    .map((cell) => cell.trim());
+  const firstIndex = cells.findIndex((cell) => /\d\.\d\d/.test(cell));
+  const lastIndex = cells.length - 1 - [...cells].reverse().findIndex(Boolean);
+  return cells
+    .map((cell, index) => (cell === '' && index > firstIndex && index < lastIndex ? '-' : cell))
+    .filter(Boolean)
+    .join(' ');
+}
+
+export function scanLine(line: SourceLine, previous?: ScannedLine): ScannedLine {
+  const isTooLong = line.text.length > MAX_LINE_LENGTH;
+  const text = isTooLong ? line.text : fillEmptyCells(line);
+  let amounts = isTooLong ? [] : findAmounts(text);
+  if (amounts.length > 0) amounts = addBlankCells(text, amounts);
+  else if (previous?.isAmountOnly && /^(?:0|--?|n\/a)$/i.test(text))
+    amounts = [createAmount(0, 0, text.length)];
+  else if (!isTooLong && TOTAL_LABEL_PATTERN.test(text)) amounts = findIntegerAmounts(text);
+
+  const gaps = amounts.map((amount, index) =>
+    text.slice(amounts[index - 1]?.endIndex ?? 0, amount.startIndex),
+  );
+  gaps.push(text.slice(amounts[amounts.length - 1]?.endIndex ?? 0));
+  return {
+    text,
+    layout: line.layout,
+    amounts,
+    gaps,
+    isAmountOnly:
+      amounts.length > 0 &&
+      gaps.every((gap) => gap.length < 2 || !/[a-z]{2}|\d{3}(?!%)/i.test(gap)),
+    isHeading: amounts.length === 0 && isHeadingLine(text),
+  };
+}
+
+export function scanLines(source: Source): ScannedLine[] {
+  const lines: ScannedLine[] = [];
+  for (const line of source.lines) lines.push(scanLine(line, lines[lines.length - 1]));
+  return lines;
+}

@@ -1,0 +1,110 @@
+import type { CalendarDate } from '../../calendar-date';
+import { sumCents } from '../../money';
+import { describeRow, type RowDescription } from './describe-row';
+import type { LabeledAmount, Row, StatementContent } from './read-rows';
+import { classifyLabel, type Role } from './roles';
+import { listPrintedTotals, sumColumn } from './totals';
+
+export type ServiceRow = Row & { details: RowDescription };
+
+const INFERRED_ROLES: Role[] = ['billedCents', 'allowedCents', 'planPaidCents', 'youOweCents'];
+const LEDGER_WORD_PATTERN = /pay|pmt|paid|adj|discount|write|balance|credit|contractual/i;
+
+/** True for a payment, an adjustment or a balance that is listed among the charges. */
+function isLedgerEntry({ details }: ServiceRow): boolean {
+  if (details.code || !LEDGER_WORD_PATTERN.test(details.description)) return false;
+  const role = classifyLabel(details.description)?.role;
+  return role !== undefined && role !== 'billedCents';
+}
+
+/** Without headings, a column gets the role of the printed total that only its sum equals. */
+function inferRoles(rows: ServiceRow[], labeledAmounts: LabeledAmount[]): void {
+  const columnCount = rows[0]?.amounts.length ?? 0;
+  if (columnCount > 1 && rows.every(({ amounts }) => amounts.length === columnCount)) {
+    const sums = rows[0]!.amounts.map((_, column) =>
+      sumCents(rows.map(({ amounts }) => amounts[column]!.cents)),
+    );
+    for (const role of INFERRED_ROLES) {
+      const printed = listPrintedTotals(labeledAmounts, role).map(({ amount }) => amount.cents);
+      const columns = sums.flatMap((cents, column) => (printed.includes(cents) ? [column] : []));
+      if (columns.length === 1) rows.forEach((row) => (row.cells[role] = row.amounts[columns[0]!]));
+    }
+  }
+  for (const { cells, amounts } of rows) {
+    const isFirstLargest = amounts.every(
+      ({ cents }) => Math.abs(cents) <= Math.abs(amounts[0]!.cents),
+    );
+    if (isFirstLargest) cells.billedCents ??= amounts[0];
+  }
+}
+
+/** Of a unit price and an extended price, the charge is the second. */
+function applyExtendedPrice({ cells, amounts, details }: ServiceRow): void {
+  const [unitPrice, extended] = amounts;
+  const isExtended =
+    amounts.length === 2 && unitPrice!.cents * (details.units ?? 0) === extended!.cents;
+  if (isExtended && (details.units! > 1 || !cells.billedCents) && extended!.cents > 0)
+    cells.billedCents = extended;
+}
+
+/** Moves a last row that has no text and equals the sum of the others to the totals. */
+function extractUnlabeledTotals(rows: ServiceRow[], labeledAmounts: LabeledAmount[]): void {
+  const last = rows[rows.length - 1];
+  if (
+    !last?.cells.billedCents ||
+    last.details.isIdentified ||
+    !/^(?:totals?)?$/i.test(last.details.description)
+  )
+    return;
+  const others = rows.slice(0, -1).map(({ cells }) => cells);
+  if (others.length > 0 && sumColumn(others, 'billedCents') !== last.cells.billedCents.cents)
+    return;
+  rows.pop();
+  for (const [role, amount] of Object.entries(last.cells)) {
+    labeledAmounts.push({
+      role: role as Role,
+      amount,
+      isTotal: true,
+      isSubtotal: false,
+      leadText: '',
+    });
+  }
+}
+
+/** Returns the rows that are services, and the labeled amounts including any unlabeled totals. */
+export function selectServiceRows(
+  content: StatementContent,
+  anchorDate: CalendarDate | undefined,
+): { rows: ServiceRow[]; labeledAmounts: LabeledAmount[] } {
+  const labeledAmounts = [...content.labeledAmounts];
+  const rows = content.rows
+    .map((row) => ({ ...row, details: describeRow(row, anchorDate) }))
+    .filter((row) => !isLedgerEntry(row));
+  const isCertain = (row: ServiceRow): boolean =>
+    row.header !== undefined || row.details.isIdentified || row.amounts.length > 2;
+  const unheaded = rows.filter((row) => !row.header && !row.cells.billedCents);
+  const uncertain = new Set(unheaded.filter((row) => !isCertain(row)));
+  inferRoles(unheaded, labeledAmounts);
+  rows.forEach(applyExtendedPrice);
+  extractUnlabeledTotals(rows, labeledAmounts);
+
+  // Other text with an amount counts as a line only when the printed total confirms it.
+  const printed = listPrintedTotals(labeledAmounts, 'billedCents').map(
+    ({ amount }) => amount.cents,
+  );
+  const selections = [
+    rows.filter((row) => !uncertain.has(row)),
+    rows,
+    rows.filter(({ details }) => details.isIdentified),
+    rows.filter(({ details }) => details.code),
+  ];
+  const confirmed = selections.find((selection) =>
+    printed.includes(
+      sumColumn(
+        selection.map(({ cells }) => cells),
+        'billedCents',
+      ) ?? NaN,
+    ),
+  );
+  return { rows: confirmed ?? selections[0]!, labeledAmounts };
+}

@@ -1,0 +1,57 @@
+import { sumCents } from '../../money';
+import type { Amount } from '../text/amounts';
+import type { LabeledAmount } from './read-rows';
+import type { Role } from './roles';
+
+/** Returns the printed amounts that could be the statement's total of `role`. */
+export function listPrintedTotals(labeledAmounts: LabeledAmount[], role: Role): LabeledAmount[] {
+  const named = labeledAmounts.filter((labeled) => labeled.role === role);
+  const totals = named.filter(({ isSubtotal }) => !isSubtotal);
+  if (totals.length > 0 || role !== 'billedCents') return totals.length > 0 ? totals : named;
+  const unnamed = labeledAmounts.filter((labeled) => labeled.role === 'generic');
+  // After a subtotal and payments, a bare "Total" is the balance rather than the charges.
+  const subtotals = unnamed.filter(({ isSubtotal, isTotal }) => isSubtotal && !isTotal);
+  if (subtotals.length === 1) return subtotals;
+  const bareTotals = unnamed.filter(({ isTotal, isSubtotal }) => isTotal && !isSubtotal);
+  return bareTotals.length > 0 ? bareTotals : [...named, ...subtotals];
+}
+
+/**
+ * Selects the total among `candidates`, which repeat it or split it by claim or department.
+ * Returns undefined when they disagree and the arithmetic does not settle it.
+ */
+export function selectTotal(
+  candidates: LabeledAmount[],
+  lineSumCents?: number,
+): Amount | undefined {
+  const amounts = candidates.map(({ amount }) => amount);
+  const [first] = amounts;
+  if (!first) return undefined;
+  const confirmed = amounts.find(({ cents }) => cents === lineSumCents);
+  if (confirmed) return confirmed;
+  const candidateSumCents = sumCents(amounts.map(({ cents }) => cents));
+  if (candidateSumCents === lineSumCents) return { ...first, cents: candidateSumCents };
+  if (amounts.every(({ cents }) => cents === first.cents)) {
+    return candidates[0]!.isSubtotal && candidates[0]!.isTotal ? undefined : first;
+  }
+  const largest = amounts.reduce((best, amount) => (amount.cents > best.cents ? amount : best));
+  const parts = amounts.filter(({ cents }) => cents !== largest.cents);
+  if (sumCents(parts.map(({ cents }) => cents)) === largest.cents) return largest;
+  const totals = candidates.filter(({ isTotal }) => isTotal);
+  return totals.length < candidates.length ? selectTotal(totals) : undefined;
+}
+
+/** Returns the net of `role` over `cellRows`; undefined when there is no row or a row lacks it. */
+export function sumColumn(
+  cellRows: Partial<Record<Role, Amount>>[],
+  role: Role,
+): number | undefined {
+  let totalCents = 0;
+  for (const cells of cellRows) {
+    const amount = cells[role];
+    if (!amount) return undefined;
+    totalCents +=
+      (cells.billedCents?.cents ?? 0) < 0 ? -Math.abs(amount.cents) : Math.abs(amount.cents);
+  }
+  return cellRows.length > 0 ? totalCents : undefined;
+}

@@ -1,0 +1,81 @@
+import { MAX_AMOUNT_CENTS } from '../../money';
+import { repairDigits } from './ocr-repair';
+
+export type Amount = {
+  cents: number;
+  startIndex: number;
+  endIndex: number;
+  /** Without one, a leading 3, 5 or 8 may be a misread dollar sign. */
+  hasDollarSign: boolean;
+};
+
+const DIGIT = String.raw`[\dOolI]`;
+const DOLLARS = String.raw`(?:${DIGIT}{1,3}(?:, ?${DIGIT}{3}(?=[.,])|,${DIGIT}{3}){1,3}|${DIGIT}{1,8})`;
+const UNIT = String.raw` ?(?:%|(?:mg|mcg|ml|cc|cm|mm|gm|meq|hrs?|hours?|miles?|MG|MCG|ML|mL|CM|MM)\b)`;
+
+/**
+ * An amount has a dollar sign, cents or a thousands separator. A bare integer is not one: it could
+ * be a code or a quantity. A letter cannot start an unsigned amount, since `I48.91` is a diagnosis.
+ */
+const AMOUNT_PATTERN = new RegExp(
+  String.raw`(?=[-($Ss\d])(\( ?|(?<![\w-])-)?(?:(\$ ?)([-(])?(${DOLLARS}(?:[.,]${DIGIT}{2}|\. \d\d|\.\d)?|\.\d\d)|(?<![\w.,#$])([Ss])?(?=\d)(${DOLLARS}\.${DIGIT}{2}|\d{1,3}(?:,\d{3}){1,3}))(?!\d|[.,]\d|${UNIT})(\)| ?(?:CR|Cr|cr)\b|-(?!\S))?`,
+  'g',
+);
+const DIAGNOSIS_PATTERN = /diagnos|\bdx\b|\bicd/i;
+
+function parseCents(printed: string): number {
+  const digits = repairDigits(printed);
+  const fraction = /[.,] ?(\d\d?)$/.exec(digits);
+  const dollars = (fraction ? digits.slice(0, fraction.index) : digits).replace(/[, ]/g, '');
+  return Number(dollars) * 100 + Number(fraction?.[1]?.padEnd(2, '0') ?? 0);
+}
+
+/** Returns the amounts in `text`. Parentheses, a minus sign and `CR` make an amount negative. */
+export function findAmounts(text: string): Amount[] {
+  const amounts: Amount[] = [];
+  AMOUNT_PATTERN.lastIndex = 0;
+  for (let match = AMOUNT_PATTERN.exec(text); match; match = AMOUNT_PATTERN.exec(text)) {
+    const opening = match[1] ?? match[3];
+    const closing = match[7];
+    const printed = match[4] ?? match[6]!;
+    const isMisreadSign = match[5] !== undefined;
+    const endIndex = match.index + match[0].length;
+    const context = isMisreadSign ? text.slice(Math.max(0, match.index - 60), match.index) : '';
+    if (isMisreadSign && DIAGNOSIS_PATTERN.test(context)) continue;
+    // Letters after unsigned digits make an identifier; after `$`, a missing space or a misread digit.
+    if (/^(?:[A-Za-z](?![a-z])|[A-Za-z]\d)/.test(text.slice(endIndex, endIndex + 2)) && !match[2])
+      continue;
+    const cents = parseCents(printed);
+    if (cents > MAX_AMOUNT_CENTS || !/[\d.]/.test(printed)) continue;
+    const isNegative =
+      closing === ')' ? opening !== undefined : closing !== undefined || opening === '-';
+    amounts.push({
+      cents: isNegative ? 0 - cents : cents,
+      startIndex: match.index,
+      endIndex,
+      hasDollarSign: match[2] !== undefined || isMisreadSign,
+    });
+  }
+  return amounts;
+}
+
+/** True when `amount` is what text recognition typically makes of `actualCents`. */
+export function isMisreadOf(
+  amount: Pick<Amount, 'cents' | 'hasDollarSign'>,
+  actualCents: number,
+): boolean {
+  if (actualCents < 0 || amount.cents === actualCents) return false;
+  const hasExtraDigit = amount.cents === actualCents * 10 || amount.cents === actualCents * 100;
+  const hasLostCents = amount.cents === actualCents - (actualCents % 100);
+  return hasExtraDigit || hasLostCents || removeMisreadSign(amount) === actualCents;
+}
+
+/** Returns `amount` without a leading digit that could be a dollar sign, if it has one. */
+export function removeMisreadSign(
+  amount: Pick<Amount, 'cents' | 'hasDollarSign'>,
+): number | undefined {
+  const digits = String(amount.cents);
+  return !amount.hasDollarSign && /^[358](?:[1-9]\d{2,}|0\d\d)$/.test(digits)
+    ? Number(digits.slice(1))
+    : undefined;
+}

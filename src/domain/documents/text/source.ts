@@ -1,0 +1,51 @@
+import { normalizeDates } from './dates';
+import { repairWords } from './vocabulary';
+
+/** Names, numbers and dates are searched for in this many leading characters: about three pages. */
+const FRONT_MATTER_LENGTH = 8_000;
+
+export type SourceLine = {
+  /** Trimmed, with single spaces and no table rules. */
+  text: string;
+  /** With the original gaps and table rules, which separate cells. */
+  layout: string;
+};
+
+export type Source = {
+  /** No line is empty. */
+  lines: SourceLine[];
+  /** The lines' `text`, joined by `\n`. */
+  text: string;
+  frontMatter: string;
+};
+
+function normalizeCharacters(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/\r\n?|[\f\v\u0085\u2028\u2029]/g, '\n')
+    .replace(/[\u00ad\u200b-\u200f\ufeff]|\*\*/g, '')
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(/[‘’`]/g, "'")
+    .replace(/[│┃║¦]/g, '|');
+}
+
+/** Normalizes the spelling of `rawText`, so that each parser handles one spelling. */
+export function createSource(rawText: string): Source {
+  const lines: SourceLine[] = [];
+  for (const layout of normalizeDates(repairWords(normalizeCharacters(rawText))).split('\n')) {
+    if (!/[a-z\d]|^\s{0,80}--?\s{0,80}$/i.test(layout)) continue;
+    const text = layout.replace(/[\s|]{2,}|[\t|]|\.{3,}|_{2,}/g, ' ').trim();
+    lines.push({ text, layout });
+  }
+  const text = lines.map((line) => line.text).join('\n');
+  return { lines, text, frontMatter: text.slice(0, FRONT_MATTER_LENGTH) };
+}
+
+/** Returns the first capture group of the first of `patterns` that matches `text`. */
+export function findFirstCapture(text: string, patterns: readonly RegExp[]): string | undefined {
+  for (const pattern of patterns) {
+    const capture = pattern.exec(text)?.[1];
+    if (capture) return capture;
+  }
+  return undefined;
+}
