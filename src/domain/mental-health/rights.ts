@@ -1,6 +1,5 @@
+import type { LegalRight } from '../legal-right';
 import type { CoverageSource, PlanDraft } from '../plan';
-
-export type MentalHealthRight = { title: string; detail: string; citation: string | null };
 
 export type HelpContact = { name: string; phone: string | null };
 
@@ -9,7 +8,7 @@ type PlanCoverage = Pick<PlanDraft, 'coverageSource' | 'funding'>;
 const PARITY_DETAIL =
   'Copays, deductibles, visit limits and approval rules for mental health and addiction care can’t be stricter than those for medical care.';
 
-const PRIVATE_RIGHTS: readonly MentalHealthRight[] = [
+const PRIVATE_RIGHTS: readonly LegalRight[] = [
   {
     title: 'A wrong directory is the plan’s problem',
     detail:
@@ -23,7 +22,7 @@ const PRIVATE_RIGHTS: readonly MentalHealthRight[] = [
   },
 ];
 
-function createCriteriaRight(citation: string): MentalHealthRight {
+function createCriteriaRight(citation: string): LegalRight {
   return {
     title: 'You can see the plan’s rules',
     detail: 'On request, the plan must give you the criteria it uses to decide if care is needed.',
@@ -31,14 +30,14 @@ function createCriteriaRight(citation: string): MentalHealthRight {
   };
 }
 
-const MEDICARE_PARITY: MentalHealthRight = {
+const MEDICARE_PARITY: LegalRight = {
   title: 'Medicare has its own rules',
   detail:
     'The federal parity law doesn’t apply to Medicare. Medicare covers therapy and psychiatry from providers who accept it.',
   citation: null,
 };
 
-const RIGHTS: Record<CoverageSource, readonly MentalHealthRight[]> = {
+const RIGHTS: Record<CoverageSource, readonly LegalRight[]> = {
   employer: [
     {
       title: 'Equal terms with medical care',
@@ -112,7 +111,7 @@ const RIGHTS: Record<CoverageSource, readonly MentalHealthRight[]> = {
   ],
 };
 
-export function getMentalHealthRights(source: CoverageSource): readonly MentalHealthRight[] {
+export function getMentalHealthRights(source: CoverageSource): readonly LegalRight[] {
   return RIGHTS[source];
 }
 

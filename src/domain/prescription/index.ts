@@ -1,5 +1,5 @@
 export * from './comparison';
-export * from './notices';
+export * from './cash-price';
 export * from './savings';
 export * from './treatment-advice';
 export * from './types';

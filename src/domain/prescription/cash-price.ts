@@ -1,12 +1,6 @@
 import { formatMoneyShort } from '../money';
 import type { DrugCoverage } from './types';
 
-export const PRESCRIBER_NOTICE =
-  'Keep taking your medicine as prescribed. Only your prescriber can say whether another drug suits you.';
-
-export const COPAY_CARD_NOTICE =
-  'Drug makers’ copay cards can’t be used with Medicare or Medicaid. Some plans also don’t count the card’s money toward your deductible.';
-
 /** Explains what paying a cash price gives up under `coverage`. */
 export function getCashPriceNotice(coverage: DrugCoverage | null): string {
   if (coverage === null) {
