@@ -243,9 +243,25 @@ components:
       type: object
       properties:
         question:
+          enum:
+          - authorization_history
+          - clinician_opinion
+          - daily_impact
+          - disagreement
+          - emergency_advice
+          - enrollment_history
+          - filing_history
+          - limit_applied
+          - network_search
+          - other_coverage
+          - plan_wording
+          - provider_choice
+          - provider_response
+          - separate_service
+          - symptoms
+          - treatment_history
+          - visit_purpose
           type: string
-          minLength: 1
-          maxLength: 200
         answer:
           type: string
           minLength: 1
@@ -320,9 +336,6 @@ components:
           - child
           - other
           type: string
-        denialDate:
-          type: string
-          format: date
         service:
           type: string
           minLength: 1
@@ -344,7 +357,6 @@ components:
       - answers
       - careStatus
       - coverageSource
-      - denialDate
       - patient
       - reason
       - stage
@@ -846,16 +858,16 @@ components:
           type: integer
           maximum: 1000000000
           minimum: -1000000000
-        code:
-          type: string
-          minLength: 1
-          maxLength: 20
         parsedIndex:
           type: integer
           maximum: 199
           minimum: 0
           description: The zero-based index in inputs.parsedLines. Omit for a line
             that is not there.
+        code:
+          type: string
+          minLength: 1
+          maxLength: 20
         description:
           type: string
           minLength: 1
@@ -924,10 +936,6 @@ components:
           type: integer
           maximum: 1000000000
           minimum: -1000000000
-        code:
-          type: string
-          minLength: 1
-          maxLength: 20
     EobRemark:
       type: object
       properties:
@@ -1349,7 +1357,7 @@ components:
           items:
             type: string
             minLength: 1
-            maxLength: 500
+            maxLength: 1000
           maxItems: 20
         steps:
           type: array
@@ -1368,13 +1376,9 @@ components:
     NegotiatorLine:
       type: object
       properties:
-        code:
+        service:
           type: string
-          minLength: 1
-          maxLength: 20
-        description:
-          type: string
-          maxLength: 200
+          maxLength: 300
         units:
           type: number
           format: double
@@ -1386,7 +1390,7 @@ components:
           minimum: -1000000000
       required:
       - billedCents
-      - description
+      - service
       - units
     NegotiatorOutput:
       type: object
@@ -1412,10 +1416,22 @@ components:
       type: object
       properties:
         stepId:
+          enum:
+          - open
+          - itemized_bill
+          - duplicate
+          - match_eob
+          - bill_insurance
+          - match_estimate
+          - surprise_billing
+          - insurer_review
+          - line_concern
+          - financial_assistance
+          - target
+          - budget
+          - confirm
           type: string
-          minLength: 1
           description: The id of one of inputs.steps.
-          maxLength: 40
         objection:
           type: string
           minLength: 1
@@ -1450,13 +1466,25 @@ components:
       type: object
       properties:
         id:
+          enum:
+          - open
+          - itemized_bill
+          - duplicate
+          - match_eob
+          - bill_insurance
+          - match_estimate
+          - surprise_billing
+          - insurer_review
+          - line_concern
+          - financial_assistance
+          - target
+          - budget
+          - confirm
           type: string
-          minLength: 1
-          maxLength: 40
         say:
           type: string
           minLength: 1
-          maxLength: 1000
+          maxLength: 2000
       required:
       - id
       - say

@@ -12,7 +12,6 @@ class LineAmountsSerializer(serializers.Serializer[Any]):
     allowedCents = CentsField(min_value=-MAX_CENTS, required=False)
     planPaidCents = CentsField(min_value=-MAX_CENTS, required=False)
     youOweCents = CentsField(min_value=-MAX_CENTS, required=False)
-    code = TextField(20, required=False)
 
 
 class ParsedLineSerializer(LineAmountsSerializer):
@@ -35,6 +34,7 @@ class LineSerializer(LineAmountsSerializer):
         required=False,
         help_text="The zero-based index in inputs.parsedLines. Omit for a line that is not there.",
     )
+    code = TextField(20, required=False)
     description = TextField(120, help_text="The service in plain words.")
     serviceDate = serializers.DateField(required=False)
     isDenied = serializers.BooleanField()

@@ -7,18 +7,32 @@ from evenbill.tools.fields import MAX_CENTS, CentsField, TextField, TextListFiel
 MAX_LINE_COUNT = 200
 CARE_SETTINGS = ["emergency", "hospital", "office", "ground_ambulance", "air_ambulance"]
 INSURANCE_STATUSES = ["in", "out", "unknown", "self_pay"]
+STEP_IDS = [
+    "open",
+    "itemized_bill",
+    "duplicate",
+    "match_eob",
+    "bill_insurance",
+    "match_estimate",
+    "surprise_billing",
+    "insurer_review",
+    "line_concern",
+    "financial_assistance",
+    "target",
+    "budget",
+    "confirm",
+]
 
 
 class LineSerializer(serializers.Serializer[Any]):
-    code = TextField(20, required=False)
-    description = TextField(200, allow_blank=True)
+    service = TextField(300, allow_blank=True)
     units = serializers.FloatField(min_value=0, max_value=1_000_000)
     billedCents = CentsField(min_value=-MAX_CENTS)
 
 
 class StepSerializer(serializers.Serializer[Any]):
-    id = TextField(40)
-    say = TextField(1_000)
+    id = serializers.ChoiceField(STEP_IDS)
+    say = TextField(2_000)
 
 
 class InputSerializer(serializers.Serializer[Any]):
@@ -28,12 +42,12 @@ class InputSerializer(serializers.Serializer[Any]):
     eobOwedCents = CentsField(required=False)
     targetCents = CentsField()
     lines = serializers.ListField(child=LineSerializer(), max_length=MAX_LINE_COUNT)
-    issues = TextListField(max_items=20, max_item_length=500)
+    issues = TextListField(max_items=20, max_item_length=1_000)
     steps = serializers.ListField(child=StepSerializer(), min_length=1, max_length=15)
 
 
 class PushbackSerializer(serializers.Serializer[Any]):
-    stepId = TextField(40, help_text="The id of one of inputs.steps.")
+    stepId = serializers.ChoiceField(STEP_IDS, help_text="The id of one of inputs.steps.")
     objection = TextField(160, help_text="What the billing office might say.")
     reply = TextField(300, help_text="The reader's spoken answer, in the first person.")
 

@@ -1,0 +1,40 @@
+import { findPrintedAmounts } from '../printed-amounts';
+import { findProtections, type Protection } from './protections';
+import { buildScript } from './script';
+import { calculateTarget } from './target';
+import type { NegotiationAdvice, NegotiationCase, NegotiationTarget, ScriptStep } from './types';
+
+export type Negotiation = NegotiationTarget & { protections: Protection[]; steps: ScriptStep[] };
+
+const CITATION_PATTERN = /§|\bU\.?S\.?C\b|\bC\.?F\.?R\b/;
+
+/** A reply is read aloud, so it may hold no citation and no amount that the script lacks. */
+function isSupportedByScript(reply: string, scriptAmounts: ReadonlySet<number>): boolean {
+  const hasUnknownAmount = [...findPrintedAmounts(reply)].some(
+    (cents) => !scriptAmounts.has(cents),
+  );
+  return !hasUnknownAmount && !CITATION_PATTERN.test(reply);
+}
+
+function addModelPushback(steps: ScriptStep[], advice: NegotiationAdvice): ScriptStep[] {
+  const scriptAmounts = findPrintedAmounts(steps.map(({ say }) => say).join(' '));
+  return steps.map((step) => {
+    const modelPushback = advice.pushback
+      .filter(
+        ({ stepId, reply }) => stepId === step.id && isSupportedByScript(reply, scriptAmounts),
+      )
+      .map(({ objection, reply }) => ({ objection, reply, isFromModel: true }));
+    return { ...step, pushback: [...step.pushback, ...modelPushback] };
+  });
+}
+
+/** Prepares the call. With null `advice` the result is complete, only without the model's part. */
+export function prepareNegotiation(
+  negotiationCase: NegotiationCase,
+  advice: NegotiationAdvice | null,
+): Negotiation {
+  const target = calculateTarget(negotiationCase, advice);
+  const protections = findProtections(negotiationCase);
+  const steps = buildScript({ ...negotiationCase, ...target, protections });
+  return { ...target, protections, steps: advice ? addModelPushback(steps, advice) : steps };
+}
