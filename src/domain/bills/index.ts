@@ -1,3 +1,6 @@
 export { checkBill, estimateSavings } from './check-bill';
-export type { BillFinding, FindingKind } from './finding';
-export { getSignedCents, sumLineAmounts } from './line-amounts';
+export { groupDuplicateLines } from './duplicates';
+export { getLineName, type BillFinding, type FindingKind } from './finding';
+export { getSignedCents, listActiveLines, sumLineAmounts } from './line-amounts';
+export { isDeniedLine } from './line-checks';
+export { calculateHighestShare } from './plan-check';

@@ -10,7 +10,11 @@ import { isDeniedLine } from './line-checks';
  * Returns the most that the plan's in-network terms could charge for `allowedCents`.
  * The amounts met count only if they were recorded before the service: later ones may include it.
  */
-function calculateHighestShare(plan: PlanDraft, serviceDate: string, allowedCents: number): number {
+export function calculateHighestShare(
+  plan: PlanDraft,
+  serviceDate: string,
+  allowedCents: number,
+): number {
   const isMetBeforeService = plan.amountsMetDate !== null && plan.amountsMetDate < serviceDate;
   const limits = plan.family && !plan.family.isEmbedded ? plan.family : plan;
   const terms = {

@@ -28,6 +28,11 @@ const UNLABELED_DATE_PATTERN = new RegExp(
   String.raw`(?<!(?::|\b(?:dob|dos|birth|service|date|on|by|than|of|from|to|received|code|description|amount|charges?)|${DATE_SOURCE})\n)^(${DATE_SOURCE})$`,
   'im',
 );
+/** A date at the end of the first line, beside the sender's name. */
+const LETTERHEAD_DATE_PATTERN = new RegExp(
+  String.raw`^[^:\d\n]{3,60}(?<!\b(?:on|of|by|dob|dos|date|service|birth|from|than)) (${DATE_SOURCE})\n`,
+  'i',
+);
 const PROCESSED_DATE_PATTERN = createDatePattern(String.raw`\b(?:process(?:ed|ing)(?: date)?)`);
 const DUE_DATE_PATTERN = createDatePattern(
   String.raw`\b(?:due date|date due|due(?: on or before)?|pay(?:ment)? by|pay (?:\S+ )?by)`,
@@ -58,6 +63,7 @@ export function findNoticeDate(text: string): CalendarDate | undefined {
     STATEMENT_DATE_PATTERN,
     BARE_DATE_PATTERN,
     UNLABELED_DATE_PATTERN,
+    LETTERHEAD_DATE_PATTERN,
     PROCESSED_DATE_PATTERN,
   ]);
 }

@@ -14,7 +14,7 @@ const PATIENT_PATTERNS = [
   /^name:\s?([^\d\n]{2,80})/im,
 ];
 const NEXT_LABEL_PATTERN =
-  / (?:dates?|dob|dos|claim|account|acct|member|patient|group|npi|phone|payee|medical record|mrn|id|network|policy|provider|subscriber|relationship|service|statement|guarantor|plan)\b[\w #.]{0,16}(?::|#|$(?<!plan|group|network))| \w+:/i;
+  / (?:dates?|dob|dos|claim|account|acct|member|patient|group(?= ?(?:[:#]|n[ou]))|npi|phone|payee|medical record|mrn|id|network|policy|provider|subscriber|relationship|service|statement|guarantor|plan)\b[\w #.]{0,16}(?::|#|$(?<!plan|network))| \w+:/i;
 const PROVIDER_WORD_PATTERN =
   /\b(?:hospital|clinic|cent(?:er|re)|medical|physicians?|associates|imaging|radiology|lab(?:s|oratory|oratories)?|dental|pharmacy|urgent care|surgery|anesthesia|ambulance|pediatrics|orthopa?edics?|therapy|health system|medicine|diagnostics|\w+ology)\b/i;
 const INSURER_WORD_PATTERN =
@@ -77,11 +77,21 @@ function findPatientName(text: string): string | undefined {
   return lastName ? `${givenNames} ${lastName}` : name;
 }
 
+function findClaimNumber(text: string): string | undefined {
+  const match = CLAIM_NUMBER_PATTERN.exec(text);
+  if (!match) return undefined;
+  // Below a row of labels, the first value belongs to the first label.
+  const before = text.slice(Math.max(0, match.index - 30), match.index);
+  const isLaterLabel =
+    match[0].includes('\n') && /(?:\b(?:id|number|no|name|date)|#)[.:]?\s$/i.test(before);
+  return isLaterLabel ? undefined : match[1]!.toUpperCase();
+}
+
 /** Reads the fields that statements and denials share. */
 export function readClaimFields(source: Source): ClaimFields {
   const text = source.frontMatter;
   return {
-    claimNumber: CLAIM_NUMBER_PATTERN.exec(text)?.[1]?.toUpperCase(),
+    claimNumber: findClaimNumber(text),
     provider:
       cleanValue(PROVIDER_PATTERN.exec(text)?.[1]) ??
       findLetterhead(source, PROVIDER_WORD_PATTERN, INSURER_WORD_PATTERN),

@@ -1,6 +1,11 @@
 import type { PlanType } from '../plan';
 import { readCostSharing } from './benefits/cost-sharing';
-import { DEDUCTIBLE_PATTERNS, OOP_MAX_PATTERNS, readLimit } from './benefits/limits';
+import {
+  areAnswersDisplaced,
+  DEDUCTIBLE_PATTERNS,
+  OOP_MAX_PATTERNS,
+  readLimit,
+} from './benefits/limits';
 import { findInsurer, toNameCase } from './claim-fields';
 import { findDates } from './text/dates';
 import { createSource, findFirstCapture, type Source } from './text/source';
@@ -35,11 +40,12 @@ function readPlanTitle(source: Source): Pick<ParsedBenefitSummary, 'insurer' | '
 /** Reads a Summary of Benefits and Coverage, or any text that states a plan's limits. */
 export function parseBenefitSummary(rawText: string): ParsedBenefitSummary {
   const source = createSource(rawText);
-  // Lower case hides the `S` that stands for `$` and the `O` that stands for 0.
-  const text = source.text.replace(/\bS(?=\d[\dO,]{2})/g, '$').toLowerCase();
+  // Limits have no cents, so `findAmounts` would not take `S500` for `$500`.
+  const text = source.text.replace(/\bS(?=\d[\dO,]{2})/gi, '$').toLowerCase();
   const frontMatter = text.slice(0, source.frontMatter.length);
-  const deductible = readLimit(text, DEDUCTIBLE_PATTERNS);
-  const oopMax = readLimit(text, OOP_MAX_PATTERNS);
+  const limitText = areAnswersDisplaced(text) ? '' : text;
+  const deductible = readLimit(limitText, DEDUCTIBLE_PATTERNS);
+  const oopMax = readLimit(limitText, OOP_MAX_PATTERNS);
   // A maximum includes the deductible, so one of the two is misread.
   const isContradictory = (deductible.individualCents ?? 0) > (oopMax.individualCents ?? Infinity);
   const [coverageStartDate, coverageEndDate] = findDates(

@@ -17,7 +17,10 @@ const SIGNALS: Record<DocumentKind, [RegExp, number][]> = {
   ],
   bill: [
     [/\b(?:amount|balance|total|payment) due|please pay|pay this amount/, 4],
-    [/itemized|invoice|(?:patient|billing|account) (?:statement|summary)|guarantor|receipt/, 3],
+    [
+      /^(?:\w+ )?bill\b|itemized|invoice|(?:patient|billing|account) (?:statement|summary)|guarantor|receipt/,
+      3,
+    ],
     [/\btotal (?:charges|billed)|\bdue date|\bacc(?:oun)?t\b/, 2],
   ],
   denial: [

@@ -34,7 +34,7 @@ const ROW_PATTERN = new RegExp(
 );
 const COST_PATTERN = /\$ ?\d[\d,.]{0,8}|\b\d{1,3} ?%|no ?charge|not ?covered/g;
 const LABELED_COINSURANCE_PATTERN =
-  /^(?:in-network |your |member )?co-?insurance(?: \(.{0,20}\))?:? (you pay |plan pays )?(\d{1,3}) ?%(?:[^\n\d]{0,30}(\d{1,3}) ?%)?/m;
+  /^(?:in-network |your |member )?co-?insurance(?: \(.{0,20}\))?:?\s(you pay |plan pays )?(\d{1,3}) ?%(?:(?:\n|[^\n\d]{0,30})(\d{1,3}) ?%)?/m;
 const ROW_LENGTH = 200;
 const MAX_ROWS = 80;
 

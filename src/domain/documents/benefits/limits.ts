@@ -1,4 +1,4 @@
-import { findAmounts } from '../text/amounts';
+import { findAmounts, removeMisreadSign } from '../text/amounts';
 
 /** The amounts of one limit: a deductible or an out-of-pocket maximum. */
 export type LimitAmounts = {
@@ -14,12 +14,17 @@ const TIER_PATTERN =
   /(family|families)|individual|person|single|self[- ]?only|employee[- ]only|(?:per|each) ?member/g;
 const NETWORK_PATTERN =
   /(out[- ]{0,2}of[- ]{0,2}network|non[- ]{0,2}(?:network|participating|preferred|plan|ppo)|\boon\b)|network|participating|preferred|plan ?providers?/g;
+const ANSWER_END_PATTERN = /are\s?there|what\s?is\s?(?:not|the)|is\s?there|will\s?you/;
+/** A separate tier for tribal providers, which is not the plan's general limit. */
+const TRIBAL_TIER_PATTERN = /\$0 (?:at|for) (?:an )?(?:indian health|ihcp)/;
 const SEGMENT_END_PATTERN = new RegExp(
-  String.raw`are ?there|what ?is ?(?:not|the)|is ?there|will ?you|generally|\n.{0,30}(?:deductible(?!\?)|${OUT_OF_POCKET}|\boop\b|coinsurance|copay|premium|visit|\bmet\b|remaining|applied|drug|hsa)`,
+  String.raw`\n.{0,30}(?:deductible(?!\?)|${OUT_OF_POCKET}|\boop\b|coinsurance|copay|premium|visit|\bmet\b|remaining|applied|drug|hsa)`,
 );
 const UNRELATED_LINE_PATTERN =
   /\b(?:met|remaining|applied|toward|ytd|drugs?|rx|pharmacy|prescription|dental|other|specific|after|before|not included)\b/;
-const SEGMENT_LENGTH = 320;
+/** Above this, a leading 3, 5 or 8 is more likely a misread dollar sign than part of a limit. */
+const MAX_UNSIGNED_LIMIT_CENTS = 30_000_00;
+const SEGMENT_LENGTH = 500;
 const MAX_MENTIONS = 40;
 
 export const DEDUCTIBLE_PATTERNS = {
@@ -88,11 +93,13 @@ function readSegment(segment: string, heading: string): LimitAmounts {
     isOutOfNetwork = [0, 0, 1, 1].map((column) => isOutOfNetwork[column]);
   }
   const findCents = (family: boolean, outOfNetwork: boolean): number | undefined => {
-    const cents = amounts.find(
+    const amount = amounts.find(
       (_, index) =>
         Boolean(isFamily[index]) === family && Boolean(isOutOfNetwork[index]) === outOfNetwork,
-    )?.cents;
-    return cents === undefined ? undefined : Math.abs(cents);
+    );
+    const isSuspect =
+      amount && removeMisreadSign(amount) !== undefined && amount.cents > MAX_UNSIGNED_LIMIT_CENTS;
+    return amount && !isSuspect ? Math.abs(amount.cents) : undefined;
   };
   return {
     individualCents: findCents(false, false),
@@ -111,6 +118,7 @@ function cutSegment(text: string, startIndex: number, labelEndIndex: number): st
 function findHeading(text: string, index: number): string {
   const lines = text
     .slice(Math.max(0, index - 600), index)
+    .replace(/(?<=network|individual)\n(?=(?:in|out|non|family)[a-z -]{0,12}\n)/g, ' ')
     .split('\n')
     .reverse();
   return (
@@ -120,12 +128,22 @@ function findHeading(text: string, index: number): string {
   );
 }
 
+/** True when the form's answers were extracted before or after all its questions, not beside them. */
+export function areAnswersDisplaced(text: string): boolean {
+  const question = DEDUCTIBLE_PATTERNS.question.exec(text);
+  if (!question) return false;
+  const before = text.slice(Math.max(0, question.index - 100), question.index);
+  const after = text.slice(question.index + question[0].length).trimStart();
+  return /\$\d/.test(before) || after.search(ANSWER_END_PATTERN) === 0;
+}
+
 /** Reads one limit from lower-case `text`: from the federal form's question, or else its labels. */
 export function readLimit(text: string, patterns: typeof DEDUCTIBLE_PATTERNS): LimitAmounts {
   const question = patterns.question.exec(text);
   if (question) {
     const endIndex = question.index + question[0].length;
-    return readSegment(cutSegment(text, endIndex, endIndex), '');
+    const answer = text.slice(endIndex, endIndex + SEGMENT_LENGTH).split(ANSWER_END_PATTERN)[0]!;
+    return readSegment(answer.replace(TRIBAL_TIER_PATTERN, ''), '');
   }
   // On an EOB, a bare "Deductible" is this claim's part of it.
   const isClaim = /\bclaim (?:number|no|id|#)|explanation of benefits/.test(text);

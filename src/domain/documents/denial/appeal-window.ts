@@ -28,12 +28,12 @@ const TERM_PATTERN = new RegExp(
   'g',
 );
 const APPEAL_PATTERN =
-  /appeal|reconsideration|redetermination|(?:request|ask for) (?:an? )?(?:\w+ )?review|disagree|dispute/;
+  /appeal|reconsideration|redetermination|(?:request|ask for) (?:an? )?(?:\w+ )?review|review (?:of )?(?:this|our|the) (?:decision|denial)|disagree|dispute/;
 const FILING_PATTERN =
-  /\b(?:file|filed|submit\w*|request\w*|write|send|ask|received?|deadline|you have)\b/;
+  /\b(?:file|filed|submit\w*|request\w*|write|send|ask|received?|deadline|you have|do so)\b/;
 /** The plan's time to answer, and windows for something other than the appeal. */
 const OTHER_WINDOW_PATTERN =
-  /\b(?:we|plan|insurer) (?:will|must|shall|have|has|usually|normally|generally)\b(?! (?:receive|get|accept))|\b(?:decid\w+|respon[ds]\w*|answer\w*|notif(?:y|ied)|resolved?|completed?|reviewed|processed|takes?|copies|copy|pay|payment due|resubmit\w*|corrected claim|peer|supply|lawsuit|civil action|continue|continuation|keep (?:getting|receiving|your)|extend\w*|extension|claims? (?:must|was|were))\b|decision (?:\w+ ){0,4}(?:within|in) ?$|decision will|decisions? (?:is|are) (?:made|issued)/;
+  /\b(?:we|plan|insurer) (?:will|must|shall|have|has|usually|normally|generally)\b(?! (?:receive|get|accept))|\b(?:decid\w+|respon[ds]\w*|answer\w*|notif(?:y|ied)|resolved?|completed?|reviewed|processed|takes?|copies|copy|pay|payment due|resubmit\w*|corrected claim|peer|supply|return|lawsuit|civil action|continue|continuation|keep (?:getting|receiving|your)|extend\w*|extension|claims? (?:must|was|were))\b|(?<!appeal |review |of |with )\b(?:a|our|its) (?:\w+ )?decision (?:\w+ ){0,4}(?:within|in) ?$|\b(?:last|past|previous|every|first) $|decision will|decisions? (?:is|are) (?:made|issued)/;
 const LATER_LEVEL_PATTERN = /second[- ]level|level (?:2|two|ii)\b|second appeal/;
 const EXTERNAL_PATTERN = /external|independent|fair hearing|state hearing/;
 const CONTEXT_LENGTH = 200;
@@ -46,7 +46,7 @@ function rankContext(before: string, after: string): number | undefined {
     .pop()!
     .replace(/\n/g, ' ');
   const sentenceAfter = after
-    .split(/[.!?;](?:\s|$)|\n[-•*]|\n[\w ]{1,30}:/)[0]!
+    .split(/[.!?;](?:\s|$)|\n[-•*]|\n[\w ]{1,30}:| (?:or|and) (?:you|we) /)[0]!
     .replace(/\n/g, ' ');
   // In "you have 60 days to appeal, and we answer in 30 days", each window has its own clause.
   const clause = sentenceBefore

@@ -3,7 +3,7 @@ import type { ParsedDenial } from '../types';
 
 const ADDRESS_PATTERN =
   /\b(p\.? ?o\.? box \d{1,8}|\d{1,6} [a-z][\w .]{2,40}(?:, ?(?:suite|ste|floor)\.? \w{1,6})?)[,\n] ?([a-z][a-z .]{1,30},? [a-z]{2},? \d{5}(?:-\d{4})?)\b/gi;
-const FAX_PATTERN = /\bfax\b[^\d\n]{0,30}((?:1[-. ])?\(?\d{3}\)?[-. ]{0,2}\d{3}[-. ]\d{4})/gi;
+const FAX_PATTERN = /\bfax\b[^\d\n(]{0,30}((?:1[-. ])?\(?\d{3}\)?[-. ]{0,2}\d{3}[-. ]\d{4})/gi;
 const APPEAL_PATTERN = /appeal|grievance|reconsideration|redetermination/i;
 const REGULATOR_PATTERN =
   /department of (?:insurance|labor)|commissioner|ombuds|consumer assistance|external review|civil rights/i;

@@ -25,7 +25,7 @@ const AUTHORIZATION = String.raw`(?:(?:prior|pre|advance)[- ]?(?:auth\w*|approva
 const REASON_PATTERNS: [DenialReason, RegExp][] = [
   [
     'step_therapy',
-    /step[- ]therapy|formulary|fail[- ]first|drug list|(?:try|tried|trial of)\b.{0,60}\b(?:preferred|generic|lower[- ]cost|first[- ]line) (?:\w+ )?(?:drug|medic|alternative|agent|product)/,
+    /step[- ]therapy|formulary|fail[- ]first|drug list|\b(?:not|n't) (?:yet )?tried (?!.{0,30}(?:therapy|conservative)).{1,40} first|(?:try|tried|trial of)\b.{0,60}\b(?:preferred|generic|lower[- ]cost|first[- ]line) (?:\w+ )?(?:drug|medic|alternative|agent|product)/,
   ],
   ['experimental', /experimental|investigational|unproven/],
   ['emergency', /prudent lay|non-?emergen|\b(?:not|n't)\b(?: \w+){0,5} emergen/],
@@ -50,7 +50,7 @@ const REASON_PATTERNS: [DenialReason, RegExp][] = [
   ],
   [
     'medical_necessity',
-    /(?:not|n't)\b(?: \w+){0,5} medically (?:necessary|needed|appropriate|indicated)|medical necessity|medically unnecessary|not reasonable and necessary|not meet\b.{0,40}\b(?:criteria|guidelines)|criteria (?:\w+ ){0,3}not (?:been )?met/,
+    /(?:not|n't)\b(?: \w+){0,5} medically (?:necessary|needed|appropriate|indicated)|medical necessity|medically unnecessary|not reasonable and necessary|not meet\b.{0,40}\b(?:criteria|guidelines|medical policy)|criteria (?:\w+ ){0,3}not (?:been )?met/,
   ],
   [
     'out_of_network',
@@ -63,7 +63,7 @@ const REASON_PATTERNS: [DenialReason, RegExp][] = [
   ],
   [
     'preventive',
-    /(?:not|n't)\b(?: \w+){0,4} preventive|diagnostic,? (?:rather than|not|instead of) (?:a )?(?:preventive|screening)/,
+    /(?:not|n't)\b(?: \w+){0,4} preventive|(?:screening|preventive).{0,60}\b(?:billed|coded|processed) as diagnostic|diagnostic,? (?:rather than|not|instead of) (?:a )?(?:preventive|screening)/,
   ],
 ];
 /** Most denials say "not covered", so this is tried last. */

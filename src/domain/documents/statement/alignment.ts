@@ -4,6 +4,7 @@ import type { Role } from './roles';
 export type Cells = Partial<Record<Role, Amount>>;
 
 const MAX_ALIGNMENTS = 60;
+const MAX_ROW_AMOUNTS = 20;
 
 function getMagnitude(cells: Cells, role: Role): number {
   return Math.abs(cells[role]?.cents ?? 0);
@@ -102,15 +103,19 @@ function intersectCells(candidates: Cells[]): Cells {
 
 /** Aligns a row that has blank cells or extra columns. Only the arithmetic can place its amounts. */
 function alignUnequal(roles: Role[], amounts: Amount[]): Cells {
+  if (amounts.length > MAX_ROW_AMOUNTS) return {};
   const candidates =
     amounts.length < roles.length
       ? listSubsequences(roles, amounts.length).map((kept) => assignRoles(kept, amounts))
       : listSubsequences(amounts, roles.length).map((kept) => assignRoles(roles, kept));
-  const balanced = candidates.filter((cells) => cells.billedCents && scoreCells(cells) === 3);
+  const largestCents = Math.max(...amounts.map(({ cents }) => Math.abs(cents)));
+  const balanced = candidates.filter(
+    (cells) => getMagnitude(cells, 'billedCents') === largestCents && scoreCells(cells) === 3,
+  );
   if (balanced.length > 0 && candidates.length <= MAX_ALIGNMENTS) return intersectCells(balanced);
 
   const [first, second] = amounts;
-  const isLargest = amounts.every((amount) => Math.abs(amount.cents) <= Math.abs(first!.cents));
+  const isLargest = Math.abs(first!.cents) === largestCents;
   const isRunningBalance = roles.includes('balance') && amounts.length === 2 && second;
   const isCharge = roles[0] === 'billedCents' ? isLargest || isRunningBalance : false;
   if (isCharge) return { billedCents: first };

@@ -3,7 +3,7 @@ import { findRowRemarkCodes } from '../remarks';
 import { findProcedureCodes } from '../text/codes';
 import { findDates, findYearlessDate, removeDates } from '../text/dates';
 import type { StatementLine } from '../types';
-import type { Row } from './read-rows';
+import type { Row } from './reader-state';
 
 export type RowDescription = Pick<
   StatementLine,
@@ -15,8 +15,8 @@ export type RowDescription = Pick<
 
 const MAX_DESCRIPTION_LENGTH = 120;
 const NOISE_PATTERN =
-  /\b(?:rev(?:enue)?(?: code)?:? ?\d{3,4}|0\d{3}|cpt|hcpcs|cdt|(?:procedure )?code:|description:|(?:date of )?service:|dos:?|date:|(?:amount )?(?:billed|charged?):? ?$|(?:CO|PR|OA|PI)-\d+|(?:paid|denied|approved|processed) ?$)(?!\w)|\*\w{1,4}/gi;
-const UNITS_PATTERN = /\b(?:qty|quantity|units?):? ?(\d{1,3})\b|(?:^|\s)x ?(\d{1,3})\s*$/i;
+  /\b(?:rev(?:enue)?(?: code)?:? ?\d{3,4}|0\d{3}|\d{6}|cpt|procedure:|service(?: received| \d+)?:|on ?$|hcpcs|cdt|(?:procedure )?code:|description:|(?:date of )?service:|dos:?|date:|(?:amount )?(?:billed|charged?):? ?$|(?:CO|PR|OA|PI)-\d+|(?:paid|denied|approved|processed) ?$)(?!\w)|\*\w{1,4}/gi;
+const UNITS_PATTERN = /\b(?:qty|quantity|units?):? ?(\d{1,3})\b|(?:^|\s)x ?(\d{1,3})[\s@]*$/i;
 
 function cleanDescription(text: string): string {
   return text
@@ -24,7 +24,10 @@ function cleanDescription(text: string): string {
     .replace(NOISE_PATTERN, ' ')
     .replace(/\([\s:]*\)/g, ' ')
     .replace(/\s+/g, ' ')
-    .replace(/^(?:[\s/:,.•*#)-]|(?:line |item )?\d{1,2}[.):]? (?![a-z]{0,2} ))+/i, '')
+    .replace(
+      /^(?:[\s/:,.•*#)-]|(?:line |item )?\d{1,2}[.):]? (?!(?:mg|ml|hr|cm|min|views?|days?|hours?)\b))+/i,
+      '',
+    )
     .slice(0, MAX_DESCRIPTION_LENGTH)
     .replace(/[\s/:,(-]{1,12}$/, '');
 }
@@ -41,9 +44,9 @@ export function describeRow(row: Row, anchorDate: CalendarDate | undefined): Row
   const fullText = `${row.text} ${row.noteText}`;
   const dates = findDates(fullText);
   const yearless = dates.length === 0 ? findYearlessDate(row.text.trim(), anchorDate) : undefined;
-  const undatedText = yearless
-    ? row.text.replace(yearless.matchedText, ' ')
-    : removeDates(row.text);
+  const undatedText = (
+    yearless ? row.text.replace(yearless.matchedText, ' ') : removeDates(row.text)
+  ).replace(/\n/g, ' ');
   const ownCode = findProcedureCodes(undatedText)[0] ?? findProcedureCodes(row.noteText)[0];
   const code = ownCode ?? findProcedureCodes(row.continuationText)[0];
   const uncodedText = ownCode ? undatedText.replace(ownCode.matchedText, ' ') : undatedText;

@@ -1,6 +1,6 @@
 import type { SourceLine } from '../text/source';
 import { isLabelWord } from '../text/vocabulary';
-import { findRoles, splitWords, type Role } from './roles';
+import { findRoles, isTitle, splitWords, type Role } from './roles';
 
 export type Header = {
   /** Each reading lists the roles of the amount columns, from left to right. */
@@ -8,12 +8,14 @@ export type Header = {
   hasUnits: boolean;
   /** False for a strip of totals, whose headings name only amounts. */
   hasDescriptionColumn: boolean;
+  /** True when the date, code and description follow the amounts. */
+  isTextLast: boolean;
 };
 
 const MAX_HEADING_LENGTH = 300;
 const MAX_HEADING_LINES = 40;
 const DESCRIPTION_COLUMN_PATTERN =
-  /\b(?:desc\w*|services?|procedures?|proc|code|cpt|hcpcs|item|dos|drug|medication|treatment|activity|details?|(?<!due |statement )date)\b/;
+  /\b(?:desc\w*|services?|procedures?|proc|(?<!remark |reason )code|cpt|hcpcs|item|dos|drug|medication|treatment|activity|details?|(?<!due |statement )date)\b/;
 const COST_SHARE_ROLES: Role[] = ['copayCents', 'deductibleCents', 'coinsuranceCents'];
 
 /** True when `text` has no value in it and consists mostly of the words of headings. */
@@ -116,31 +118,53 @@ function listReadings(lines: SourceLine[]): Role[][] {
   const texts = lines.map((line) => line.text);
   const isRuled = lines.every(({ layout }) => /[|\t]/.test(layout));
   const isStacked = lines.length <= 3 && texts.every((text) => text.includes(' '));
-  const readings: Role[][] = [];
-  if (isRuled)
-    readings.push(readCells(joinByIndex(lines.map(({ layout }) => layout.split(/[|\t]/)))));
-  if (isStacked) readings.push(readCells(joinByPosition(lines)));
-  readings.push(readCells(texts), ...readSequence(texts.join(' ')));
-  if (isStacked && lines.length > 1) {
-    readings.push(readCells(joinByIndex(texts.map((text) => text.split(' ')))));
-  }
-  return readings;
+  const ruledCells = lines.map(({ layout }) => layout.split(/[|\t]/));
+  // Cells come first because their boundaries are printed; the other readings infer them.
+  const cellReadings = [
+    isRuled ? joinByIndex(ruledCells) : [],
+    isStacked ? joinByPosition(lines) : [],
+  ];
+  const hasPhrase = (cells: string[]): boolean => cells.some((cell) => cell.trim().includes(' '));
+  return [
+    ...cellReadings.filter(hasPhrase).map(readCells),
+    ...readSequence(texts.join(' ')),
+    readCells(texts),
+    isStacked && lines.length > 1
+      ? readCells(joinByIndex(texts.map((text) => text.split(' '))))
+      : [],
+  ];
 }
 
 /** Reads consecutive heading lines. Returns undefined when they do not head a table of amounts. */
 export function readHeader(headingLines: SourceLine[]): Header | undefined {
-  const lines = headingLines.slice(-MAX_HEADING_LINES);
-  const phrase = splitWords(lines.map((line) => line.text).join(' ')).join(' ');
-  // The first lines may be a title, such as "Claim details" or "Summary of charges".
-  const titleCounts = [0, 1, 2].filter((count) => count < lines.length);
-  const readingsByKey = new Map(
-    titleCounts
-      .flatMap((count) => listReadings(lines.slice(count)))
-      .map((roles) => [roles.join(), roles]),
+  const allLines = headingLines.slice(-MAX_HEADING_LINES);
+  const titleCount = allLines.findIndex(
+    ({ text }, index) => !isTitle(text) || index === allLines.length - 1,
   );
-  const readings = [...readingsByKey.values()].filter((roles) => roles.length > 0);
-  const hasDescriptionColumn = DESCRIPTION_COLUMN_PATTERN.test(phrase);
-  const isTable = readings.some((roles) => new Set(roles).size > (hasDescriptionColumn ? 0 : 1));
-  if (!isTable) return undefined;
-  return { readings, hasDescriptionColumn, hasUnits: /\b(?:qty|quantity|units?)\b/.test(phrase) };
+  const lines = allLines.slice(titleCount);
+  const phrase = splitWords(lines.map((line) => line.text).join(' ')).join(' ');
+  const roles = findRoles(phrase);
+  if (roles.length === 0) return undefined;
+
+  const candidates = [
+    ...listReadings(lines),
+    ...(lines.length > 1 ? listReadings(lines.slice(1)) : []),
+  ];
+  const roleCount = Math.max(...candidates.map((reading) => new Set(reading).size));
+  const isComplete = (reading: Role[]): boolean =>
+    new Set(reading).size >= Math.max(roleCount - 2, Math.min(roleCount, 2));
+  const readings = [
+    ...new Map(candidates.filter(isComplete).map((reading) => [reading.join(), reading])).values(),
+  ];
+  const descriptionIndex = phrase.search(DESCRIPTION_COLUMN_PATTERN);
+  const hasDescriptionColumn = descriptionIndex >= 0;
+  const isPaymentStub =
+    roles.some(({ role }) => role === 'amountDue') && /\b(?:date|account)\b/.test(phrase);
+  if (roleCount < (hasDescriptionColumn || isPaymentStub ? 1 : 2)) return undefined;
+  return {
+    readings,
+    hasDescriptionColumn,
+    isTextLast: descriptionIndex > roles[roles.length - 1]!.startIndex,
+    hasUnits: /\b(?:qty|quantity|units?)\b/.test(phrase),
+  };
 }

@@ -1,5 +1,5 @@
 import { findProcedureCodes } from '../text/codes';
-import type { LabeledAmount, Row, StatementContent } from './read-rows';
+import type { LabeledAmount, Row, StatementContent } from './reader-state';
 
 const SERVICE_LINE_PATTERN =
   /^(?:\d{1,2}[.)] |(?:service|description|procedure|drug|medication|line|item)(?: \w+)?:)/i;

@@ -7,6 +7,7 @@ import type { LineAmounts, ParsedStatement, Remark, StatementLine } from '../typ
 import { groupLabeledRows } from './labeled-rows';
 import { readRows } from './read-rows';
 import { reconcileTotals } from './reconcile';
+import { moveLabelsAboveAmounts } from './reorder-labels';
 import { scanLines } from './scan-lines';
 import { selectServiceRows, type ServiceRow } from './select-rows';
 import { transposeColumns } from './transpose';
@@ -82,7 +83,8 @@ function createLine({ cells, details }: ServiceRow, denialCodes: Set<string>): S
 export function readStatement(source: Source): ParsedStatement {
   const fields = readClaimFields(source);
   const statementDate = findStatementDate(source.frontMatter);
-  const content = groupLabeledRows(readRows(transposeColumns(scanLines(source))));
+  const scannedLines = moveLabelsAboveAmounts(transposeColumns(scanLines(source)));
+  const content = groupLabeledRows(readRows(scannedLines));
   const { rows, labeledAmounts } = selectServiceRows(content, fields.serviceDate ?? statementDate);
   const totals = reconcileTotals(
     rows.map(({ cells }) => cells),

@@ -2,8 +2,8 @@ import { formatMoney, sumCents } from '../../money';
 import { isMisreadOf, removeMisreadSign, type Amount } from '../text/amounts';
 import type { ParsedStatement, ParseWarning } from '../types';
 import { isBalanced, sumCostShare, type Cells } from './alignment';
-import type { LabeledAmount } from './read-rows';
-import type { Role } from './roles';
+import type { LabeledAmount } from './reader-state';
+import { CREDIT_ROLES, type Role } from './roles';
 import { listPrintedTotals, selectTotal, sumColumn } from './totals';
 
 type Totals = Pick<
@@ -18,13 +18,17 @@ const UNREADABLE_AMOUNT: ParseWarning = {
 
 /** Blanks a cell whose leading digit, read as a dollar sign, would make its row add up. */
 function removeMisreadCells(cells: Cells): boolean {
-  if (isBalanced(cells)) return false;
-  const suspects = Object.entries(cells).filter(([role, amount]) => {
+  const suspects = (isBalanced(cells) ? [] : Object.entries(cells)).filter(([role, amount]) => {
     const cents = removeMisreadSign(amount);
     return cents !== undefined && isBalanced({ ...cells, [role]: { ...amount, cents } });
   });
-  for (const [role] of suspects) delete cells[role as Role];
-  return suspects.length > 0;
+  const roles = suspects.map(([role]) => role as Role);
+  // More allowed than billed means that one of the two, or the order of their headings, is misread.
+  const isReversed =
+    Math.abs(cells.allowedCents?.cents ?? 0) > Math.abs(cells.billedCents?.cents ?? Infinity);
+  if (roles.length === 0 && isReversed) roles.push('billedCents', 'allowedCents');
+  for (const role of roles) delete cells[role];
+  return roles.length > 0;
 }
 
 /** Compares a column with its printed total, and blanks whichever side looks misread. */
@@ -88,9 +92,13 @@ function deriveShares(cellRows: Cells[], printedCents: number | undefined): void
   });
 }
 
-/** "Amount due" is net of payments, so it outranks "Patient responsibility" and a bare "Balance". */
+/** "Amount due" is net of payments, so it outranks "Patient responsibility". */
 function selectAmountOwed(labeledAmounts: LabeledAmount[], cellRows: Cells[]): Amount | undefined {
-  const candidates = (['amountDue', 'youOweCents', 'balance'] as const)
+  const hasPatientPayment = labeledAmounts.some(({ role }) => role === 'credit');
+  const roles: Role[] = hasPatientPayment
+    ? ['amountDue', 'balance', 'youOweCents']
+    : ['amountDue', 'youOweCents', 'balance'];
+  const candidates = roles
     .map((role) => listPrintedTotals(labeledAmounts, role))
     .find(({ length }) => length > 0);
   if (candidates) return selectTotal(candidates, sumColumn(cellRows, 'youOweCents'));
@@ -109,7 +117,7 @@ function isOwedMisread(
   labeledAmounts: LabeledAmount[],
 ): boolean {
   const creditCents = sumCents(
-    (['planPaidCents', 'discountCents', 'credit', 'otherPaidCents'] as const).map((role) =>
+    CREDIT_ROLES.map((role) =>
       Math.abs(selectTotal(listPrintedTotals(labeledAmounts, role))?.cents ?? 0),
     ),
   );
@@ -171,6 +179,8 @@ export function reconcileTotals(cellRows: Cells[], labeledAmounts: LabeledAmount
       cents ?? (warnings.length === 0 && !isPrinted ? sumColumn(cellRows, role) : undefined);
     return totalCents !== undefined && totalCents >= 0 ? totalCents : undefined;
   };
+  const isOrderMisread = (allowed.cents ?? 0) > (billed.cents ?? Infinity);
+  if (isOrderMisread) billed.cents = allowed.cents = undefined;
   const isOwedPrinted = labeledAmounts.some(
     ({ role }) => role === 'amountDue' || role === 'youOweCents',
   );

@@ -12,7 +12,10 @@ export type Role =
   | 'ignored'
   | 'generic';
 
-const INSURER = String.raw`(?:(?:health )?plan|ins(?:urance|urer)?|medicare|medicaid|payer|carrier|benefits?|primary|we)`;
+/** The roles that reduce a charge. */
+export const CREDIT_ROLES: Role[] = ['planPaidCents', 'otherPaidCents', 'discountCents', 'credit'];
+
+const INSURER = String.raw`(?:(?:health )?plan|ins(?:urance|urer)?|medicare|medicaid|payer|carrier|benefits?|primary|we)(?: s)?`;
 const PATIENT = String.raw`(?:patient|pat|pt|member|you|your|my|i)(?: s)?`;
 const PAID = String.raw`(?:paid|pd|pays?|payments?|pmts?)`;
 
@@ -90,6 +93,13 @@ export function findRoles(phrase: string): RoleMatch[] {
   }));
 }
 
+/** True for the title of a section, such as "Summary of charges", which heads no column. */
+export function isTitle(text: string): boolean {
+  return /^(?:\w+ ){0,2}(?:summary|details?|statement|activity|rendered|bill|totals)(?: of \w+)?:?$/i.test(
+    text,
+  );
+}
+
 export type Label = {
   role: Role;
   isTotal: boolean;
@@ -98,7 +108,7 @@ export type Label = {
 
 /** Amounts that belong to the plan year, an earlier statement or an offer, not to this claim. */
 const UNRELATED_LABEL_PATTERN =
-  /\b(?:ytd|year|annual|met|remaining (?:ded|out)\w*|limit|lifetime|pocket max\w*|oop|previous|prior (?:bal|state|amount)\w*|forward|last (?:payment|statement)|minimum|min due|past due|overdue|enclosed|monthly|installment|if (?:you )?pa(?:y|id)|prompt pay|finance|interest|late fee|\d+ days)\b/;
+  /\b(?:ytd|year|annual|met|remaining (?:ded|out)\w*|limit|lifetime|pocket max\w*|oop|previous|prior (?:bal|state|amount)\w*|forward|last (?:payment|statement)|minimum|min due|past due|overdue|enclosed|monthly|installment|if (?:you )?pa(?:y|id)|prompt pay|finance|interest|late fee|(?:over|\d+) \d+ days)\b|^(?:individual|family)(?: in| out|$)|network$/;
 const PROCEDURE_TOTAL_PATTERN =
   /\btotal (?:knee|hip|shoulder|joint|body|protein|bili\w*|cholesterol|t[34]|psa|iron|\w+(?:ectomy|plasty))\b/;
 const MAX_LABEL_LENGTH = 80;
@@ -141,6 +151,7 @@ export function classifyLabel(text: string): Label | undefined {
   }
   if (role === 'discountCents' && /\b(?:chiro\w*|spinal|disc)\b/.test(allWords) && !isWholeLabel)
     return undefined;
+  if (role === 'balance' && !isWholeLabel && !words.join(' ').endsWith('balance')) return undefined;
   const isCombined = role === 'planPaidCents' && roles.includes('discountCents');
   return { role: isCombined ? 'credit' : role, isTotal, isSubtotal };
 }

@@ -17,6 +17,8 @@ const BLANK_CELL_PATTERN = /(?<=^| )(?:0|--?|n\/a)(?= |$)/gi;
 const TRAILING_INTEGERS_PATTERN = /(?: \d{1,4}){1,8}$/;
 const TOTAL_LABEL_PATTERN = /\b(?:total|due|owe|billed|charges|paid|allowed):? \d{1,4}$/i;
 
+const TYPED_ROW_PATTERN = /^(?:\d{4}-\d\d-\d\d )?[\dA-V]\d{4} \D+ \d{2,4}$/i;
+
 function createAmount(dollars: number, startIndex: number, length: number): Amount {
   return { cents: dollars * 100, startIndex, endIndex: startIndex + length, hasDollarSign: false };
 }
@@ -56,14 +58,19 @@ function fillEmptyCells({ text, layout }: SourceLine): string {
     .join(' ');
 }
 
-export function scanLine(line: SourceLine, previous?: ScannedLine): ScannedLine {
+/** `isTyped` is true for a statement that has a total but no amount with a sign or cents. */
+export function scanLine(line: SourceLine, previous?: ScannedLine, isTyped = false): ScannedLine {
   const isTooLong = line.text.length > MAX_LINE_LENGTH;
   const text = isTooLong ? line.text : fillEmptyCells(line);
   let amounts = isTooLong ? [] : findAmounts(text);
   if (amounts.length > 0) amounts = addBlankCells(text, amounts);
   else if (previous?.isAmountOnly && /^(?:0|--?|n\/a)$/i.test(text))
     amounts = [createAmount(0, 0, text.length)];
-  else if (!isTooLong && TOTAL_LABEL_PATTERN.test(text)) amounts = findIntegerAmounts(text);
+  else if (
+    !isTooLong &&
+    (TOTAL_LABEL_PATTERN.test(text) || (isTyped && TYPED_ROW_PATTERN.test(text)))
+  )
+    amounts = findIntegerAmounts(text);
 
   const gaps = amounts.map((amount, index) =>
     text.slice(amounts[index - 1]?.endIndex ?? 0, amount.startIndex),
@@ -83,6 +90,7 @@ export function scanLine(line: SourceLine, previous?: ScannedLine): ScannedLine 
 
 export function scanLines(source: Source): ScannedLine[] {
   const lines: ScannedLine[] = [];
-  for (const line of source.lines) lines.push(scanLine(line, lines[lines.length - 1]));
+  const isTyped = !/\$|\d\.\d\d/.test(source.text) && /\btotal:? \d/i.test(source.text);
+  for (const line of source.lines) lines.push(scanLine(line, lines[lines.length - 1], isTyped));
   return lines;
 }

@@ -1,14 +1,34 @@
 import type { CalendarDate } from '../../calendar-date';
 import { sumCents } from '../../money';
+import { isMisreadOf, type Amount } from '../text/amounts';
 import { describeRow, type RowDescription } from './describe-row';
-import type { LabeledAmount, Row, StatementContent } from './read-rows';
-import { classifyLabel, type Role } from './roles';
+import type { LabeledAmount, Row, StatementContent } from './reader-state';
+import { classifyLabel, CREDIT_ROLES, type Role } from './roles';
 import { listPrintedTotals, sumColumn } from './totals';
 
 export type ServiceRow = Row & { details: RowDescription };
 
 const INFERRED_ROLES: Role[] = ['billedCents', 'allowedCents', 'planPaidCents', 'youOweCents'];
 const LEDGER_WORD_PATTERN = /pay|pmt|paid|adj|discount|write|balance|credit|contractual/i;
+
+function sumCharges(rows: ServiceRow[]): number | undefined {
+  return sumColumn(
+    rows.map(({ cells }) => cells),
+    'billedCents',
+  );
+}
+
+function hasMisreadAmount(rows: ServiceRow[], total: Amount): boolean {
+  const lineSumCents = sumCharges(rows);
+  if (lineSumCents === undefined) return false;
+  const excessCents = lineSumCents - total.cents;
+  return (
+    isMisreadOf(total, lineSumCents) ||
+    rows.some(({ cells }) =>
+      isMisreadOf(cells.billedCents!, cells.billedCents!.cents - excessCents),
+    )
+  );
+}
 
 /** True for a payment, an adjustment or a balance that is listed among the charges. */
 function isLedgerEntry({ details }: ServiceRow): boolean {
@@ -40,7 +60,15 @@ function inferRoles(rows: ServiceRow[], labeledAmounts: LabeledAmount[]): void {
 
 /** Of a unit price and an extended price, the charge is the second. */
 function applyExtendedPrice({ cells, amounts, details }: ServiceRow): void {
-  const [unitPrice, extended] = amounts;
+  const [unitPrice, extended, product] = amounts;
+  // A quantity with decimals, such as mileage, reads as an amount.
+  if (
+    product &&
+    amounts.length === 3 &&
+    Math.round((unitPrice!.cents * extended!.cents) / 100) === product.cents
+  ) {
+    cells.billedCents ??= product;
+  }
   const isExtended =
     amounts.length === 2 && unitPrice!.cents * (details.units ?? 0) === extended!.cents;
   if (isExtended && (details.units! > 1 || !cells.billedCents) && extended!.cents > 0)
@@ -56,9 +84,9 @@ function extractUnlabeledTotals(rows: ServiceRow[], labeledAmounts: LabeledAmoun
     !/^(?:totals?)?$/i.test(last.details.description)
   )
     return;
-  const others = rows.slice(0, -1).map(({ cells }) => cells);
-  if (others.length > 0 && sumColumn(others, 'billedCents') !== last.cells.billedCents.cents)
-    return;
+  const others = rows.slice(0, -1);
+  if (others.length === 0 && labeledAmounts.some(({ role }) => role === 'billedCents')) return;
+  if (others.length > 0 && sumCharges(others) !== last.cells.billedCents.cents) return;
   rows.pop();
   for (const [role, amount] of Object.entries(last.cells)) {
     labeledAmounts.push({
@@ -71,40 +99,62 @@ function extractUnlabeledTotals(rows: ServiceRow[], labeledAmounts: LabeledAmoun
   }
 }
 
+/** Returns the rows that are services whatever the totals say. */
+function listCertainRows(rows: ServiceRow[]): ServiceRow[] {
+  const hasIdentifiedRow = rows.some(({ details }) => details.isIdentified);
+  const hasTable = rows.some(({ header }) => header);
+  return rows.filter(({ header, details, amounts }) => {
+    if (details.isIdentified || details.code) return true;
+    return header ? amounts.length > 1 || !hasIdentifiedRow : amounts.length > 2 && !hasTable;
+  });
+}
+
+/** A bare "Total" below a payment or a discount is the balance, not the charges. */
+function relabelFinalTotal(labeledAmounts: LabeledAmount[]): LabeledAmount[] {
+  const creditIndex = labeledAmounts.findIndex(
+    ({ role, isTotal }) => CREDIT_ROLES.includes(role) && !isTotal,
+  );
+  return labeledAmounts.map((labeled, index) => {
+    const isFinal =
+      creditIndex >= 0 &&
+      index > creditIndex &&
+      labeled.role === 'generic' &&
+      labeled.isTotal &&
+      !labeled.isSubtotal;
+    return isFinal ? { ...labeled, role: 'balance' } : labeled;
+  });
+}
+
 /** Returns the rows that are services, and the labeled amounts including any unlabeled totals. */
 export function selectServiceRows(
   content: StatementContent,
   anchorDate: CalendarDate | undefined,
 ): { rows: ServiceRow[]; labeledAmounts: LabeledAmount[] } {
-  const labeledAmounts = [...content.labeledAmounts];
+  const labeledAmounts = relabelFinalTotal(content.labeledAmounts);
   const rows = content.rows
     .map((row) => ({ ...row, details: describeRow(row, anchorDate) }))
     .filter((row) => !isLedgerEntry(row));
-  const isCertain = (row: ServiceRow): boolean =>
-    row.header !== undefined || row.details.isIdentified || row.amounts.length > 2;
-  const unheaded = rows.filter((row) => !row.header && !row.cells.billedCents);
-  const uncertain = new Set(unheaded.filter((row) => !isCertain(row)));
-  inferRoles(unheaded, labeledAmounts);
+  inferRoles(
+    rows.filter((row) => !row.header && !row.cells.billedCents),
+    labeledAmounts,
+  );
   rows.forEach(applyExtendedPrice);
   extractUnlabeledTotals(rows, labeledAmounts);
 
   // Other text with an amount counts as a line only when the printed total confirms it.
-  const printed = listPrintedTotals(labeledAmounts, 'billedCents').map(
-    ({ amount }) => amount.cents,
-  );
+  const printed = listPrintedTotals(labeledAmounts, 'billedCents').map(({ amount }) => amount);
   const selections = [
-    rows.filter((row) => !uncertain.has(row)),
+    listCertainRows(rows),
     rows,
     rows.filter(({ details }) => details.isIdentified),
     rows.filter(({ details }) => details.code),
   ];
-  const confirmed = selections.find((selection) =>
-    printed.includes(
-      sumColumn(
-        selection.map(({ cells }) => cells),
-        'billedCents',
-      ) ?? NaN,
-    ),
-  );
-  return { rows: confirmed ?? selections[0]!, labeledAmounts };
+  const confirmed = selections.find((selection) => {
+    const lineSumCents = sumCharges(selection);
+    return printed.some(({ cents }) => cents === lineSumCents);
+  });
+  // Rows that miss the total only by a typical misreading are kept, so that the user is warned.
+  const isMisread =
+    selections[0]!.length === 0 && printed.some((total) => hasMisreadAmount(rows, total));
+  return { rows: confirmed ?? (isMisread ? rows : selections[0]!), labeledAmounts };
 }

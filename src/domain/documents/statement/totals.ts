@@ -1,6 +1,6 @@
 import { sumCents } from '../../money';
 import type { Amount } from '../text/amounts';
-import type { LabeledAmount } from './read-rows';
+import type { LabeledAmount } from './reader-state';
 import type { Role } from './roles';
 
 /** Returns the printed amounts that could be the statement's total of `role`. */

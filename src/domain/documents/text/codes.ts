@@ -22,7 +22,9 @@ const DIAGNOSIS_CODE_PATTERN =
 export type ProcedureCode = { code: string; modifier?: string; matchedText: string };
 
 function repairCode(printed: string): string {
-  return (printed[0] + repairDigits(printed.slice(1))).toUpperCase();
+  return (
+    printed[0]!.toUpperCase() + repairDigits(printed.slice(1).replace(/[iL]/g, 'l')).toUpperCase()
+  );
 }
 
 /** Returns the CPT, HCPCS and dental codes in `text`, in printed order. */

@@ -1,4 +1,5 @@
 import { normalizeDates } from './dates';
+import { pairDateLabels } from './label-rows';
 import { repairWords } from './vocabulary';
 
 /** Names, numbers and dates are searched for in this many leading characters: about three pages. */
@@ -38,7 +39,8 @@ export function createSource(rawText: string): Source {
     lines.push({ text, layout });
   }
   const text = lines.map((line) => line.text).join('\n');
-  return { lines, text, frontMatter: text.slice(0, FRONT_MATTER_LENGTH) };
+  const frontLines = text.slice(0, FRONT_MATTER_LENGTH).split('\n');
+  return { lines, text, frontMatter: pairDateLabels(frontLines).join('\n') };
 }
 
 /** Returns the first capture group of the first of `patterns` that matches `text`. */

@@ -1,0 +1,61 @@
+import { findProcedureCodes } from '../text/codes';
+import { joinText, MAX_ROW_TEXT_LINES, type Block, type LabeledAmount } from './reader-state';
+import { classifyLabel, isTitle, type Label } from './roles';
+
+function hasCode(text: string): boolean {
+  return findProcedureCodes(text).length > 0;
+}
+
+function pairLabels(
+  labels: (Label | undefined)[],
+  block: Block,
+  leadText: string,
+): LabeledAmount[] {
+  return labels.flatMap((label, index) =>
+    label ? { ...label, amount: block.amounts[index]!, leadText: index === 0 ? leadText : '' } : [],
+  );
+}
+
+/** Reads amounts whose labels are on the lines above them, one label a line. */
+export function readStackedLabels(block: Block): LabeledAmount[] {
+  const { lead, line, amounts } = block;
+  if (!line.isAmountOnly || lead.length < amounts.length) return [];
+  const labels: Label[] = [];
+  for (const { text } of lead.slice(-amounts.length).reverse()) {
+    const label = hasCode(text) ? undefined : classifyLabel(text);
+    if (!label) return [];
+    labels.unshift(label);
+  }
+
+  // With more labels than amounts, it is unknown which amount is missing.
+  const above = lead.slice(0, -amounts.length).slice(-MAX_ROW_TEXT_LINES);
+  const extraLine = above[above.length - 1];
+  const extraRole =
+    extraLine?.isHeading && !isTitle(extraLine.text)
+      ? classifyLabel(extraLine.text)?.role
+      : undefined;
+  const hasExtraLabel =
+    extraRole !== undefined && extraRole !== 'generic' && extraRole !== 'ignored';
+  return hasExtraLabel ? [] : pairLabels(labels, block, joinText(above));
+}
+
+/** Reads a line on which each amount follows its own label. */
+export function readInlineLabels(block: Block): LabeledAmount[] {
+  const labelTexts = block.line.gaps.slice(0, -1);
+  const [firstText = '', secondText] = labelTexts;
+  if (secondText !== undefined && !/[a-z]{3}/i.test(secondText)) return [];
+  const isService = hasCode(firstText);
+  if (isService && secondText === undefined) return [];
+
+  const labels = labelTexts.map(classifyLabel);
+  // In "99213 Office visit Billed $150.00 Paid $90.00", the first label is the last word.
+  if (secondText !== undefined && (isService || !labels[0])) {
+    labels[0] = classifyLabel(firstText.trim().split(' ').pop()!);
+  }
+  if (labels.filter(Boolean).length < Math.min(2, labels.length)) return [];
+  return pairLabels(
+    labels,
+    block,
+    `${joinText(block.lead.slice(-MAX_ROW_TEXT_LINES))}\n${firstText}`,
+  );
+}

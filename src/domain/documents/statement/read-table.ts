@@ -1,0 +1,91 @@
+import { findProcedureCodes } from '../text/codes';
+import { alignAmountBlock, alignAmounts, type Cells } from './alignment';
+import type { Header } from './headings';
+import type { Block, ReaderState, Row } from './reader-state';
+import { classifyLabel, type Label, type Role } from './roles';
+import { readRowText, splitRowTexts, startsWithDate } from './row-text';
+
+const SENTENCE_PATTERN =
+  /\b(?:you|your|we|our|is|are|was|were|will|please|must|if|pay|save|call)\b/i;
+
+function countColumns(header: Header | undefined): number {
+  return Math.max(0, ...(header?.readings.map((roles) => roles.length) ?? []));
+}
+
+function addTotals(state: ReaderState, cells: Cells, isSubtotal = false): void {
+  for (const [role, amount] of Object.entries(cells)) {
+    state.labeledAmounts.push({
+      role: role as Role,
+      amount,
+      isTotal: true,
+      isSubtotal,
+      leadText: '',
+    });
+  }
+}
+
+function addRow(
+  state: ReaderState,
+  row: Pick<Row, 'cells' | 'amounts' | 'text' | 'noteText'>,
+): void {
+  const header = state.isTableOpen ? state.header : undefined;
+  state.rows.push({ ...row, continuationText: '', sectionDate: state.sectionDate, header });
+}
+
+/** Reads a block that holds the amounts of several rows. Returns false when it holds one. */
+function readSeveralRows(state: ReaderState, block: Block): boolean {
+  const { header } = state;
+  const { amounts, line, lead } = block;
+  const isOneLine = amounts.length === line.amounts.length;
+  if (!header || isOneLine || header.readings.some((roles) => roles.length === amounts.length))
+    return false;
+  const cellRows = alignAmountBlock(header.readings, amounts);
+  if (cellRows.length < 2) return false;
+  const texts = line.isAmountOnly
+    ? splitRowTexts(lead, cellRows.length)
+    : [readRowText(state, block).text];
+  cellRows.forEach((cells, index) =>
+    addRow(state, { cells, amounts: Object.values(cells), text: texts[index] ?? '', noteText: '' }),
+  );
+  return true;
+}
+
+function classifyRowLabel({ line, lead }: Block): Label | undefined {
+  const text = line.isAmountOnly ? (lead[lead.length - 1]?.text ?? '') : line.gaps[0]!;
+  const isService = startsWithDate(text) || findProcedureCodes(text).length > 0;
+  return isService ? undefined : classifyLabel(text);
+}
+
+function readTotalsRow(state: ReaderState, { amounts }: Block, isSubtotal: boolean): void {
+  const isFirstLargest = amounts.every(({ cents }) => cents <= amounts[0]!.cents);
+  if (state.header) addTotals(state, alignAmounts(state.header.readings, amounts), isSubtotal);
+  else if (isFirstLargest) addTotals(state, { billedCents: amounts[0] }, isSubtotal);
+  state.isTableOpen &&= isSubtotal;
+}
+
+/** Reads amounts that have no labels of their own: service rows, or a row of totals. */
+export function readTableBlock(state: ReaderState, block: Block): void {
+  if (readSeveralRows(state, block)) return;
+  const { line, lead, amounts } = block;
+  const { header } = state;
+  const label = classifyRowLabel(block);
+  if (label?.role === 'ignored' || label?.role === 'deductibleCents') return;
+  const isTotalsStrip =
+    state.isTableOpen && !header?.hasDescriptionColumn && line.isAmountOnly && lead.length === 0;
+  const isTotalsRow =
+    (label?.isTotal || label?.isSubtotal) && !(line.isAmountOnly && header?.isTextLast);
+  if (isTotalsRow || isTotalsStrip) return readTotalsRow(state, block, label?.isSubtotal ?? false);
+
+  const fitsHeader = amounts.length === countColumns(header);
+  state.isTableOpen ||= fitsHeader && (amounts.length > 1 || startsWithDate(line.text));
+  if (
+    !(fitsHeader && amounts.length > 1) &&
+    !startsWithDate(line.text) &&
+    SENTENCE_PATTERN.test(line.text)
+  )
+    return;
+  const cells = state.isTableOpen && header ? alignAmounts(header.readings, amounts) : {};
+  const isPaymentStub = state.isTableOpen && !header?.hasDescriptionColumn && !cells.billedCents;
+  if (isPaymentStub) addTotals(state, cells);
+  else addRow(state, { cells, amounts, ...readRowText(state, block) });
+}

@@ -1,0 +1,53 @@
+import type { CalendarDate } from '../../calendar-date';
+import type { Amount } from '../text/amounts';
+import type { Cells } from './alignment';
+import type { Header } from './headings';
+import type { Label } from './roles';
+import type { ScannedLine } from './scan-lines';
+
+export type Row = {
+  cells: Cells;
+  amounts: Amount[];
+  /** The text that describes the service. */
+  text: string;
+  /** The text between and after the amounts: remark codes and a status. */
+  noteText: string;
+  /** Lines below the row, which may hold its code. */
+  continuationText: string;
+  /** The service date printed above the row. */
+  sectionDate?: CalendarDate;
+  header?: Header;
+};
+
+export type LabeledAmount = Label & {
+  amount: Amount;
+  /** The text since the previous amount. */
+  leadText: string;
+  sectionDate?: CalendarDate;
+};
+
+export type StatementContent = { rows: Row[]; labeledAmounts: LabeledAmount[] };
+
+/** A line with amounts, together with the amount-only lines below it. */
+export type Block = {
+  /** The lines without amounts since the previous block. */
+  lead: ScannedLine[];
+  line: ScannedLine;
+  amounts: Amount[];
+};
+
+export type ReaderState = StatementContent & {
+  /** The latest header. It outlives its table, which may resume after a subtotal. */
+  header?: Header;
+  isTableOpen: boolean;
+  /** True when this table prints a row's text on the lines above its amounts. */
+  isTextAbove?: boolean;
+  sectionDate?: CalendarDate;
+};
+
+/** The most lines that one row's text occupies, at one cell per line. */
+export const MAX_ROW_TEXT_LINES = 8;
+
+export function joinText(lines: ScannedLine[]): string {
+  return lines.map((line) => line.text).join('\n');
+}
