@@ -14,7 +14,7 @@ def build_body_without(*field_names, **input_overrides):
     [
         ("reason", "bad luck", "invalid_choice"),
         ("coverageSource", "tricare", "invalid_choice"),
-        ("denialDate", "2027-02-30", "invalid"),
+        ("amountCents", -1, "min_value"),
     ],
 )
 def test_invalid_input_is_rejected(run_tool, field_name, value, expected_code):

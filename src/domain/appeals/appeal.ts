@@ -5,6 +5,14 @@ import type { CoverageSource, Funding } from '../plan';
 export const APPEAL_REASONS = [...DENIAL_REASONS, 'other'] as const;
 export type AppealReason = (typeof APPEAL_REASONS)[number];
 
+export const MEDICAL_JUDGMENT_REASONS: AppealReason[] = [
+  'medical_necessity',
+  'experimental',
+  'emergency',
+  'step_therapy',
+  'parity',
+];
+
 /** `second` is a plan's own second review; `external` is the first review outside the plan. */
 export const APPEAL_LEVELS = ['first', 'second', 'external'] as const;
 export type AppealLevel = (typeof APPEAL_LEVELS)[number];
@@ -76,7 +84,11 @@ export type AppealDraft = {
   documentId: string | null;
   billId: string | null;
   planId: string | null;
+  /** The latest run, whose text streams into the letter. */
+  resultId: string | null;
   previousAppealId: string | null;
+  /** False while the appeal holds only what was read from a saved notice. */
+  isReviewed: boolean;
   /** Copied from the plan, so that deleting the plan changes no deadline. */
   coverageSource: CoverageSource;
   funding: Funding;
@@ -134,7 +146,9 @@ export function createEmptyAppeal(denialDate: CalendarDate): AppealDraft {
     documentId: null,
     billId: null,
     planId: null,
+    resultId: null,
     previousAppealId: null,
+    isReviewed: true,
     coverageSource: 'other',
     funding: 'unknown',
     employerType: 'private',

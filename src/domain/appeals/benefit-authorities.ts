@@ -1,4 +1,5 @@
-import { PRIVATE_REGIMES, type Authority } from './process-authorities';
+import { PRIVATE_REGIMES } from './levels';
+import type { Authority } from './process-authorities';
 
 const PARITY = {
   title: 'Equal rules for mental health',

@@ -13,5 +13,7 @@ export * from './reasons';
 export * from './reminders';
 export * from './screening';
 export * from './status';
+export * from './text-segments';
+export * from './timeline';
 export * from './triage';
 export type { TriageStep } from './triage-steps';

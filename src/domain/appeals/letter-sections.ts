@@ -3,7 +3,7 @@ import { getAdjustmentCode } from './adjustment-codes';
 import type { AppealDraft, CareStatus, LetterSection } from './appeal';
 import { getStatements } from './authorities';
 import { formatReplyPeriod, getReplyDays } from './deadlines';
-import { getLevelRule, getRegime, URGENT_REPLY_DAYS } from './levels';
+import { getLevelRule, getRegime, PRIVATE_REGIMES, URGENT_REPLY_DAYS } from './levels';
 import { getAnsweredQuestions, REASON_GUIDES } from './reasons';
 import { formatArgument } from './screening';
 
@@ -59,8 +59,7 @@ function writeDefaultArgument({ reason, answers }: AppealDraft): string {
 
 function writeRequests(appeal: AppealDraft): string {
   const { replyCitation } = getLevelRule(appeal);
-  const regime = getRegime(appeal);
-  const hasClaimFileAuthority = regime === 'erisa' || regime === 'aca';
+  const hasClaimFileAuthority = PRIVATE_REGIMES.includes(getRegime(appeal));
   const adjustment = getAdjustmentCode(appeal.adjustmentCode);
   const recordRequests = joinSentences([
     ...getStatements(appeal, 'request'),

@@ -32,9 +32,10 @@ export const REQUIRED_FIELD_LABELS = {
 };
 export type RequiredField = keyof typeof REQUIRED_FIELD_LABELS;
 
+type FieldGap = { field: RequiredField; label: string };
+
 /** Something that must be filled in before a letter is shared. */
-export type LetterGap =
-  { field: RequiredField; label: string } | { section: LetterSection; label: string };
+export type LetterGap = FieldGap | { section: LetterSection; label: string };
 
 function getFieldValues(appeal: AppealDraft, profile: Profile): Record<RequiredField, string> {
   return {
@@ -112,7 +113,7 @@ export function buildAppealLetter(appeal: AppealDraft, context: LetterContext): 
 }
 
 /** Returns the required fields that are empty, or that still hold a bracketed blank. */
-export function findFieldGaps(appeal: AppealDraft, profile: Profile): LetterGap[] {
+export function findFieldGaps(appeal: AppealDraft, profile: Profile): FieldGap[] {
   const values = getFieldValues(appeal, profile);
   return (Object.keys(values) as RequiredField[])
     .filter((field) => field !== 'patientName' || appeal.patientRelation !== 'self')

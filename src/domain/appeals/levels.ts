@@ -4,6 +4,8 @@ import type { AppealDraft, AppealLevel } from './appeal';
 export type Regime =
   'erisa' | 'aca' | 'medicare_advantage' | 'part_d' | 'original_medicare' | 'medicaid' | 'contract';
 
+export const PRIVATE_REGIMES: Regime[] = ['erisa', 'aca'];
+
 export type Coverage = Pick<AppealDraft, 'coverageSource' | 'employerType'>;
 
 export function getRegime({ coverageSource, employerType }: Coverage): Regime {

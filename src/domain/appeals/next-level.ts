@@ -19,6 +19,8 @@ export function createNextAppeal(
   const { argument } = appeal.letterEdits;
   return {
     ...previous,
+    isReviewed: true,
+    resultId: null,
     previousAppealId: id,
     level,
     denialDate: decisionDate,
@@ -40,4 +42,10 @@ export function createNextAppeal(
 export function getAppealHistory(appeal: Appeal, appeals: readonly Appeal[]): Appeal[] {
   const previous = appeals.find(({ id }) => id === appeal.previousAppealId);
   return previous ? [...getAppealHistory(previous, appeals), appeal] : [appeal];
+}
+
+/** Returns the latest level of the dispute that `appeal` belongs to. */
+export function getLatestLevel(appeal: Appeal, appeals: readonly Appeal[]): Appeal {
+  const next = appeals.find(({ previousAppealId }) => previousAppealId === appeal.id);
+  return next ? getLatestLevel(next, appeals) : appeal;
 }

@@ -1,5 +1,10 @@
-import type { AppealDraft, AppealLevel, AppealReason } from './appeal';
-import type { Regime } from './levels';
+import {
+  MEDICAL_JUDGMENT_REASONS,
+  type AppealDraft,
+  type AppealLevel,
+  type AppealReason,
+} from './appeal';
+import { PRIVATE_REGIMES, type Regime } from './levels';
 
 export type Authority = {
   citation: string;
@@ -17,7 +22,6 @@ export type Authority = {
   condition?: (appeal: AppealDraft) => boolean;
 };
 
-export const PRIVATE_REGIMES: Regime[] = ['erisa', 'aca'];
 const INTERNAL_LEVELS: AppealLevel[] = ['first', 'second'];
 
 const EXTERNAL_REVIEW = {
@@ -182,7 +186,7 @@ export const PROCESS_AUTHORITIES: Authority[] = [
     usage: 'right',
     regimes: PRIVATE_REGIMES,
     levels: INTERNAL_LEVELS,
-    reasons: ['medical_necessity', 'experimental', 'emergency', 'step_therapy', 'parity'],
+    reasons: MEDICAL_JUDGMENT_REASONS,
   },
   {
     citation: '29 CFR 2560.503-1(f)(2)(ii)',

@@ -18,8 +18,28 @@ export const REASON_LABELS: Record<AppealReason, string> = {
   other: 'Something else',
 };
 
+export const QUESTION_IDS = [
+  'authorization_history',
+  'clinician_opinion',
+  'daily_impact',
+  'disagreement',
+  'emergency_advice',
+  'enrollment_history',
+  'filing_history',
+  'limit_applied',
+  'network_search',
+  'other_coverage',
+  'plan_wording',
+  'provider_choice',
+  'provider_response',
+  'separate_service',
+  'symptoms',
+  'treatment_history',
+  'visit_purpose',
+] as const;
+
 export type Question = {
-  id: string;
+  id: (typeof QUESTION_IDS)[number];
   label: string;
   example: string;
   /** Introduces the answer in the letter when there is no model argument. */

@@ -1,5 +1,5 @@
 import { formatMoney } from '../money';
-import type { AppealDraft, ArgumentSentence, Concern } from './appeal';
+import type { AppealDraft, ArgumentSentence, Concern, SuggestedCode } from './appeal';
 import { getAnsweredQuestions } from './reasons';
 import { extractParagraphs, splitSentences } from './sentences';
 import { findStatedFacts } from './stated-facts';
@@ -109,4 +109,33 @@ export function formatArgument(argument: readonly ArgumentSentence[]): string {
 /** Returns the first bracketed blank in `text`, such as `[Patient's Name]`. */
 export function findBlank(text: string): string | undefined {
   return findFirstMatch(text, [BLANK_PATTERN]);
+}
+
+/** Settles the held sentence at `index`. A confirmed one also joins an argument the user edited. */
+export function resolveHeldSentence(
+  { argument, letterEdits }: AppealDraft,
+  index: number,
+  status: 'accepted' | 'removed',
+): Pick<AppealDraft, 'argument' | 'letterEdits'> {
+  const shouldAppend = status === 'accepted' && letterEdits.argument !== undefined;
+  return {
+    argument: argument.map((sentence, sentenceIndex) =>
+      sentenceIndex === index ? { ...sentence, status } : sentence,
+    ),
+    letterEdits: shouldAppend
+      ? { ...letterEdits, argument: `${letterEdits.argument} ${argument[index]?.text}`.trim() }
+      : letterEdits,
+  };
+}
+
+/** Keeps the codes that the user has confirmed, and adds the new suggestions unconfirmed. */
+export function mergeSuggestedCodes(
+  current: readonly SuggestedCode[],
+  suggestions: readonly Omit<SuggestedCode, 'isConfirmed'>[],
+): SuggestedCode[] {
+  const confirmed = current.filter(({ isConfirmed }) => isConfirmed);
+  const additions = suggestions
+    .filter(({ code }) => !confirmed.some((kept) => kept.code === code))
+    .map(({ code, description }) => ({ code, description, isConfirmed: false }));
+  return [...confirmed, ...additions];
 }

@@ -3,13 +3,20 @@ import type { AppealReason } from './appeal';
 export type TriageStep = {
   title: string;
   body: string;
-  isUrgent: boolean;
+  /** `first` may settle the matter without a letter; `supporting` strengthens the letter. */
+  priority: 'urgent' | 'first' | 'supporting';
   /** `party` completes "Call ...". */
   call?: { party: string; script: string[] };
 };
 
-function createStep(title: string, body: string, call?: TriageStep['call']): TriageStep {
-  return { title, body, isUrgent: false, call };
+type Call = TriageStep['call'];
+
+function createFirstStep(title: string, body: string, call?: Call): TriageStep {
+  return { title, body, priority: 'first', call };
+}
+
+function createSupportingStep(title: string, body: string, call?: Call): TriageStep {
+  return { title, body, priority: 'supporting', call };
 }
 
 const CRITERIA_CALL = {
@@ -20,14 +27,14 @@ const CRITERIA_CALL = {
   ],
 };
 
-/** The first step for each denial reason. The wording is editorial and states no law. */
-export const FIRST_STEPS: Record<AppealReason, TriageStep> = {
-  medical_necessity: createStep(
+/** The step for each denial reason. The wording is editorial and states no law. */
+export const REASON_STEPS: Record<AppealReason, TriageStep> = {
+  medical_necessity: createSupportingStep(
     'Get the criteria, and the doctor’s help',
     'Appeals like this are won by showing that each of the plan’s criteria is met. The doctor can also ask to speak with the plan’s reviewer.',
     CRITERIA_CALL,
   ),
-  prior_authorization: createStep(
+  prior_authorization: createFirstStep(
     'Ask the provider to request approval',
     'Getting approval is usually the provider’s job, and many plans grant it after the fact.',
     {
@@ -39,7 +46,7 @@ export const FIRST_STEPS: Record<AppealReason, TriageStep> = {
       ],
     },
   ),
-  out_of_network: createStep(
+  out_of_network: createFirstStep(
     'Ask the plan to reprocess it',
     'You may owe only in-network costs if it was an emergency, the hospital was in network, or the plan’s directory was wrong.',
     {
@@ -50,16 +57,16 @@ export const FIRST_STEPS: Record<AppealReason, TriageStep> = {
       ],
     },
   ),
-  emergency: createStep(
+  emergency: createSupportingStep(
     'Appeal with the triage notes',
     'What counts is how the symptoms looked when you went in, not what the diagnosis turned out to be. Ask the hospital for its notes from your arrival.',
   ),
-  experimental: createStep(
+  experimental: createSupportingStep(
     'Get the plan’s policy first',
     'The policy lists the evidence that the plan relied on, so the doctor can answer it with newer studies.',
     CRITERIA_CALL,
   ),
-  coding: createStep(
+  coding: createFirstStep(
     'Ask for a corrected claim',
     'A billing error is fixed by the provider resending the claim. That is usually faster than an appeal.',
     {
@@ -71,7 +78,7 @@ export const FIRST_STEPS: Record<AppealReason, TriageStep> = {
       ],
     },
   ),
-  timely_filing: createStep(
+  timely_filing: createFirstStep(
     'Call the provider first',
     'When an in-network provider files late, the loss is usually theirs and not yours.',
     {
@@ -83,7 +90,7 @@ export const FIRST_STEPS: Record<AppealReason, TriageStep> = {
       ],
     },
   ),
-  duplicate: createStep(
+  duplicate: createFirstStep(
     'Find out if the first claim was paid',
     'If it was, you may owe nothing more. If these were separate services, the provider needs to mark them that way.',
     {
@@ -94,7 +101,7 @@ export const FIRST_STEPS: Record<AppealReason, TriageStep> = {
       ],
     },
   ),
-  excluded: createStep(
+  excluded: createSupportingStep(
     'Get the exact wording of the exclusion',
     'An exclusion may not fit your care, or the care may have been billed under the wrong code.',
     {
@@ -105,7 +112,7 @@ export const FIRST_STEPS: Record<AppealReason, TriageStep> = {
       ],
     },
   ),
-  coordination_of_benefits: createStep(
+  coordination_of_benefits: createFirstStep(
     'One call may fix this',
     'The plan thinks that you have other insurance. Updating its records usually releases the claim.',
     {
@@ -116,7 +123,7 @@ export const FIRST_STEPS: Record<AppealReason, TriageStep> = {
       ],
     },
   ),
-  step_therapy: createStep(
+  step_therapy: createFirstStep(
     'Ask the prescriber to request an exception',
     'Plans make exceptions when other drugs failed or are unsafe. With Medicare, a pharmacy drug follows the Part D rules.',
     {
@@ -127,7 +134,7 @@ export const FIRST_STEPS: Record<AppealReason, TriageStep> = {
       ],
     },
   ),
-  preventive: createStep(
+  preventive: createFirstStep(
     'Have the provider check the coding',
     'A screening that was billed as a diagnostic test loses its free coverage. A corrected claim can fix that.',
     {
@@ -138,7 +145,7 @@ export const FIRST_STEPS: Record<AppealReason, TriageStep> = {
       ],
     },
   ),
-  parity: createStep(
+  parity: createSupportingStep(
     'Ask how medical care is treated',
     'Most plans can’t limit mental health or addiction care more strictly than other care.',
     {
@@ -149,7 +156,7 @@ export const FIRST_STEPS: Record<AppealReason, TriageStep> = {
       ],
     },
   ),
-  eligibility: createStep(
+  eligibility: createFirstStep(
     'Check your enrollment first',
     'This is often a records error, which whoever enrolled you can correct.',
     {
@@ -160,7 +167,7 @@ export const FIRST_STEPS: Record<AppealReason, TriageStep> = {
       ],
     },
   ),
-  other: createStep(
+  other: createSupportingStep(
     'Find out the exact reason',
     'An appeal is strongest when it answers the reason that the plan gave.',
     {

@@ -1,8 +1,8 @@
 import { addCalendarDays, formatLongDate } from '../calendar-date';
 import { getAdjustmentCode } from './adjustment-codes';
-import type { AppealDraft } from './appeal';
-import { getRegime } from './levels';
-import { FIRST_STEPS, type TriageStep } from './triage-steps';
+import { MEDICAL_JUDGMENT_REASONS, type AppealDraft } from './appeal';
+import { getRegime, PRIVATE_REGIMES } from './levels';
+import { REASON_STEPS, type TriageStep } from './triage-steps';
 
 const MEDICAID_CONTINUATION_DAYS = 10;
 
@@ -34,7 +34,7 @@ function getCareSteps(appeal: TriageInputs): TriageStep[] {
     steps.push({
       title: 'You may have only until noon tomorrow',
       body: 'If nursing facility, home health or rehab care is ending, call the reviewer named on the notice by noon of the day after you got it. If that has passed, call anyway.',
-      isUrgent: true,
+      priority: 'urgent',
     });
   }
   if (careStatus === 'ending' && regime === 'medicaid') {
@@ -42,7 +42,7 @@ function getCareSteps(appeal: TriageInputs): TriageStep[] {
     steps.push({
       title: `To keep the care, ask by ${formatLongDate(date)}`,
       body: 'You have 10 days from the notice, or until the care stops if that is later. If you lose the appeal, you may owe the cost.',
-      isUrgent: true,
+      priority: 'urgent',
       call: {
         party: 'your plan',
         script: ['I’m appealing, and I want these services to continue until it is decided.'],
@@ -56,7 +56,7 @@ function getCareSteps(appeal: TriageInputs): TriageStep[] {
   steps.push({
     title: isUrgent ? 'Call now for a 72-hour appeal' : 'If waiting could do harm, appeal by phone',
     body: `Ask for an expedited appeal, and have the doctor confirm that it is urgent. ${guarantee} within 72 hours.`,
-    isUrgent,
+    priority: isUrgent ? 'urgent' : 'first',
     call: { party: 'your plan', script: EXPEDITED_SCRIPT },
   });
   return steps;
@@ -74,34 +74,32 @@ function getCodeSteps({ adjustmentCode }: TriageInputs): TriageStep[] {
     ];
     const body = `Code ${label} means that the provider has to absorb this amount. Don’t pay it before you call them.`;
     const call = { party: 'the billing office', script };
-    return [{ title: 'This is usually not your debt', body, isUrgent: false, call }];
+    return [{ title: 'This is usually not your debt', body, priority: 'first', call }];
   }
   if (code === '227') {
     const body = 'The claim is on hold until you answer the insurer’s questions.';
     const script = ['What information do you need from me, and can I give it now?'];
     const call = { party: 'your plan', script };
-    return [{ title: 'The insurer is waiting for you', body, isUrgent: false, call }];
+    return [{ title: 'The insurer is waiting for you', body, priority: 'first', call }];
   }
   if (isDenial) return [];
   const body = `Code ${label}: ${meaning.toLowerCase()}. Appeal if the amount is wrong, or if the care should have been free.`;
-  return [{ title: 'This code is not a denial', body, isUrgent: false }];
+  return [{ title: 'This code is not a denial', body, priority: 'first' }];
 }
 
 function getLevelSteps(appeal: TriageInputs): TriageStep[] {
-  if (appeal.level === 'first') return [FIRST_STEPS[appeal.reason]];
+  if (appeal.level === 'first') return [REASON_STEPS[appeal.reason]];
   const regime = getRegime(appeal);
   const isReviewLimited =
     appeal.level === 'external' &&
-    (regime === 'erisa' || regime === 'aca') &&
-    !['medical_necessity', 'experimental', 'emergency', 'step_therapy', 'parity'].includes(
-      appeal.reason,
-    );
+    PRIVATE_REGIMES.includes(regime) &&
+    !MEDICAL_JUDGMENT_REASONS.includes(appeal.reason);
   if (!isReviewLimited) return [];
   return [
     {
       title: 'Check that this denial qualifies',
       body: 'Federal external review covers medical judgment, surprise bills and canceled coverage, but not eligibility or a plain exclusion. Your final denial says if you qualify.',
-      isUrgent: false,
+      priority: 'first',
     },
   ];
 }

@@ -22,10 +22,29 @@ REASONS = [
     "eligibility",
     "other",
 ]
+QUESTION_IDS = [
+    "authorization_history",
+    "clinician_opinion",
+    "daily_impact",
+    "disagreement",
+    "emergency_advice",
+    "enrollment_history",
+    "filing_history",
+    "limit_applied",
+    "network_search",
+    "other_coverage",
+    "plan_wording",
+    "provider_choice",
+    "provider_response",
+    "separate_service",
+    "symptoms",
+    "treatment_history",
+    "visit_purpose",
+]
 
 
 class AnswerSerializer(serializers.Serializer[Any]):
-    question = TextField(200)
+    question = serializers.ChoiceField(QUESTION_IDS)
     answer = TextField(4_000)
 
 
@@ -38,7 +57,6 @@ class InputSerializer(serializers.Serializer[Any]):
     stage = serializers.ChoiceField(["first", "second", "external"])
     careStatus = serializers.ChoiceField(["received", "waiting", "ending", "urgent"])
     patient = serializers.ChoiceField(["self", "child", "other"])
-    denialDate = serializers.DateField()
     service = TextField(600, required=False)
     amountCents = CentsField(required=False)
     noticeText = TextField(60_000, required=False)

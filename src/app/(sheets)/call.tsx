@@ -1,0 +1,1 @@
+export { CallEditor as default } from '@/components/calls/call-editor';

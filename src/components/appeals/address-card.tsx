@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+
+import { Badge } from '@/components/ui/badge';
+import { ListCard } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { useProfile } from '@/hooks/profile';
+
+import type { AppealProps } from './appeal-route';
+import { openAppealSheet } from './navigation';
+
+function formatOneLine(address: string): string {
+  return address.replace(/\s*\n\s*/g, ', ');
+}
+
+/** The recipient and the sender, which the PDF prints above the letter. */
+export function AddressCard({ appeal }: AppealProps): ReactElement {
+  const { name, address } = useProfile();
+  const { id, recipientName, recipientAddress } = appeal;
+  return (
+    <ListCard>
+      <ListRow
+        icon="business"
+        title={recipientName ? `To ${recipientName}` : 'To'}
+        subtitle={formatOneLine(recipientAddress)}
+        badge={!recipientAddress && <Badge tone="warning" label="Add the address to mail it" />}
+        onPress={() => openAppealSheet('details', id)}
+      />
+      <ListRow
+        icon="person"
+        title={name ? `From ${name}` : 'From'}
+        subtitle={formatOneLine(address)}
+        badge={!address && <Badge tone="warning" label="Add your address" />}
+        onPress={() => openAppealSheet('details', id)}
+      />
+    </ListCard>
+  );
+}

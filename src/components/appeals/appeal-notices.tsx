@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+
+import { Notice } from '@/components/ui/notice';
+import {
+  calculateFilingDeadline,
+  getAppealReminders,
+  getAppealStatus,
+  getNextLevels,
+} from '@/domain/appeals';
+import { formatLongDate } from '@/domain/calendar-date';
+import { useToday } from '@/hooks/clock';
+import { useReminderPermission } from '@/hooks/reminders';
+import { useServices } from '@/services/context';
+
+import type { AppealProps } from './appeal-route';
+import { useLetterActions } from './letter-actions';
+import { openAppealForm } from './navigation';
+import { describeShortDeadline } from './wording';
+
+/** What the current stage calls for, when the status card alone does not say it. */
+export function StageNotice({ appeal }: AppealProps): ReactElement | null {
+  const today = useToday();
+  const { shareOverdueLetter } = useLetterActions(appeal);
+  const { stage } = getAppealStatus(appeal, today);
+  const deadline = calculateFilingDeadline(appeal);
+  const laterLegalDate = deadline?.laterLegalDate;
+
+  if (!appeal.isReviewed) {
+    return (
+      <Notice
+        tone="blue"
+        title="Check what was read from your notice"
+        message="The date and your kind of coverage decide this deadline."
+        action={{ label: 'Check the details', onPress: () => openAppealForm(appeal.id) }}
+      />
+    );
+  }
+  if (stage === 'late') {
+    const isStillLegal = laterLegalDate && laterLegalDate >= today;
+    return (
+      <Notice
+        tone="danger"
+        title={isStillLegal ? 'You may still be in time' : 'The deadline has passed'}
+        message={
+          isStillLegal
+            ? `The law should give you until ${formatLongDate(laterLegalDate)}. Send the letter today.`
+            : 'Send it anyway, today. Add a sentence on why it is late, and call to ask for an extension. The provider may still have time to appeal.'
+        }
+      />
+    );
+  }
+  if (stage === 'unsent' && laterLegalDate) {
+    const message = describeShortDeadline(laterLegalDate);
+    return <Notice title="This deadline is shorter than usual" message={message} />;
+  }
+  if (stage === 'unsent' && deadline?.basis === 'target') {
+    const message = 'Your plan sets this deadline, so the date above is only a target.';
+    return <Notice title="Check the date in your notice" message={message} />;
+  }
+  if (stage === 'overdue') {
+    return (
+      <Notice
+        title="No decision yet?"
+        message="A follow-up letter is ready. It says when you appealed and asks for an answer now."
+        action={{ label: 'Share follow-up letter', onPress: shareOverdueLetter }}
+      />
+    );
+  }
+  if ((stage === 'lost' || stage === 'partial') && getNextLevels(appeal).length === 0) {
+    return (
+      <Notice
+        tone="blue"
+        title="You still have options"
+        message="The decision letter lists any further hearing or court rights. You can also complain to an agency under Timeline, or ask the provider for a discount or financial aid."
+      />
+    );
+  }
+  return null;
+}
+
+export function ReminderNotice({ appeal }: AppealProps): ReactElement | null {
+  const { clock, sharing } = useServices();
+  const { permission, requestPermission } = useReminderPermission();
+  const hasReminders = getAppealReminders([appeal], clock.getNow()).length > 0;
+  if (!hasReminders || permission === undefined || permission === 'granted') return null;
+  return (
+    <Notice
+      icon="notifications-off"
+      title="Reminders are off"
+      message="Evenbill can’t warn you about this date until you allow notifications. It still shows on Home."
+      action={
+        permission === 'denied'
+          ? { label: 'Open Settings', onPress: () => sharing.openSystemSettings() }
+          : { label: 'Turn on reminders', onPress: requestPermission }
+      }
+    />
+  );
+}

@@ -1,0 +1,83 @@
+import { index, integer, sqliteTable, text, type AnySQLiteColumn } from 'drizzle-orm/sqlite-core';
+
+import {
+  APPEAL_LEVELS,
+  APPEAL_OUTCOMES,
+  APPEAL_REASONS,
+  CARE_STATUSES,
+  EMPLOYER_TYPES,
+  PATIENT_RELATIONS,
+  SEND_METHODS,
+  type Appeal,
+} from '../../domain/appeals/appeal';
+import { COVERAGE_SOURCES, FUNDING_TYPES } from '../../domain/plan';
+import { checkAmounts, checkDates, checkEnum } from '../constraints';
+import { bills } from './bills';
+import { documents } from './documents';
+import { plans } from './plans';
+import { toolResults } from './results';
+
+export const appeals = sqliteTable(
+  'appeals',
+  {
+    id: text().primaryKey(),
+    documentId: text().references(() => documents.id, { onDelete: 'set null' }),
+    billId: text().references(() => bills.id, { onDelete: 'set null' }),
+    planId: text().references(() => plans.id, { onDelete: 'set null' }),
+    resultId: text().references(() => toolResults.id, { onDelete: 'set null' }),
+    previousAppealId: text().references((): AnySQLiteColumn => appeals.id, { onDelete: 'cascade' }),
+    isReviewed: integer({ mode: 'boolean' }).notNull(),
+    coverageSource: text({ enum: COVERAGE_SOURCES }).notNull(),
+    funding: text({ enum: FUNDING_TYPES }).notNull(),
+    employerType: text({ enum: EMPLOYER_TYPES }).notNull(),
+    level: text({ enum: APPEAL_LEVELS }).notNull(),
+    reason: text({ enum: APPEAL_REASONS }).notNull(),
+    adjustmentCode: text().notNull(),
+    careStatus: text({ enum: CARE_STATUSES }).notNull(),
+    patientRelation: text({ enum: PATIENT_RELATIONS }).notNull(),
+    patientName: text().notNull(),
+    memberId: text().notNull(),
+    claimNumber: text().notNull(),
+    service: text().notNull(),
+    provider: text().notNull(),
+    serviceDate: text(),
+    amountCents: integer(),
+    recipientName: text().notNull(),
+    recipientAddress: text().notNull(),
+    denialDate: text().notNull(),
+    noticeWindowDays: integer(),
+    customDeadline: text(),
+    answers: text({ mode: 'json' }).$type<Appeal['answers']>().notNull(),
+    argument: text({ mode: 'json' }).$type<Appeal['argument']>().notNull(),
+    suggestedCodes: text({ mode: 'json' }).$type<Appeal['suggestedCodes']>().notNull(),
+    evidenceTips: text({ mode: 'json' }).$type<string[]>().notNull(),
+    letterEdits: text({ mode: 'json' }).$type<Appeal['letterEdits']>().notNull(),
+    enclosures: text({ mode: 'json' }).$type<string[]>().notNull(),
+    sentDate: text(),
+    sendMethod: text({ enum: SEND_METHODS }),
+    trackingNumber: text().notNull(),
+    outcome: text({ enum: APPEAL_OUTCOMES }),
+    outcomeDate: text(),
+    recoveredCents: integer(),
+    createdAt: text().notNull(),
+    updatedAt: text().notNull(),
+  },
+  (table) => [
+    index('appeals_document').on(table.documentId),
+    index('appeals_bill').on(table.billId),
+    index('appeals_result').on(table.resultId),
+    index('appeals_previous').on(table.previousAppealId),
+    checkEnum(table.coverageSource, COVERAGE_SOURCES),
+    checkEnum(table.funding, FUNDING_TYPES),
+    checkEnum(table.employerType, EMPLOYER_TYPES),
+    checkEnum(table.level, APPEAL_LEVELS),
+    checkEnum(table.reason, APPEAL_REASONS),
+    checkEnum(table.careStatus, CARE_STATUSES),
+    checkEnum(table.patientRelation, PATIENT_RELATIONS),
+    checkEnum(table.sendMethod, SEND_METHODS),
+    checkEnum(table.outcome, APPEAL_OUTCOMES),
+    ...checkDates(table.serviceDate, table.denialDate, table.customDeadline),
+    ...checkDates(table.sentDate, table.outcomeDate),
+    ...checkAmounts(table.amountCents, table.recoveredCents),
+  ],
+);

@@ -1,0 +1,98 @@
+import type { Bill } from '../bill';
+import type { CalendarDate } from '../calendar-date';
+import type { SavedDocument } from '../document';
+import { parseDenial } from '../documents';
+import type { CoverageSource, Plan } from '../plan';
+import { findPlanForDate } from '../plan-year';
+import type { Profile } from '../profile';
+import { redactText } from '../redaction';
+import { findAdjustmentCodes } from './adjustment-codes';
+import { createEmptyAppeal, type AppealDraft } from './appeal';
+
+/** An appeal whose denial date may still be unknown. The date is asked for, never guessed. */
+export type AppealPrefill = Omit<AppealDraft, 'denialDate'> & { denialDate: CalendarDate | null };
+
+type PrefillSources = {
+  document: SavedDocument | null;
+  bill?: Bill | null;
+  plans: readonly Plan[];
+  profile: Profile;
+};
+
+const COVERAGE_PATTERNS: [CoverageSource, RegExp][] = [
+  ['part_d', /\bMedicare (?:Part D|prescription drug)/i],
+  ['medicare_advantage', /\bMedicare (?:Advantage|health plan)|\bCMS[- ]?10003\b/i],
+  ['original_medicare', /\bMedicare Summary Notice\b/i],
+  ['medicaid', /\b(?:Medi-Cal|Medicaid(?! Services))\b/i],
+];
+
+const SERVICE_PATTERNS = [
+  /(?:service (?:requested|denied)|(?:requested|denied) service|description of service|did not pay for|^service)s?:\s*(?:- )?([^\n]{3,100})/im,
+  /\b(?:request|claim|coverage) for (?:an? |the |your )?((?:(?!\b(?:was|has|is|on|for)\b)[^\n.,;:]){3,60}?)(?= (?:was|has|is|on|for)\b|[.,;])/i,
+  /\bthe ((?:[\w-]+ ){1,4})you (?:had|received|requested)\b/i,
+];
+
+const NON_SERVICE_PATTERN =
+  /\b(?:appeal|review|reconsideration|hearing|coverage|payment|benefits|information|authorization|services?|this|these)\b/i;
+
+/** Returns the denied service as the notice names it, without its codes and amounts. */
+function findService(noticeText: string): string {
+  const match = SERVICE_PATTERNS.map((pattern) => pattern.exec(noticeText)?.[1]).find(
+    (text) => text && !NON_SERVICE_PATTERN.test(text),
+  );
+  return (match ?? '')
+    .replace(/,? (?:diagnosis\b|\$).*/i, '')
+    .replace(/\(?\b(?:(?:CPT|HCPCS):? )?[A-Z\d]\d{4}\b\)?/g, '')
+    .replace(/^[\s(,:-]+|[\s,:.-]+$/g, '')
+    .replace(/^([^(]*)\)$/, '$1');
+}
+
+/** Compares first names, since a notice may add an initial or a suffix. */
+function isSamePerson(firstName: string, secondName: string): boolean {
+  const getGivenName = (name: string) =>
+    name
+      .normalize('NFD')
+      .replace(/[\u0300-\u036f]/g, '')
+      .trim()
+      .split(/\s+/)[0]
+      ?.toLowerCase();
+  return getGivenName(firstName) === getGivenName(secondName);
+}
+
+/** Reads what it can from the notice, then from the bill, the plan and the profile. */
+export function prefillAppeal({ document, bill, plans, profile }: PrefillSources): AppealPrefill {
+  const text = document?.ocrText ?? '';
+  const notice = parseDenial(text);
+  const codes = findAdjustmentCodes(text);
+  const code = codes.find(({ isDenial }) => isDenial);
+  const serviceDate = notice.serviceDate ?? bill?.serviceDate ?? null;
+  const planDate = serviceDate ?? notice.denialDate;
+  const plan =
+    plans.find(({ id }) => id === (document?.planId ?? bill?.planId)) ??
+    (planDate ? findPlanForDate(plans, planDate) : undefined);
+  const { patientName = '' } = notice;
+  const isOtherPatient = patientName && profile.name && !isSamePerson(patientName, profile.name);
+
+  return {
+    ...createEmptyAppeal(''),
+    coverageSource: COVERAGE_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? 'other',
+    ...(plan && { planId: plan.id, coverageSource: plan.coverageSource, funding: plan.funding }),
+    documentId: document?.id ?? null,
+    billId: bill?.id ?? document?.billId ?? null,
+    reason: notice.denialReason ?? code?.reason ?? 'other',
+    adjustmentCode: code?.label ?? '',
+    patientRelation: isOtherPatient ? 'other' : 'self',
+    patientName,
+    memberId: redactText(text).placeholders['[MEMBER_ID_1]'] ?? '',
+    claimNumber: notice.claimNumber ?? '',
+    service: notice.deniedLines[0]?.description || findService(text),
+    provider: notice.provider ?? bill?.provider ?? '',
+    serviceDate,
+    amountCents: notice.amountAtStakeCents ?? bill?.owedCents ?? null,
+    recipientName: notice.insurer ?? plan?.insurer ?? '',
+    recipientAddress: notice.appealsAddress ?? '',
+    denialDate: notice.denialDate ?? null,
+    noticeWindowDays: notice.appealWindowDays ?? null,
+    customDeadline: notice.appealDeadline ?? null,
+  };
+}
