@@ -1,0 +1,12 @@
+
+import journal from './meta/_journal.json';
+import m0000 from './0000_initial.sql';
+
+  export default {
+    journal,
+    migrations: {
+      m0000
+    }
+  }
+  // 1799624521
+// 1799625214

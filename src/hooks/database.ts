@@ -1,0 +1,66 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+  type QueryKey,
+  type UseMutationResult,
+} from '@tanstack/react-query';
+
+import type { Database, WriteContext } from '@/db/database';
+import { showFailure } from '@/libs/toast';
+import { useServices } from '@/services/context';
+import type { Services } from '@/services/types';
+
+const DATABASE_KEY = 'database';
+
+/**
+ * Reads from SQLite. The first read is synchronous, so a screen never renders without its data.
+ * `key` must contain every value that `read` depends on. `read` returns null, never undefined.
+ */
+export function useDatabaseQuery<Data extends {} | null>(
+  key: QueryKey,
+  read: (db: Database) => Data,
+): Data {
+  const { database } = useServices();
+  const { data } = useQuery({
+    queryKey: [DATABASE_KEY, ...key],
+    queryFn: () => read(database),
+    initialData: () => read(database),
+    throwOnError: true,
+  });
+  return data as Data;
+}
+
+/** Runs `write` in one transaction. */
+export function writeDatabase<Result>(
+  { database, clock, createId }: Pick<Services, 'database' | 'clock' | 'createId'>,
+  write: (context: WriteContext) => Result,
+): Result {
+  return database.transaction((db) => write({ db, now: clock.getNow().toISOString(), createId }));
+}
+
+/**
+ * Rereads every mounted query and drops the others. Foreign keys let one write change several
+ * resources, and the mounted queries are few and paged, so none is singled out.
+ */
+export async function refreshDatabaseQueries(queryClient: QueryClient): Promise<void> {
+  queryClient.removeQueries({ queryKey: [DATABASE_KEY], type: 'inactive' });
+  await queryClient.invalidateQueries({ queryKey: [DATABASE_KEY] });
+}
+
+export type DatabaseMutation<Input, Result = void> = UseMutationResult<Result, Error, Input>;
+
+/** The one write path of the screens: a transaction, then a refresh, or a message on failure. */
+export function useDatabaseMutation<Input = void, Result = void>(
+  write: (context: WriteContext, input: Input) => Result,
+): DatabaseMutation<Input, Result> {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: async (input: Input) => writeDatabase(services, (context) => write(context, input)),
+    onSuccess: () => refreshDatabaseQueries(queryClient),
+    onError: () =>
+      showFailure('Couldn’t save. Check that your phone has free space and try again.'),
+  });
+}
