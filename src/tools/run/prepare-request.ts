@@ -1,0 +1,87 @@
+import type { Schemas } from '@/api/types';
+import type { SendPreview } from '@/components/run/send-preview';
+import { MAX_REQUEST_BYTES, MAX_RUN_CHARACTERS } from '@/domain/limits';
+import { NO_MAXIMUM_CENTS, type PlanDraft } from '@/domain/plan';
+import type { Profile } from '@/domain/profile';
+import {
+  getKnownIdentifiers,
+  redactTexts,
+  type KnownIdentifiers,
+  type Placeholders,
+} from '@/domain/redaction';
+import type { ToolId } from '@/domain/tool';
+
+import { describeValue } from './describe-value';
+import { mapLeaves, OutgoingText } from './outgoing';
+import type { RequestDraft } from './types';
+
+export type PreparedRequest = {
+  request: Schemas['RunRequest'];
+  placeholders: Placeholders;
+  preview: SendPreview;
+  isTooLong: boolean;
+};
+
+type Privacy = { profile: Profile; hiddenWords: string[] };
+
+function toPlanFields(plan: PlanDraft): Schemas['PlanFields'] {
+  return {
+    type: plan.type,
+    coverageSource: plan.coverageSource,
+    funding: plan.funding,
+    year: plan.year,
+    deductibleCents: plan.deductibleCents,
+    deductibleMetCents: plan.deductibleMetCents,
+    oopMaxCents: plan.oopMaxCents === NO_MAXIMUM_CENTS ? null : plan.oopMaxCents,
+    oopMetCents: plan.oopMetCents,
+    coinsurancePct: plan.coinsurancePct,
+  };
+}
+
+function mergeIdentifiers<Id extends ToolId>(
+  { plan, identifiers = {} }: RequestDraft<Id>,
+  { profile, hiddenWords }: Privacy,
+): KnownIdentifiers {
+  const known: KnownIdentifiers = { ...getKnownIdentifiers(profile), hiddenWords };
+  const { replacements, ...lists } = identifiers;
+  for (const key of Object.keys(lists) as (keyof typeof lists)[]) {
+    known[key] = [...(known[key] ?? []), ...(lists[key] ?? [])];
+  }
+  return { ...known, replacements: { ...(plan && { [plan.name]: 'Plan A' }), ...replacements } };
+}
+
+/** The only place that builds a run request. It redacts every text and lists what is sent. */
+export function prepareRequest<Id extends ToolId>(
+  tool: Id,
+  draft: RequestDraft<Id>,
+  privacy: Privacy,
+): PreparedRequest {
+  const planFields = draft.plan ? toPlanFields(draft.plan) : undefined;
+  const sources: OutgoingText[] = [];
+  const values: string[] = [];
+  mapLeaves({ ...draft.inputs, planFields }, (leaf, path) => {
+    if (leaf instanceof OutgoingText) sources.push(leaf);
+    else if (leaf !== null && leaf !== undefined) values.push(describeValue(path, leaf));
+  });
+
+  const { texts, placeholders } = redactTexts(
+    sources.map((source) => source.text),
+    mergeIdentifiers(draft, privacy),
+  );
+  let textIndex = 0;
+  const inputs = mapLeaves(draft.inputs, (leaf) =>
+    leaf instanceof OutgoingText ? texts[textIndex++] : leaf,
+  );
+  // `Outgoing` guarantees that `inputs` now has the shape that the API declares for `tool`.
+  const request = { tool, inputs, planFields } as Schemas['RunRequest'];
+
+  const labelledTexts = sources.map(({ label }, index) => ({ label, text: texts[index] ?? '' }));
+  return {
+    request,
+    placeholders,
+    preview: { texts: labelledTexts.filter(({ text }) => text !== ''), values, placeholders },
+    isTooLong:
+      texts.join('').length > MAX_RUN_CHARACTERS ||
+      new TextEncoder().encode(JSON.stringify(request)).length > MAX_REQUEST_BYTES,
+  };
+}

@@ -1,0 +1,51 @@
+import { useRef, useState } from 'react';
+
+import type { ToolOutput } from '@/api/types';
+import type { ToolResult } from '@/db/results';
+import type { ToolId } from '@/domain/tool';
+import { useProfile } from '@/hooks/profile';
+import { useUpdateResult } from '@/hooks/results';
+
+import { prepareRequest } from './prepare-request';
+import type { ToolLogic, ToolRun } from './types';
+import { useRunLauncher } from './use-run-launcher';
+
+/** Types the JSON columns of `result`, which `tool` wrote. Key the caller by `result.id`. */
+export function useToolRun<Id extends ToolId, Input, State extends object>(
+  tool: ToolLogic<Id, Input, State>,
+  result: ToolResult,
+): ToolRun<Id, Input, State> {
+  const profile = useProfile();
+  const { checkGate, launchRun } = useRunLauncher();
+  const { mutate: updateResult } = useUpdateResult();
+  const [state, setState] = useState(result.state as State);
+  // Two updates in one event must both apply, before React has rendered the first.
+  const latestState = useRef(state);
+  const { id, title, isSaved, status, error, createdAt, hiddenWords } = result;
+  const input = result.input as Input;
+  const filterText = (text: string): string => tool.filterText?.(text, input) ?? text;
+
+  return {
+    id,
+    title,
+    isSaved,
+    status,
+    error,
+    createdAt,
+    input,
+    state,
+    text: filterText(result.outputText),
+    filterText,
+    output: result.structured as ToolOutput<Id> | null,
+    updateState(changes) {
+      latestState.current = { ...latestState.current, ...changes };
+      setState(latestState.current);
+      updateResult({ id, changes: { state: latestState.current } });
+    },
+    retry() {
+      if (!checkGate()) return;
+      const draft = tool.buildRequest(input);
+      void launchRun(id, prepareRequest(tool.id, draft, { profile, hiddenWords }));
+    },
+  };
+}
