@@ -1,0 +1,22 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Chip } from '@/components/ui/chips';
+import { TabScreen } from '@/components/ui/tab-screen';
+
+import { PlanOverview } from './plan-overview';
+import { PremiumBanner } from './premium-banner';
+import { ToolGrid } from './tool-grid';
+
+export function HomeScreen(): ReactElement {
+  return (
+    <TabScreen
+      title="Home"
+      accessory={<Chip label="Plans" onPress={() => router.push('/plans')} />}
+    >
+      <PlanOverview />
+      <ToolGrid />
+      <PremiumBanner />
+    </TabScreen>
+  );
+}
