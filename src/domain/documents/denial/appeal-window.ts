@@ -50,7 +50,7 @@ function rankContext(before: string, after: string): number | undefined {
     .replace(/\n/g, ' ');
   // In "you have 60 days to appeal, and we answer in 30 days", each window has its own clause.
   const clause = sentenceBefore
-    .split(/,? (?:and|but) (?=we |you |the plan )|, (?=you |we )|: (?=you )/)
+    .split(/,? (?:and|but|or) (?=we |you |the plan )|, (?=you |we )|: (?=you )/)
     .pop()!;
   const purpose = /^[^,]{0,60}? ?\bto (\w+(?: \w+){0,3})/.exec(sentenceAfter)?.[1] ?? '';
   const sentence = `${sentenceBefore} ${sentenceAfter}`;

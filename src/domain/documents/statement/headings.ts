@@ -146,11 +146,15 @@ export function readHeader(headingLines: SourceLine[]): Header | undefined {
   const roles = findRoles(phrase);
   if (roles.length === 0) return undefined;
 
+  const fullReadings = listReadings(lines);
+  const roleCount = Math.max(...fullReadings.map((reading) => new Set(reading).size));
+  // The first line may be a title that only repeats a heading, such as "Charges".
+  const untitledReadings = lines.length > 1 ? listReadings(lines.slice(1)) : [];
   const candidates = [
-    ...listReadings(lines),
-    ...(lines.length > 1 ? listReadings(lines.slice(1)) : []),
+    ...fullReadings,
+    ...untitledReadings.filter((reading) => new Set(reading).size >= roleCount),
   ];
-  const roleCount = Math.max(...candidates.map((reading) => new Set(reading).size));
+  // Joined headings, such as "Copay/Deductible", make a reading up to two roles shorter.
   const isComplete = (reading: Role[]): boolean =>
     new Set(reading).size >= Math.max(roleCount - 2, Math.min(roleCount, 2));
   const readings = [

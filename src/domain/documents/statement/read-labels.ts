@@ -11,9 +11,19 @@ function pairLabels(
   block: Block,
   leadText: string,
 ): LabeledAmount[] {
-  return labels.flatMap((label, index) =>
-    label ? { ...label, amount: block.amounts[index]!, leadText: index === 0 ? leadText : '' } : [],
-  );
+  const labeledAmounts: LabeledAmount[] = [];
+  labels.forEach((label, index) => {
+    if (!label) return;
+    const { role, isTotal, isSubtotal } = label;
+    labeledAmounts.push({
+      role,
+      isTotal,
+      isSubtotal,
+      amount: block.amounts[index]!,
+      leadText: index === 0 ? leadText : '',
+    });
+  });
+  return labeledAmounts;
 }
 
 /** Reads amounts whose labels are on the lines above them, one label a line. */
@@ -42,7 +52,9 @@ export function readStackedLabels(block: Block): LabeledAmount[] {
 /** Reads a line on which each amount follows its own label. */
 export function readInlineLabels(block: Block): LabeledAmount[] {
   const labelTexts = block.line.gaps.slice(0, -1);
-  const [firstText = '', secondText] = labelTexts;
+  const firstText = labelTexts[0]!;
+  const secondText = labelTexts[1];
+  if (block.line.isAmountOnly) return [];
   if (secondText !== undefined && !/[a-z]{3}/i.test(secondText)) return [];
   const isService = hasCode(firstText);
   if (isService && secondText === undefined) return [];

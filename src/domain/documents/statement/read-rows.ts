@@ -61,13 +61,15 @@ function consumeHeader(state: ReaderState, lead: ScannedLine[]): ScannedLine[] {
 }
 
 function updateSectionDate(state: ReaderState, lead: ScannedLine[]): void {
+  if (lead.length === 0) return;
   const range = findServiceDateRange(joinText(lead.slice(-MAX_DATE_SEARCH_LINES)));
   if (range) state.sectionDate = range.startDate === range.endDate ? range.startDate : undefined;
 }
 
 function addLabeledAmounts(state: ReaderState, found: LabeledAmount[]): void {
   for (const labeled of found) {
-    state.labeledAmounts.push({ ...labeled, sectionDate: state.sectionDate });
+    labeled.sectionDate = state.sectionDate;
+    state.labeledAmounts.push(labeled);
     if (labeled.isTotal && !labeled.isSubtotal) state.isTableOpen = false;
   }
 }
@@ -76,14 +78,14 @@ function addLabeledAmounts(state: ReaderState, found: LabeledAmount[]): void {
 export function readRows(lines: ScannedLine[]): StatementContent {
   const state: ReaderState = { rows: [], labeledAmounts: [], isTableOpen: false };
   const { blocks, tail } = splitBlocks(lines);
-  for (const fullBlock of blocks) {
-    updateSectionDate(state, fullBlock.lead);
-    const stacked = readStackedLabels(fullBlock);
+  for (const block of blocks) {
+    updateSectionDate(state, block.lead);
+    const stacked = readStackedLabels(block);
     if (stacked.length > 0) {
       addLabeledAmounts(state, stacked);
       continue;
     }
-    const block = { ...fullBlock, lead: consumeHeader(state, fullBlock.lead) };
+    block.lead = consumeHeader(state, block.lead);
     const inline = readInlineLabels(block);
     if (inline.length > 0) addLabeledAmounts(state, inline);
     else readTableBlock(state, block);

@@ -26,10 +26,18 @@ function addTotals(state: ReaderState, cells: Cells, isSubtotal = false): void {
 
 function addRow(
   state: ReaderState,
-  row: Pick<Row, 'cells' | 'amounts' | 'text' | 'noteText'>,
+  { cells, amounts, text, noteText }: Pick<Row, 'cells' | 'amounts' | 'text' | 'noteText'>,
 ): void {
   const header = state.isTableOpen ? state.header : undefined;
-  state.rows.push({ ...row, continuationText: '', sectionDate: state.sectionDate, header });
+  state.rows.push({
+    cells,
+    amounts,
+    text,
+    noteText,
+    continuationText: '',
+    sectionDate: state.sectionDate,
+    header,
+  });
 }
 
 /** Reads a block that holds the amounts of several rows. Returns false when it holds one. */

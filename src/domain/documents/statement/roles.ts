@@ -86,11 +86,13 @@ export function splitWords(text: string): string[] {
 
 /** Returns the roles that `phrase` names, in order. `phrase` is lower-case words and spaces. */
 export function findRoles(phrase: string): RoleMatch[] {
-  return [...phrase.matchAll(ROLE_PATTERN)].map((match) => ({
-    role: ROLE_SOURCES[match.findIndex((group, index) => index > 0 && group !== undefined) - 1]![0],
-    startIndex: match.index,
-    endIndex: match.index + match[0].length,
-  }));
+  const matches: RoleMatch[] = [];
+  // `matchAll` would copy this large pattern on every call.
+  for (let match = ROLE_PATTERN.exec(phrase); match; match = ROLE_PATTERN.exec(phrase)) {
+    const [role] = ROLE_SOURCES[match.indexOf(match[0], 1) - 1]!;
+    matches.push({ role, startIndex: match.index, endIndex: ROLE_PATTERN.lastIndex });
+  }
+  return matches;
 }
 
 /** True for the title of a section, such as "Summary of charges", which heads no column. */
@@ -109,9 +111,22 @@ export type Label = {
 /** Amounts that belong to the plan year, an earlier statement or an offer, not to this claim. */
 const UNRELATED_LABEL_PATTERN =
   /\b(?:ytd|year|annual|met|remaining (?:ded|out)\w*|limit|lifetime|pocket max\w*|oop|previous|prior (?:bal|state|amount)\w*|forward|last (?:payment|statement)|minimum|min due|past due|overdue|enclosed|monthly|installment|if (?:you )?pa(?:y|id)|prompt pay|finance|interest|late fee|(?:over|\d+) \d+ days)\b|^(?:individual|family)(?: in| out|$)|network$/;
-const PROCEDURE_TOTAL_PATTERN =
-  /\btotal (?:knee|hip|shoulder|joint|body|protein|bili\w*|cholesterol|t[34]|psa|iron|\w+(?:ectomy|plasty))\b/;
+/** Services whose names contain the words of labels. */
+const SERVICE_NAME_PATTERN =
+  /\btotal (?:knee|hip|shoulder|joint|body|protein|bili\w*|cholesterol|t[34]|psa|iron|\w+(?:ectomy|plasty))\b|\b(?:chiro\w*|spinal) adjust|\bannual (?:\w+ )?(?:visit|exam|physical)|^(?:facility|hospital|doctor|drug|medication) (?:fees?|charges?)$|\bdisc \w+y$/;
+/** These roles are named by words that descriptions use too, as in "Room charges". */
+const AMBIGUOUS_ROLES: Role[] = ['billedCents', 'generic', 'unitPrice', 'balance'];
 const MAX_LABEL_LENGTH = 80;
+
+function selectLabelRole(roles: Role[]): Role | undefined {
+  if (roles.length === 1) return roles[0];
+  if (roles.includes('ignored')) return 'ignored';
+  const role =
+    roles.find((found) => found === 'amountDue' || found === 'youOweCents') ??
+    roles.find((found) => found !== 'generic') ??
+    roles[0];
+  return role === 'planPaidCents' && roles.includes('discountCents') ? 'credit' : role;
+}
 
 /** Classifies the text in front of an amount. Returns undefined when it describes a service. */
 export function classifyLabel(text: string): Label | undefined {
@@ -119,39 +134,23 @@ export function classifyLabel(text: string): Label | undefined {
     .slice(-MAX_LABEL_LENGTH)
     .split(/[.;!?] (?=\w+ \w)/)
     .pop()!;
-  const allWords = splitWords(clause).join(' ');
-  if (
-    UNRELATED_LABEL_PATTERN.test(allWords) &&
-    !/\b(?:visit|exam|physical|therapy)\b/.test(allWords)
-  ) {
+  const allWords = splitWords(clause);
+  const fullPhrase = allWords.join(' ');
+  if (SERVICE_NAME_PATTERN.test(fullPhrase)) return undefined;
+  if (UNRELATED_LABEL_PATTERN.test(fullPhrase))
     return { role: 'ignored', isTotal: false, isSubtotal: false };
-  }
-  if (PROCEDURE_TOTAL_PATTERN.test(allWords)) return undefined;
 
-  const words = splitWords(clause.replace(/\([^)]*\)|\S*\d\S*/g, ' '));
-  const isWholeLabel = words.every(isLabelWord);
-  const isTotal = words.includes('total') || words.includes('totals');
-  const isSubtotal = /\bsub ?totals?\b/.test(allWords);
-  const roles = findRoles(words.join(' ')).map(({ role }) => role);
-  const role =
-    roles.find((found) => found === 'ignored') ??
-    roles.find((found) => found === 'amountDue' || found === 'youOweCents') ??
-    roles.find((found) => found !== 'generic') ??
-    roles[0];
+  const words = /[(\d]/.test(clause)
+    ? splitWords(clause.replace(/\([^)]*\)|\S*\d\S*/g, ' '))
+    : allWords;
+  const phrase = words.join(' ');
+  const role = selectLabelRole(findRoles(phrase).map((match) => match.role));
   if (role === undefined) return undefined;
-
-  // "Pharmacy charges" is a line, and "Total pharmacy charges" a subtotal.
-  if (role === 'billedCents' || role === 'generic' || role === 'unitPrice') {
-    if (!isWholeLabel)
-      return isTotal || isSubtotal ? { role, isTotal, isSubtotal: true } : undefined;
-    const isService = /\b(?:facility|hospital|doctor|drug|medication) (?:fees?|charges?)$/.test(
-      words.join(' '),
-    );
-    if (isService && !isTotal) return undefined;
+  const isTotal = words.includes('total') || words.includes('totals');
+  const isSubtotal = phrase.includes('subtotal') || phrase.includes('sub total');
+  if (!AMBIGUOUS_ROLES.includes(role) || words.every(isLabelWord) || phrase.endsWith('balance')) {
+    return { role, isTotal, isSubtotal };
   }
-  if (role === 'discountCents' && /\b(?:chiro\w*|spinal|disc)\b/.test(allWords) && !isWholeLabel)
-    return undefined;
-  if (role === 'balance' && !isWholeLabel && !words.join(' ').endsWith('balance')) return undefined;
-  const isCombined = role === 'planPaidCents' && roles.includes('discountCents');
-  return { role: isCombined ? 'credit' : role, isTotal, isSubtotal };
+  // "Pharmacy charges" is a line, and "Total pharmacy charges" a subtotal.
+  return isTotal || isSubtotal ? { role, isTotal, isSubtotal: true } : undefined;
 }

@@ -26,7 +26,8 @@ function createAmount(dollars: number, startIndex: number, length: number): Amou
 /** Adds the cells that print zero as `0`, a dash or `N/A`. They follow the row's first amount. */
 function addBlankCells(text: string, amounts: Amount[]): Amount[] {
   const firstEndIndex = amounts[0]!.endIndex;
-  if (!/ (?:0|--?|n\/a)(?: |$)/i.test(text.slice(firstEndIndex))) return amounts;
+  if (firstEndIndex === text.length || !/ (?:0|--?|n\/a)(?: |$)/i.test(text.slice(firstEndIndex)))
+    return amounts;
   const blanks = [...text.matchAll(BLANK_CELL_PATTERN)]
     .filter(({ index }) => index > firstEndIndex && !/^\S+ [a-z]{3}/i.test(text.slice(index)))
     .map((match) => createAmount(0, match.index, match[0].length));
@@ -44,7 +45,7 @@ function findIntegerAmounts(text: string): Amount[] {
 
 /** An empty cell between the amounts of a ruled row holds a column's position. */
 function fillEmptyCells({ text, layout }: SourceLine): string {
-  if (!/\| *\|/.test(layout) || !/\d\.\d\d/.test(layout)) return text;
+  if (!layout.includes('|') || !/\| *\|/.test(layout) || !/\d\.\d\d/.test(layout)) return text;
   const cells = layout
     .trim()
     .replace(/^\||\|$/g, '')

@@ -132,7 +132,7 @@ export function selectServiceRows(
 ): { rows: ServiceRow[]; labeledAmounts: LabeledAmount[] } {
   const labeledAmounts = relabelFinalTotal(content.labeledAmounts);
   const rows = content.rows
-    .map((row) => ({ ...row, details: describeRow(row, anchorDate) }))
+    .map((row) => Object.assign(row, { details: describeRow(row, anchorDate) }))
     .filter((row) => !isLedgerEntry(row));
   inferRoles(
     rows.filter((row) => !row.header && !row.cells.billedCents),

@@ -24,6 +24,7 @@ const AMOUNT_PATTERN = new RegExp(
 const DIAGNOSIS_PATTERN = /diagnos|\bdx\b|\bicd/i;
 
 function parseCents(printed: string): number {
+  if (/^\d+\.\d\d$/.test(printed)) return Math.round(Number(printed) * 100);
   const digits = repairDigits(printed);
   const fraction = /[.,] ?(\d\d?)$/.exec(digits);
   const dollars = (fraction ? digits.slice(0, fraction.index) : digits).replace(/[, ]/g, '');
@@ -33,7 +34,7 @@ function parseCents(printed: string): number {
 /** Returns the amounts in `text`. Parentheses, a minus sign and `CR` make an amount negative. */
 export function findAmounts(text: string): Amount[] {
   const amounts: Amount[] = [];
-  AMOUNT_PATTERN.lastIndex = 0;
+  if (!/\$|\d[\dOolI]{0,2}[.,]/.test(text)) return amounts;
   for (let match = AMOUNT_PATTERN.exec(text); match; match = AMOUNT_PATTERN.exec(text)) {
     const opening = match[1] ?? match[3];
     const closing = match[7];

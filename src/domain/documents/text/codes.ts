@@ -30,7 +30,7 @@ function repairCode(printed: string): string {
 /** Returns the CPT, HCPCS and dental codes in `text`, in printed order. */
 export function findProcedureCodes(text: string): ProcedureCode[] {
   const codes: ProcedureCode[] = [];
-  CODE_PATTERN.lastIndex = 0;
+  if (!/\d/.test(text)) return codes;
   for (let match = CODE_PATTERN.exec(text); match; match = CODE_PATTERN.exec(text)) {
     const before = text.slice(Math.max(0, match.index - 12), match.index);
     const after = text.slice(match.index + 5, match.index + 45);
