@@ -18,3 +18,6 @@ export type DocumentDraft = {
 };
 
 export type SavedDocument = DocumentDraft & { id: string; createdAt: string };
+
+/** What a list needs of a document. */
+export type DocumentListing = Omit<SavedDocument, 'ocrText'>;
