@@ -1,4 +1,5 @@
 import {
+  useInfiniteQuery,
   useMutation,
   useQuery,
   useQueryClient,
@@ -30,6 +31,34 @@ export function useDatabaseQuery<Data extends {} | null>(
     throwOnError: true,
   });
   return data as Data;
+}
+
+const PAGE_SIZE = 50;
+
+export type PagedRows<Row> = { rows: Row[]; loadNextPage: () => void };
+
+/** Like `useDatabaseQuery`, for a long list that is read one page at a time. */
+export function useDatabasePages<Row>(
+  key: QueryKey,
+  readPage: (db: Database, page: { limit: number; offset: number }) => Row[],
+): PagedRows<Row> {
+  const { database } = useServices();
+  const readAt = (offset: number): Row[] => readPage(database, { limit: PAGE_SIZE, offset });
+  const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    queryKey: [DATABASE_KEY, ...key],
+    queryFn: ({ pageParam }) => readAt(pageParam),
+    initialPageParam: 0,
+    getNextPageParam: (page, _pages, offset) =>
+      page.length === PAGE_SIZE ? offset + PAGE_SIZE : null,
+    initialData: () => ({ pages: [readAt(0)], pageParams: [0] }),
+    throwOnError: true,
+  });
+  return {
+    rows: data.pages.flat(),
+    loadNextPage() {
+      if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+    },
+  };
 }
 
 /** Runs `write` in one transaction. */
