@@ -43,9 +43,32 @@ export type LineItemDraft = {
   allowedCents: number | null;
   planPaidCents: number | null;
   youOweCents: number | null;
+  /** What a second insurer paid. */
+  otherPaidCents?: number | null;
+  isDenied?: boolean;
   isCredit: boolean;
   /** Null: not reviewed. `none`: the user dismissed the flag. */
   flag: LineFlag | null;
 };
 
 export type LineItem = LineItemDraft & { id: string; billId: string; position: number };
+
+export const MAX_LINE_UNITS = 9_999;
+
+export const EMPTY_BILL: BillDraft = {
+  planId: null,
+  provider: '',
+  serviceDate: null,
+  dueDate: null,
+  totalCents: null,
+  owedCents: null,
+  eobOwedCents: null,
+  status: 'new',
+  denied: false,
+  notes: '',
+};
+
+/** A bill that was read from a document may lack its provider. */
+export function getBillTitle(bill: Pick<BillDraft, 'provider'>): string {
+  return bill.provider || 'Medical bill';
+}

@@ -4,3 +4,4 @@ export { getLineName, type BillFinding, type FindingKind } from './finding';
 export { getSignedCents, listActiveLines, sumLineAmounts } from './line-amounts';
 export { isDeniedLine } from './line-checks';
 export { calculateHighestShare } from './plan-check';
+export { mergeStatement, type BillContent } from './merge-statement';
