@@ -11,10 +11,10 @@ import {
 import type { BillStatus } from '@/domain/bill';
 import type { CalendarDate } from '@/domain/calendar-date';
 
+import { updateBill } from './bills';
 import type { Database, WriteContext } from './database';
 import { deleteResult, getResult, updateResult } from './results';
 import { appeals } from './schema/appeals';
-import { bills } from './schema/bills';
 import { calls } from './schema/calls';
 
 export type AppealChanges = { id: string; changes: Partial<AppealDraft> };
@@ -35,12 +35,9 @@ export function getAppeal(db: Database, id: string): Appeal | null {
   return db.select().from(appeals).where(eq(appeals.id, id)).get() ?? null;
 }
 
-function setBillStatus({ db, now }: WriteContext, billId: string | null, status: BillStatus): void {
-  if (!billId) return;
-  db.update(bills)
-    .set({ status, denied: status !== 'resolved', updatedAt: now })
-    .where(eq(bills.id, billId))
-    .run();
+function setBillStatus(context: WriteContext, billId: string | null, status: BillStatus): void {
+  if (billId)
+    updateBill(context, { id: billId, changes: { status, denied: status !== 'resolved' } });
 }
 
 export function insertAppeal(context: WriteContext, draft: AppealDraft): string {
@@ -67,6 +64,7 @@ export function saveAppeal(
 ): string {
   if (id === null) return insertAppeal(context, draft);
   updateAppeal(context, { id, changes: draft });
+  if (!draft.outcome) setBillStatus(context, draft.billId, 'appealing');
   return id;
 }
 
