@@ -21,12 +21,28 @@ const STREET_SUFFIX_PATTERN =
   /(?:\.? (?:[ns][ew]|[nsew]|north|south|east|west)\b)?(?:\.?,?[ \n](?:(?:apt|apartment|unit|suite|ste|lot|bldg|floor|fl)\b\.? ?#? ?|# ?)(?:[a-z]?-?\d{1,5}-?[a-z]?|[a-z])\b)?/y;
 const BOX_PATTERN =
   /\b(?:p\.? ?[o0]\.? ?|post office |(?:rr|hc|psc) \d{1,4},? )b[o0]x ?#?\d{1,7}\b/g;
+const APARTMENT_PATTERN = /\b(?:apt|apartment)\.? ?#?[a-z]?\d{1,5}[a-z]?\b/g;
 const LABELLED_STREET_PATTERN =
   /\b(?:address|addr|street|live at|lives at)(?: is)?[ :\n]{1,3}(\d{1,6}[a-z]? [a-z][^\n,.:$]{2,40}?)(?=[\n,.]|$| [a-z]+:| and )/g;
 const LABELLED_ZIP_PATTERN = /\b(?:zip|postal)(?: ?code)?(?: is)?[ :\n]{1,3}(\d{5}(?:-\d{4})?)\b/g;
 const CITY_AND_STATE_PATTERN =
   /^\.?(?:,| in) [a-z .'-]{3,24}, (?:(?:new|north|south|west|rhode) )?([a-z]+)(?=[.,\n]|$)/;
 const MAX_LOCALITY_LENGTH = 50;
+/** These stand before a procedure code, where a state stands before a ZIP code. */
+const SERVICE_ABBREVIATIONS = new Set([
+  'ct',
+  'dx',
+  'er',
+  'im',
+  'iv',
+  'lt',
+  'mr',
+  'ot',
+  'pt',
+  'rt',
+  'us',
+  'xr',
+]);
 const ZIP_WORD_PATTERN = /^[\do]{5}(?:\d{4})?$/;
 const ZIP_EXTENSION_PATTERN = /^ ?- ?\d{4}\b/;
 const ADDRESS_GAP_PATTERN = /^\.?,? ?$|^-$|^'$/;
@@ -46,7 +62,7 @@ function findHouseNumberIndex(words: Word[], typeIndex: number, isTypeCertain: b
       return isHyphenated ? index - 1 : index;
     }
     if (word.wordClass === 'number' && !/^\d{1,3}(?:st|nd|rd|th)?$/.test(word.key)) break;
-    if (word.wordClass === 'function' && word.key !== 'of') break;
+    if (word.wordClass === 'function' && word.key !== 'of' && word.key !== 'any') break;
     const isOrdinary = word.wordClass === 'common' || word.key === 'head';
     if (isOrdinary && !isTypeCertain && word.key !== 'main') break;
   }
@@ -103,7 +119,7 @@ function findLocalities(text: string, words: Word[], streetEnds: Set<number>): S
     if (zip.wordClass !== 'number' || !ZIP_WORD_PATTERN.test(zip.key)) return;
     const state = words[zipIndex - 1];
     if (!state || !/^[.,]?[ \n]$/.test(zip.gap)) return;
-    if (!isState(state.key) && state.key.length !== 2) return;
+    if (!isState(state.key) && state.key.length !== 2 && state.key !== 'usa') return;
     const cityIndex = findCityIndex(words, zipIndex - 1);
     const city = words.slice(cityIndex, zipIndex - 1);
     const followsStreet = [words[cityIndex - 1], ...city].some(
@@ -111,14 +127,15 @@ function findLocalities(text: string, words: Word[], streetEnds: Set<number>): S
     );
     const hasComma = state.gap.includes(',');
     const hasProperName = city.some((word) => !isVocabulary(word.wordClass));
-    const isWholeLine = isLineStart(words[cityIndex]) && isLineStart(words[zipIndex + 1]);
+    const extension = ZIP_EXTENSION_PATTERN.exec(text.slice(zip.end, zip.end + 8))?.[0] ?? '';
+    const isWholeLine =
+      isLineStart(words[cityIndex]) && isLineStart(words[zipIndex + (extension ? 2 : 1)]);
     const isLocality = isZipOfState(zip.key.replaceAll('o', '0'), state.key)
       ? hasProperName || (hasComma && state.letterCase !== 'lower') || state.key.length > 2
-      : isWholeLine && hasComma && hasProperName && isState(state.key) && state.key !== 'ct';
+      : isWholeLine && hasComma && hasProperName && !SERVICE_ABBREVIATIONS.has(state.key);
     if (!isLocality && !(followsStreet && city.length > 0)) return;
 
     const first = words[findLeadingStreetIndex(words, cityIndex)] ?? city[0] ?? state;
-    const extension = ZIP_EXTENSION_PATTERN.exec(text.slice(zip.end, zip.end + 8))?.[0] ?? '';
     spans.push({ start: first.start, end: zip.end + extension.length, kind: 'ADDRESS' });
   });
   return spans;
@@ -143,6 +160,7 @@ export function findAddresses({ lowerCaseText: text }: NormalizedText, words: Wo
   return mergeSpans([
     ...streets,
     ...findLocalities(text, words, new Set(streets.map((street) => street.end))),
+    ...findPatternSpans(text, APARTMENT_PATTERN, 'ADDRESS'),
     ...findCitiesAfterStreets(text, streets),
     ...findPatternSpans(text, LABELLED_ZIP_PATTERN, 'ADDRESS'),
   ]);

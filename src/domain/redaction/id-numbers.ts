@@ -12,7 +12,7 @@ const LABEL_SOURCES: [IdentifierKind, string][] = [
   ['RECORD', 'mrn|record|chart|encounter'],
   ['MEDICARE_ID', 'medicare|mbi|hicn'],
   ['SSN', 'ssn|social(?: security)?'],
-  ['ID', '[il1]\\.?d|npi|tin|ref|reference|case|confirmation|ending(?: in)?'],
+  ['ID', '[il1]\\.?d|npi|tin|ref|reference|case|confirmation|tracking|ending(?: in)?'],
 ];
 const LABEL_KINDS = LABEL_SOURCES.map(([kind, source]) => ({
   kind,
@@ -23,10 +23,10 @@ const NUMBER_WORD = '(?:number|num|nbr|no\\b|[il1]\\.?d\\b|identification|#)';
 
 /** Space-separated groups, as in `LMH 882 410 573`, but not a following amount, date or count. */
 const TRAILING_GROUP =
-  ' (?:\\d{2,4}|\\d[a-z\\d]{2,3}|[a-z]{1,2}\\d{1,2})(?![a-z\\d%]|[-/.,]\\d| (?:day|month|year|visit|unit|mg|of |jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec))';
+  ' (?:\\d{2,4}|\\d[a-z\\d]{1,3}|[a-z]{1,2}\\d{1,2})(?![a-z\\d%]|[-/.,]\\d| (?:day|month|year|visit|unit|mg|of |jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec))';
 /** A group as long as a procedure code counts only where it ends the field. */
 const FINAL_GROUP = ' \\d{5,9}(?= ?(?:[\\n|]|[.,](?!\\d)|$|[a-z ]{2,20}[:#]))';
-const VALUE = `(?:[a-z]{1,4} (?=\\d))?(?:[a-z]{1,8}[-*/]){0,2}[a-z]{0,8}\\d[a-z\\d]{0,30}(?:(?:[-_*/]| - )[a-z]{0,8}\\d[a-z\\d]{0,30}|\\.\\d{3,8}|-[a-z]{1,4}\\b){0,6}(?:${TRAILING_GROUP}){0,4}(?:${FINAL_GROUP})?`;
+const VALUE = `(?:[a-z]{1,4} (?=\\d))?(?:[a-z]{1,8}[-*/]){0,2}[a-z]{0,8}\\d[a-z\\d]{0,30}(?:(?:[-_*/]| [-/] )[a-z]{0,8}\\d[a-z\\d]{0,30}|\\.\\d{3,8}|-[a-z]{1,4}\\b){0,6}(?:${TRAILING_GROUP}){0,5}(?:${FINAL_GROUP})?`;
 const LABELLED_ID_PATTERN = new RegExp(
   `(?:\\b(?=[a-z1])(?:(${ID_LABEL_SOURCE})\\.?|(?=${NUMBER_WORD}))|(?=#))` +
     `((?:[ \\n]?${NUMBER_WORD}\\.?){0,2}(?: is| was)?[ \\n:#|=(-]{0,4})(${VALUE})`,
@@ -52,6 +52,7 @@ const MEANINGFUL_NUMBER_PATTERN = new RegExp(
     '0[a-z\\d][a-z][a-z\\d]{4}', // ICD-10 procedure code
     '\\d{4,5}-\\d{3,4}-\\d\\d?', // national drug code
     '\\d{1,4}0-\\d{1,4}0|20\\d\\d-20\\d\\d', // range of amounts or years
+    'cms-\\d+', // federal form
     '\\d{1,3}0{5}', // round amount
     '\\d{3,4}[a-z]{1,2}-\\d{1,3}[a-z]?', // section of the US Code
     '[\\d-]+(?:mc?g|iu|ml|units?)', // dose

@@ -1,4 +1,4 @@
-import { isVocabulary } from './lexicon/classify-word';
+import { isDistinctive, isVocabulary } from './lexicon/classify-word';
 import type { NameCue } from './name-cues';
 import type { Word } from './words';
 
@@ -23,6 +23,12 @@ function isFunctionWordName(word: Word, next: Word | undefined): boolean {
   return word.letterCase === 'title' || (next?.gap !== ' ' && !next?.gap.includes(':'));
 }
 
+/** After a person's label, the first word can be vocabulary: `Do Thi Lan`, `Major Payne`. */
+function isVocabularyName(word: Word, next: Word | undefined): boolean {
+  if (word.wordClass !== 'common') return isFunctionWordName(word, next);
+  return word.letterCase !== 'lower' && next?.gap === ' ' && isDistinctive(next.wordClass);
+}
+
 function isJoined(first: Word, previous: Word, word: Word): boolean {
   if (word.gap === ' ' || word.gap === '-') return true;
   if (word.gap === '. ' || word.gap === '.') {
@@ -33,7 +39,8 @@ function isJoined(first: Word, previous: Word, word: Word): boolean {
 }
 
 function hasMatchingCase(first: Word, word: Word): boolean {
-  if (NAME_PARTICLES.has(word.key) || NAME_PARTICLES.has(first.key)) return true;
+  if (word.gap === '-' || NAME_PARTICLES.has(word.key) || NAME_PARTICLES.has(first.key))
+    return true;
   if (first.letterCase === 'lower' || word.letterCase === 'lower') {
     return first.letterCase === word.letterCase;
   }
@@ -75,7 +82,7 @@ export function findNameCandidates(words: Word[], cues: Map<number, NameCue>): N
     const cue = cues.get(word.start);
     if (
       !canBeNameWord(word) &&
-      !(cue === 'person' && isFunctionWordName(word, words[startIndex + 1]))
+      !(cue === 'person' && isVocabularyName(word, words[startIndex + 1]))
     )
       return;
     const isArticleOrPronoun = word.key === 'a' || word.key === 'i' || word.gap === "'";

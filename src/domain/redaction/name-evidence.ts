@@ -31,6 +31,8 @@ const PERSONAL_DETAIL_PATTERN =
   /^(?:,? \(?(?:dob|d\.o\.b|date of birth|born|age \d|mrn|member id|acct|account (?:n|#))|, you\b|,? \(?my (?:son|daughter|child|wife|husband)|[.,] s?he\b|'s (?:therap|doctor|claim|appointment|visit|school|mother|father|mom|dad|surgery|plan|insurance|bill))/;
 const LABEL_PATTERN = /^ (?:[a-z]+ ){0,2}[a-z]+ ?[:#]|^ \|/;
 const TABLE_CELL_PATTERN = /^\n(?:\$|\d+(?:\n|[.,]\d))/;
+/** A code or amount follows an abbreviated service such as `Hep B Surf Ag`. */
+const LINE_ITEM_END_PATTERN = /^(?: \w+){0,3}?[ \n](?:\w\d{4}\b|\$|[\d,]+\.\d\d)/;
 const VERB_PATTERN = /^(?:is|was|has|had|needs?|takes)$/;
 const MONTH_NAMES = new Set(['april', 'may', 'june', 'august', 'jan']);
 const DETERMINERS = new Set(['a', 'an', 'the', 'my', 'your', 'our', 'this']);
@@ -111,11 +113,12 @@ function isStandaloneName(context: NameContext): boolean {
 
 /** A name of several words, none of them in the name lists, that no label announces. */
 function isUnlistedFullName(context: NameContext): boolean {
-  const { cue, first, fullWords, initialCount, precedesIdentifier } = context;
+  const { cue, first, fullWords, initialCount, after, precedesIdentifier } = context;
   if (fullWords.length < 2) return false;
   if (precedesIdentifier || cue === 'subject') return true;
   if (!hasDistinctiveWord(context)) return false;
-  const hasMiddleInitial = initialCount > 0 && first.letterCase === 'title';
+  const hasMiddleInitial =
+    initialCount > 0 && first.letterCase === 'title' && !LINE_ITEM_END_PATTERN.test(after);
   return hasMiddleInitial || isProperNounInSentence(context) || isStandaloneName(context);
 }
 

@@ -47,6 +47,12 @@ function isNameWord(words: Word[], index: number, nameKeys: Set<string>): boolea
   return word.wordClass !== 'function' && isUsedAsName(word, previous, next);
 }
 
+/** Includes the initial in `M. Quintanilla`. */
+function getStartWithInitial(word: Word, previous: Word | undefined): number {
+  const hasInitial = word.gap === '. ' && previous?.wordClass === 'initial' && previous.gap !== "'";
+  return hasInitial ? previous.start : word.start;
+}
+
 /** Finds every further use of the words in `nameKeys`. Adjacent words form one span. */
 export function findNameWords(words: Word[], nameKeys: Set<string>): Span[] {
   const spans: Span[] = [];
@@ -56,7 +62,12 @@ export function findNameWords(words: Word[], nameKeys: Set<string>): Span[] {
     const isAdjacent =
       previousSpan?.end === word.start - word.gap.length && NAME_GAP_PATTERN.test(word.gap);
     if (previousSpan && isAdjacent) previousSpan.end = word.end;
-    else spans.push({ start: word.start, end: word.end, kind: 'NAME' });
+    else
+      spans.push({
+        start: getStartWithInitial(word, words[index - 1]),
+        end: word.end,
+        kind: 'NAME',
+      });
   });
   return spans;
 }

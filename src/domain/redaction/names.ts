@@ -3,17 +3,18 @@ import { findNameCues } from './name-cues';
 import { isName, type NameContext } from './name-evidence';
 import type { NormalizedText } from './normalize';
 import type { Span } from './span';
-import type { Word } from './words';
+import { isLineStart, type Word } from './words';
 
 const CONTEXT_LENGTH = 48;
 const MIN_DOCUMENT_LINE_COUNT = 3;
 
 /** Includes `Jr`, and a surname that is ordinary vocabulary, as in `Patient: Ann Doctor`. */
-function includesNextWord({ cue, fullWords, next, after }: NameContext): boolean {
+function includesNextWord({ cue, first, fullWords, next, after }: NameContext): boolean {
   if (!next || !/^,? $/.test(next.gap)) return false;
   if (GENERATION_SUFFIXES.has(next.key)) return true;
-  const isLastOnLine = /^ [a-z]+(?:\n|$)/.test(after);
-  return cue === 'person' && fullWords.length === 1 && isLastOnLine && next.letterCase !== 'lower';
+  const isLastOnLine = /^ [a-z]+(?:\n|$)/.test(after) && next.wordClass === 'common';
+  const isNameLine = cue === 'person' || isLineStart(first);
+  return isNameLine && fullWords.length === 1 && isLastOnLine && next.letterCase !== 'lower';
 }
 
 /** Classifies the words inside `spans` as numbers, so that `Austin, TX` is not read as a name. */

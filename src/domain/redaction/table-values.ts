@@ -22,6 +22,10 @@ function isHeadingLine(line: string): boolean {
   return line.length <= MAX_HEADING_LENGTH && !/\d/.test(line) && !SENTENCE_PATTERN.test(line);
 }
 
+function isLabelLine(line: string): boolean {
+  return ID_HEADING_PATTERN.test(line) || BIRTH_HEADING_PATTERN.test(line);
+}
+
 function findTables(text: string): Table[] {
   const lines = text.split('\n');
   const tables: Table[] = [];
@@ -31,11 +35,12 @@ function findTables(text: string): Table[] {
     if (isHeadingLine(line)) {
       headingLines = [...headingLines.slice(1 - MAX_HEADING_LINE_COUNT), line];
     } else if (headingLines.length > 0) {
-      const firstLabelIndex = headingLines.findIndex(
-        (heading) => ID_HEADING_PATTERN.test(heading) || BIRTH_HEADING_PATTERN.test(heading),
-      );
-      if (firstLabelIndex >= 0) {
-        const labelLines = headingLines.slice(firstLabelIndex);
+      const labelFlags = headingLines.map(isLabelLine);
+      if (labelFlags.includes(true)) {
+        const labelLines = headingLines.slice(
+          labelFlags.indexOf(true),
+          labelFlags.lastIndexOf(true) + 1,
+        );
         const values = lines.slice(index, index + labelLines.length).join('\n');
         if (!SENTENCE_PATTERN.test(line))
           tables.push({ heading: labelLines.join('\n'), start, values });

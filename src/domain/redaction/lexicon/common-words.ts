@@ -91,67 +91,67 @@ export const INSURANCE_WORDS = `
   marketplace mbi medicaid medicare medigap modifier mrn mutual ndc network noncovered
   nonparticipating npi oop optum overcharge parity participating payer payment payor permanente
   plan platinum pocket policy policyholder pos ppo preauthorization precertification premera
-  premium provider pt regence reimburse remittance responsibility rev revenue rx service shield
-  ssn subscriber subsidy supplement supplemental tier tricare uhc unitedhealthcare walgreens
-  walmart wellcare wellmark
+  premium provider pt regence reimburse remittance responsibility rev revenue rx rxbin rxgrp rxpcn
+  service shield ssn subscriber subsidy supplement supplemental tier tricare uhc unitedhealthcare
+  walgreens walmart wellcare wellmark
 `;
 
 /** Anatomy, conditions, services and drugs that no technical suffix identifies. */
 export const MEDICAL_WORDS = `
-  abdomen abdominal abilify ablation abnormal abortion abscess abuse acetaminophen acetate
+  abd abdomen abdominal abilify ablation abnormal abortion abscess abuse acetaminophen acetate
   achilles acid acl acne acupuncture acute adderall addiction adhd admission admit adolescent
-  advair advil aid air airway albuterol alcohol allegra allergy allopurinol alzheimer ambien
-  ambulance ambulatory analysis anemia anesthesia aneurysm angina ankle anorexia antibiotic
+  advair advil ag aid air airway albuterol alcohol allegra allergy allopurinol alzheimer ambien
+  ambulance ambulatory analysis anemia anes anesthesia aneurysm angina ankle anorexia antibiotic
   antibody antigen anxiety apnea appendix appointment arm arterial artery asperger aspirin assay
   assessment asthma ativan atrial attack audiology autism autoimmune bacterial bariatric barrier
-  bed behavior behavioral benign biktarvy bilateral biologic biopsy bipolar bladder bleed blood
-  bmi bone botox bowel brace brain brand breast breath breo bulimia bupropion burn buspirone
+  bed behavior behavioral benign biktarvy bilat bilateral biologic biopsy bipolar bladder bleed
+  blood bmi bone botox bowel brace brain brand breast breath breo bulimia bupropion burn buspirone
   bypass cabg caesarean calcium cancer cap capsule cardiac cardio care carpal cast cataract
-  catheter cbc cbt celebrex cell center cervical cervix cesarean checkup chemistry chemo chest
-  chewable childbirth chiropractic chiropractor chloride cholesterol chronic citrate cleaning
-  clinic clinical clinician cmp cognitive cold colon community compound comprehensive concerta
-  concussion condition congestive consult contin continuous contrast control copd coronary
-  cosentyx cough counsel counselor covid cpap cream crestor crisis critical crohn crown crutch ct
-  cuff culture cushing cymbalta cyst degenerative delivery dementia dental dentist depakote
-  depressed detox device dexa dexcom diabetes diabetic diagnose diagnostic diet dietitian
-  differential disability disc discharge disease diskus disorder dme doctor doppler dosage dose
-  draw dressing drop drug dupixent dupuytren durable dysfunction ear eating ecg echo eeg effexor
-  ekg elbow elective eliquis ellipta emdr emergency emg enbrel endocrine entresto epidural
-  epilepsy epipen equipment er estradiol exam exercise eye facet facial facility failure farxiga
-  fatigue feeding femur fertility fetal fever finger flexpen flonase flu fluid foley foot fracture
-  freestyle fumarate fusion gabapentin gallbladder gastric gauze gel generic genetic glasses
-  glaucoma glucose graft gyn hair hashimoto hcl headache healing health hearing heart hemoglobin
-  hepatic hernia herniated hip hiv hodgkin hormone hospice hospital hpv humalog humira
-  hydrochloride hypertension ibuprofen icu illness imaging immune implant incision infant
-  infection infertility influenza inhaler inject injector injury inpatient insomnia insulin intake
-  intensive interpretation intravenous iron iud ivf januvia jardiance joint keytruda kidney kit
-  klonopin knee kwikpen lab labor laboratory laceration lamictal lantus laser lasik lasix latuda
-  leg lens lesion levothyroxine lexapro libre ligament lipid lipitor liquid lithium liver lumbar
-  lung lupus lyme lymph lyrica magnesium malignant mammo mammogram manipulation mass massage
-  maternity mcg med medical medicine memorial meniere meniscus mental metabolic methotrexate mg
-  migraine mirena ml mohs moisture mole monitor montelukast mood morphine mounjaro mouth mr mra
-  mri muscle naproxen nasal natal nausea nebulizer neck needle neonatal nerve neuro nexium
-  nexplanon nissen norco nose novolog nuclear nurse nursing nurtec ob obesity observation
-  obstetric occupational ocd ocrevus ointment opioid oral ortho orthopedic orthotic otezla
-  outpatient ovarian oxycodone oxygen ozempic pacemaker pain pancreas panel panic pap parkinson
-  patch patient paxlovid pediatric pediatrician pelvic pelvis percocet pet pharmacist pharmacy
-  phosphate physical physician pill plavix pneumonia polyp postpartum potassium practice
-  practitioner prednisone pregnancy prenatal prescribe prescriber pressure preventive prilosec
-  procedure prolia prostate prosthetic protein prozac psych psychiatric psychiatrist psychiatry
-  ptsd pulmonary pulse pump radiology rash raynaud reconstructive recovery referral refill reflux
-  rehab release remicade removal renal repair repatha residential respiratory retina revision
-  rheumatoid rib ringers rinvoq ritalin root rotator roux rybelsus saline scan schizophrenia
-  sciatica screen seizure semi sensor sepsis seroquel sertraline serum shingles shingrix shot
-  shoulder sick singulair sinus sjogren skilled skin skyrizi sleep sleeve smear sodium solostar
-  specialist specialty specimen speech spinal spine spiriva splint sprain spravato spray stelara
-  stent sterile steroid stitches stomach strain strep stress strip stroke study suboxone substance
-  succinate sugar suicidal sulfate surgeon surgery surgical suture swab symbicort symptom syndrome
-  synthroid syringe tab tablet tamiflu tartrate tdap tear teeth telehealth telemedicine tendon
-  testosterone therapeutic therapist therapy thoracic throat thyroid tissue tms toe tonsil tooth
-  topical toradol torn tourette tramadol transplant transport trauma tray trazodone treat
-  treatment trelegy tresiba trulicity truvada tsh tube tumor tunnel tylenol ulcer ultrasound
-  unspecified urgent urinary urine uterine uterus vaccine vaginal valium valve vascular vein
-  venipuncture venous ventolin viagra vial viral virus vision visual vitamin vraylar vyvanse
-  warfarin wegovy weight wellbutrin wellness wheelchair whipple wisdom wound wrist xanax xarelto
-  xl xr xray zepbound zofran zoloft zyrtec
+  catheter cbc cbt celebrex cell center cervical cervix cesarean checkup chem chemistry chemo
+  chest chewable childbirth chiropractic chiropractor chloride cholesterol chronic citrate
+  cleaning clinic clinical clinician cmp cognitive cold colon community comp compound
+  comprehensive concerta concussion condition congestive consult contin continuous contrast
+  control copd coronary cosentyx cough counsel counselor covid cpap cream crestor crisis critical
+  crohn crown crutch ct cuff culture cushing cymbalta cyst degenerative delivery dementia dental
+  dentist depakote depressed detox device dexa dexcom diabetes diabetic diag diagnose diagnostic
+  diet dietitian differential disability disc discharge disease diskus disorder dme doctor doppler
+  dosage dose draw dressing drop drug dupixent duplex dupuytren durable dysfunction ear eating ecg
+  echo eeg effexor ekg elbow elective eliquis ellipta emdr emergency emg enbrel endocrine entresto
+  epidural epilepsy epipen equipment er estab estradiol eval exam exercise eye facet facial
+  facility failure farxiga fatigue feeding femur fertility fetal fever finger flexpen flonase flu
+  fluid foley foot fracture freestyle fumarate fusion gabapentin gallbladder gastric gauze gel
+  generic genetic glasses glaucoma glucose graft gyn hair hashimoto hcl headache healing health
+  hearing heart hemoglobin hep hepatic hernia herniated hip hiv hodgkin hormone hospice hospital
+  hpv humalog humira hydrochloride hypertension ibuprofen icu illness imaging immun immune implant
+  incision infant infection infertility influenza inhaler inj inject injector injury inpatient
+  insomnia insulin intake intensive interpretation intravenous iron iud ivf januvia jardiance
+  joint keytruda kidney kit klonopin knee kwikpen lab labor laboratory laceration lamictal lantus
+  laser lasik lasix latuda leg lens lesion levothyroxine lexapro libre ligament lipid lipitor
+  liquid lithium liver lumbar lung lupus lvl lyme lymph lyrica magnesium malignant mammo mammogram
+  manipulation mass massage maternity mcg med medical medicine memorial meniere meniscus mental
+  metabolic methotrexate mg migraine mirena ml mohs moisture mole monitor montelukast mood
+  morphine mounjaro mouth mr mra mri muscle naproxen nasal natal nausea nebulizer neck needle
+  neonatal nerve neuro nexium nexplanon nissen norco nose novolog nuclear nurse nursing nurtec ob
+  obesity observation obstetric occupational ocd ocrevus ointment opioid oral ortho orthopedic
+  orthotic otezla outpatient ovarian oxycodone oxygen ozempic pacemaker pain pancreas panel panic
+  pap parkinson patch patient paxlovid pediatric pediatrician pelvic pelvis percocet pet
+  pharmacist pharmacy phosphate physical physician pill plavix pneumonia polyp postpartum
+  potassium practice practitioner prednisone pregnancy prenatal prescribe prescriber pressure
+  preventive prilosec proc procedure prolia prostate prosthetic protein prozac psych psychiatric
+  psychiatrist psychiatry ptsd pulmonary pulse pump radiology rash raynaud reconstructive recovery
+  referral refill reflux rehab release remicade removal renal repair repatha residential
+  respiratory retina revision rheumatoid rib ringers rinvoq ritalin root rotator roux rybelsus
+  saline scan schizophrenia sciatica screen seizure semi sensor sepsis seroquel sertraline serum
+  shingles shingrix shot shoulder sick singulair sinus sjogren skilled skin skyrizi sleep sleeve
+  smear sodium soln solostar specialist specialty specimen speech spinal spine spiriva splint
+  sprain spravato spray stelara stent sterile steroid stitches stomach strain strep stress strip
+  stroke study suboxone substance succinate sugar suicidal sulfate surg surgeon surgery surgical
+  suture swab symbicort symptom syndrome synthroid syringe tab tablet tamiflu tartrate tdap tear
+  teeth telehealth telemedicine tendon testosterone ther therapeutic therapist therapy thoracic
+  throat thyroid tissue tms toe tonsil tooth topical toradol torn tourette tramadol transplant
+  transport trauma tray trazodone treat treatment trelegy tresiba trulicity truvada tsh tube tumor
+  tunnel tylenol ulcer ultrasound unspecified urgent urinary urine uterine uterus vacc vaccine
+  vaginal valium valve vascular vein venipuncture venous ventolin viagra vial viral virus vision
+  visual vit vitamin vraylar vyvanse warfarin wegovy weight wellbutrin wellness wheelchair whipple
+  wisdom wound wrist xanax xarelto xl xr xray zepbound zofran zoloft zyrtec
 `;
