@@ -35,11 +35,15 @@ async function setLargeText(page: Page, isLarge: boolean): Promise<void> {
       return { element, fontFamily, size: parseFloat(fontSize), height: parseFloat(lineHeight) };
     });
     for (const { element, fontFamily, size, height } of styles) {
-      if (!fontFamily.includes('Inter')) continue;
+      if (!fontFamily.includes('Inter') || element.closest('[role="tablist"]')) continue;
       const scale = shouldScale ? (size > 30 ? 1.3 : 2) : 1 / Number(element.dataset.scale ?? 1);
       element.dataset.scale = String(scale);
       element.style.fontSize = `${size * scale}px`;
       element.style.lineHeight = `${height * scale}px`;
+    }
+    // `TileRow` widens its tiles by the system font scale, which a browser always reports as 1.
+    for (const tile of document.querySelectorAll<HTMLElement>('[data-testid="tile"]')) {
+      tile.style.flexBasis = `${parseFloat(tile.style.flexBasis) * (shouldScale ? 2 : 0.5)}px`;
     }
   }, isLarge);
 }

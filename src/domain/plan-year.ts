@@ -8,7 +8,7 @@ export type PlanStatus = 'upcoming' | 'active' | 'ended';
 /** Returns the first and last day of the plan year. */
 export function getPlanPeriod(plan: PlanDates): { startDate: CalendarDate; endDate: CalendarDate } {
   const startDate = plan.startDate ?? `${plan.year}-01-01`;
-  return { startDate, endDate: addCalendarMonths(addCalendarDays(startDate, -1), 12) };
+  return { startDate, endDate: addCalendarDays(addCalendarMonths(startDate, 12), -1) };
 }
 
 export function getPlanStatus(plan: PlanDates, date: CalendarDate): PlanStatus {
@@ -46,4 +46,21 @@ export function createRenewedPlan(plan: PlanDraft, date: CalendarDate): PlanDraf
     fsaBalanceCents: null,
     fsaDeadline: null,
   };
+}
+
+function listAmountsMet(plan: PlanDraft): string {
+  return [plan, plan.family, plan.outOfNetwork]
+    .map((limits) => `${limits?.deductibleMetCents ?? 0}/${limits?.oopMetCents ?? 0}`)
+    .join();
+}
+
+/** Dates the amounts met `today` when they are new or changed, unless the user chose a date. */
+export function dateAmountsMet(
+  draft: PlanDraft,
+  previous: PlanDraft | null,
+  today: CalendarDate,
+): PlanDraft {
+  const isDateChosen = draft.amountsMetDate !== (previous?.amountsMetDate ?? null);
+  const isChanged = previous === null || listAmountsMet(draft) !== listAmountsMet(previous);
+  return isChanged && !isDateChosen ? { ...draft, amountsMetDate: today } : draft;
 }

@@ -1,3 +1,4 @@
+import { updateDocument } from '@/db/documents';
 import { deletePlan, insertPlan, listPlans, updatePlan } from '@/db/plans';
 import type { Plan, PlanDraft } from '@/domain/plan';
 import { findPlanForDate } from '@/domain/plan-year';
@@ -21,6 +22,17 @@ export function useCurrentPlan(): Plan | null {
 
 export function useCreatePlan(): DatabaseMutation<PlanDraft, string> {
   return useDatabaseMutation(insertPlan);
+}
+
+type PlanSubmission = { id?: string; draft: PlanDraft; documentId?: string };
+
+/** Updates the plan `id`, or creates one, and links the summary of benefits `documentId` to it. */
+export function useSavePlan(): DatabaseMutation<PlanSubmission> {
+  return useDatabaseMutation((context, { id, draft, documentId }: PlanSubmission) => {
+    if (id) updatePlan(context, { id, changes: draft });
+    const planId = id ?? insertPlan(context, draft);
+    if (documentId) updateDocument(context, { id: documentId, changes: { planId } });
+  });
 }
 
 export function useUpdatePlan(): DatabaseMutation<{ id: string; changes: Partial<PlanDraft> }> {

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { NextDeadlineRow } from '@/components/appeals/next-deadline-row';
 import { Chip } from '@/components/ui/chips';
 import { TabScreen } from '@/components/ui/tab-screen';
 
@@ -15,6 +16,7 @@ export function HomeScreen(): ReactElement {
       accessory={<Chip label="Plans" onPress={() => router.push('/plans')} />}
     >
       <PlanOverview />
+      <NextDeadlineRow />
       <ToolGrid />
       <PremiumBanner />
     </TabScreen>

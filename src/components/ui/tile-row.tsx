@@ -22,6 +22,7 @@ export function TileRow({ tiles, isCentered }: Props): ReactElement {
       {tiles.map(({ label, icon, tone, onPress }) => (
         <Touchable
           key={label}
+          testID="tile"
           aria-label={label}
           onPress={() => onPress()}
           style={[styles.tile, isCentered && styles.centered, { backgroundColor, flexBasis }]}
