@@ -14,6 +14,8 @@ export type PrintBlock =
   | { kind: 'table'; header: string[]; rows: readonly string[][]; footer?: string[] }
   | { kind: 'list'; items: readonly string[]; isNumbered?: boolean }
   | { kind: 'checklist'; items: readonly { text: string; detail?: string; isChecked: boolean }[] }
+  /** Side by side in a PDF, one after the other in copied text. */
+  | { kind: 'columns'; columns: readonly (readonly PrintBlock[])[] }
   /** Markup such as a chart, with the `text` that Copy uses in its place. */
   | { kind: 'html'; html: Html; text: string };
 

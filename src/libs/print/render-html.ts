@@ -48,6 +48,8 @@ function renderBlock(block: PrintBlock): Html {
     case 'checklist':
       return html`<ul class="checklist">${block.items.map(({ text, detail, isChecked }) =>
         html`<li><span class="box">${isChecked && '✓'}</span><div>${text}${renderDetail(detail)}</div></li>`)}</ul>`;
+    case 'columns':
+      return html`<div class="columns">${block.columns.map((column) => html`<div>${column.map(renderBlock)}</div>`)}</div>`;
     case 'html':
       return block.html;
   }

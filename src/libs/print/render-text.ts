@@ -24,6 +24,8 @@ function renderBlock(block: PrintBlock): (string | undefined)[] {
       return block.items.map(({ text, detail, isChecked }) =>
         appendDetail(`${isChecked ? '[x]' : '[ ]'} ${text}`, detail),
       );
+    case 'columns':
+      return block.columns.flat().flatMap(renderBlock);
     default:
       return [block.text];
   }

@@ -28,6 +28,8 @@ footer { margin-top: 10pt; padding-top: 5pt; border-top: 0.5pt solid ${separator
 .summary { margin-bottom: 8pt; padding: 8pt 12pt; border: 1pt solid ${text}; border-radius: 8pt; }
 .figure { font-size: 20pt; font-weight: bold; line-height: 1.2; }
 .notice { margin-bottom: 5pt; padding-left: 8pt; border-left: 2pt solid ${text}; }
+.columns { display: flex; gap: 18pt; font-size: 9pt; }
+.columns > div { flex: 1; min-width: 0; }
 .checklist { list-style: none; padding-left: 0; }
 .checklist li { display: flex; gap: 6pt; margin-bottom: 3pt; }
 .box { flex: none; width: 9pt; height: 9pt; margin-top: 1.5pt; border: 0.75pt solid ${text};
