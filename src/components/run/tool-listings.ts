@@ -31,7 +31,12 @@ export const TOOL_LISTINGS: Record<ToolId, ToolListing> = {
 };
 
 /** Records that a tool's form starts with. */
-export type ToolParams = { planId?: string; billId?: string; documentId?: string };
+export type ToolParams = {
+  planId?: string;
+  billId?: string;
+  documentId?: string;
+  procedure?: string;
+};
 
 export function openTool(tool: ToolId, params: ToolParams = {}): void {
   router.push({ pathname: '/tools/[tool]', params: { tool, ...params } });
