@@ -7,11 +7,8 @@ from evenbill.settings.base import INSTALLED_APPS, MIDDLEWARE, build_database_se
 
 SECRET_KEY = "development-only-secret-key"
 ALLOWED_HOSTS = ["*"]  # A phone connects by the computer's LAN address.
-DATABASES = {
-    "default": build_database_settings(
-        env.str("DATABASE_URL", "postgresql://localhost:5432/evenbill")
-    )
-}
+DATABASE_URL = env.str("DATABASE_URL", "postgresql://localhost:5432/evenbill")
+DATABASES = {"default": build_database_settings(DATABASE_URL)}
 
 INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]

@@ -6,12 +6,12 @@ from functools import cache
 import pytest
 import uvicorn
 
+from dev.mock_server import run_mock_server
+from dev.processes import find_free_port, wait_until
 from evenbill.application import create_application
 from evenbill.runs.provider import ChatCompletionsProvider
 from tests.support.client import DeviceClient, build_run_body
-from tests.support.processes import SERVER_DIRECTORY, run_process
 from tests.support.provider import ScriptedProvider
-from tests.support.waiting import find_free_port, wait_until
 
 
 @pytest.fixture(scope="session")
@@ -31,13 +31,19 @@ def uvicorn_server(django_db_setup):
     thread.join()
 
 
-@pytest.fixture
-def provider(settings):
+@pytest.fixture(scope="session")
+def provider_server():
     with ScriptedProvider() as server:
-        threading.Thread(target=server.serve_forever, args=[0.01], daemon=True).start()
-        settings.AI_BASE_URL = server.base_url
+        threading.Thread(target=server.serve_forever, daemon=True).start()
         yield server
         server.shutdown()
+
+
+@pytest.fixture
+def provider(provider_server, settings):
+    provider_server.reset()
+    settings.AI_BASE_URL = provider_server.base_url
+    return provider_server
 
 
 @pytest.fixture
@@ -54,16 +60,8 @@ def device(server_url):
 
 @pytest.fixture(scope="session")
 def mock_server_url(tmp_path_factory):
-    """The repository's `dev/mock-server`, which needs `npm ci`."""
-    port = find_free_port()
-    with run_process(
-        ["node", "--import", "tsx", "dev/mock-server/index.ts"],
-        cwd=SERVER_DIRECTORY.parent,
-        environment={"MOCK_PORT": port},
-        log_path=tmp_path_factory.mktemp("mock-server") / "output.log",
-        port=port,
-    ):
-        yield f"http://127.0.0.1:{port}"
+    with run_mock_server(tmp_path_factory.mktemp("logs")) as base_url:
+        yield base_url
 
 
 @pytest.fixture(scope="session")
@@ -96,3 +94,15 @@ def run_tool_on_mock(device, mock_server_url, settings):
     """A function that runs `body` with the mock server as the provider."""
     settings.AI_BASE_URL = f"{mock_server_url}/v1"
     return device.post_run
+
+
+@pytest.fixture
+def run_body():
+    """A valid request, for tests that do not depend on the tool."""
+    return build_run_body("coverage")
+
+
+@pytest.fixture
+def run_result(get_sample_result):
+    """A valid result for `run_body`."""
+    return get_sample_result("coverage")

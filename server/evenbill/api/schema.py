@@ -4,7 +4,6 @@ import re
 from typing import Any
 
 from drf_spectacular.openapi import AutoSchema
-from drf_spectacular.plumbing import is_list_serializer
 from rest_framework import serializers
 
 TOOL_MODULE_PATTERN = re.compile(r"evenbill\.tools\.(\w+)\.\w+")
@@ -28,7 +27,7 @@ class ApiSchema(AutoSchema):
         schema = super()._map_serializer_field(field, direction, bypass_extensions)  # type: ignore[no-untyped-call]
         # openapi-typescript makes a property with a default required.
         schema.pop("default", None)
-        if is_list_serializer(field):  # drf-spectacular omits the bounds of `many=True`.
+        if getattr(field, "many", False):  # drf-spectacular omits the bounds of these lists.
             bounds = {"minItems": field.min_length, "maxItems": field.max_length}
             schema.update({name: value for name, value in bounds.items() if value is not None})
         return schema

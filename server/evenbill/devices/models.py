@@ -8,8 +8,6 @@ class Device(models.Model):
 
     token_digest = models.CharField(max_length=64, unique=True)
     premium_expires_at = models.DateTimeField(null=True)
-    # End of the quota day in which the device last started a run.
-    day_ends_at = models.DateTimeField(null=True)
 
     def __str__(self) -> str:
         return f"Device {self.pk}"

@@ -11,7 +11,7 @@ from django.utils import timezone
 from evenbill.api.errors import ApiError, ErrorCode
 from evenbill.devices.models import Device
 from evenbill.entitlements.models import Reservation, ReservationState
-from evenbill.entitlements.quota_day import calculate_day_end
+from evenbill.entitlements.quota_day import MIN_DAY_LENGTH, calculate_day_end
 from evenbill.entitlements.usage import Usage, count_usage, get_entitlement
 from evenbill.limits.counters import try_increment_counter
 
@@ -22,19 +22,15 @@ def reserve_run(*, device_id: int, time_zone: ZoneInfo) -> Reservation:
     device = Device.objects.select_for_update().get(pk=device_id)
     now = timezone.now()
     is_free = not device.is_premium(now)
-    check_device_limits(count_usage(device, now), is_free=is_free)
-
-    day_ends_at = calculate_day_end(
-        now=now, time_zone=time_zone, previous_day_end=device.day_ends_at
-    )
-    if day_ends_at != device.day_ends_at:
-        device.day_ends_at = day_ends_at
-        device.save(update_fields=["day_ends_at"])
+    usage = count_usage(device, now)
+    check_device_limits(usage, is_free=is_free)
 
     reservation = Reservation.objects.create(
         device=device,
         is_free=is_free,
-        day_ends_at=day_ends_at,
+        day_ends_at=calculate_day_end(
+            now=now, time_zone=time_zone, previous_day_end=usage.latest_day_end
+        ),
         lease_expires_at=now + timedelta(seconds=settings.RUN_LEASE_SECONDS),
     )
     # Last, because every free run contends for this row's lock until the commit.
@@ -82,6 +78,6 @@ def complete_run(reservation: Reservation) -> dict[str, Any]:
 
 def delete_expired_reservations() -> int:
     """Delete the rows of past quota days, except completed free runs, which count forever."""
-    now = timezone.now()
-    expired = Reservation.objects.filter(day_ends_at__lte=now, lease_expires_at__lte=now)
+    # calculate_day_end depends on the previous day's end for MIN_DAY_LENGTH after it.
+    expired = Reservation.objects.filter(day_ends_at__lte=timezone.now() - MIN_DAY_LENGTH)
     return expired.exclude(is_free=True, state=ReservationState.DONE).delete()[0]

@@ -18,6 +18,7 @@ class Usage:
     aborted_today: int = 0
     failed_today: int = 0
     in_progress: int = 0
+    latest_day_end: datetime | None = None
 
 
 def count_usage(device: Device, now: datetime) -> Usage:
@@ -28,6 +29,7 @@ def count_usage(device: Device, now: datetime) -> Usage:
     )
     usage = Usage()
     for state, is_free, day_ends_at, lease_expires_at in rows:
+        usage.latest_day_end = max(day_ends_at, usage.latest_day_end or day_ends_at)
         is_today = day_ends_at > now
         if state == ReservationState.DONE:
             usage.free_done += is_free

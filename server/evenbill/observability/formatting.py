@@ -11,7 +11,13 @@ import orjson
 request_id_variable: ContextVar[str | None] = ContextVar("request_id", default=None)
 
 # Other libraries interpolate paths, headers and object reprs into their messages.
-TRUSTED_LOGGER_PREFIXES = ("evenbill.", "uvicorn.error", "celery.apps.", "celery.beat")
+TRUSTED_LOGGER_PREFIXES = (
+    "evenbill.",
+    "uvicorn.error",
+    "psycopg.pool",
+    "celery.apps.",
+    "celery.beat",
+)
 
 
 def describe_exception(exception: BaseException) -> dict[str, Any]:

@@ -35,5 +35,5 @@ async def generate_result(
                 if text := splitter.feed_chunk(chunk):
                     on_text(text)
     except TimeoutError:
-        raise ApiError(ErrorCode.PROVIDER_TIMEOUT, "idle or total timeout") from None
+        raise ApiError(ErrorCode.PROVIDER_TIMEOUT, "AI_TOTAL_TIMEOUT_SECONDS") from None
     return validate_result(request, splitter.parse_result())

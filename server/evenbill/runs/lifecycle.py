@@ -9,12 +9,12 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from typing import Any
 
-from evenbill.api.asgi_types import Application, Receive, Scope, Send
+from django.conf import settings
+
+from evenbill.api.asgi_types import Application, Message, Receive, Scope, Send
 from evenbill.entitlements.models import ReservationState
-from evenbill.runs.prompts import build_system_prompt
 from evenbill.runs.provider import Provider
 from evenbill.runs.settlement import Settlement
-from evenbill.tools.registry import TOOLS
 
 SCOPE_KEY = "evenbill.run_context"
 SHUTDOWN_REFUND_TIMEOUT_SECONDS = 10
@@ -45,8 +45,6 @@ class RunLifecycleMiddleware:
     async def handle_lifespan(self, receive: Receive, send: Send) -> None:
         await receive()
         self.provider = self.create_provider()
-        for tool in TOOLS.values():
-            build_system_prompt(tool)  # Fills the cache, which is too slow for a first request.
         await send({"type": "lifespan.startup.complete"})
 
         await receive()
@@ -65,9 +63,23 @@ class RunLifecycleMiddleware:
         settlement = Settlement()
         scope[SCOPE_KEY] = RunContext(self.provider, settlement)
         try:
-            await self.application(scope, receive, send)
+            await self.application(scope, add_deadline(receive), send)
         except BaseException:
             await settlement.refund_run(ReservationState.FAILED)
             raise
         # Django returns normally after a client disconnect.
         await settlement.refund_run(ReservationState.ABORTED)
+
+
+def add_deadline(receive: Receive) -> Receive:
+    """Report a disconnect once a request outlasts the lease, as when its client stops reading."""
+    deadline = asyncio.get_running_loop().time() + settings.RUN_LEASE_SECONDS
+
+    async def receive_until_deadline() -> Message:
+        try:
+            async with asyncio.timeout_at(deadline):
+                return await receive()
+        except TimeoutError:
+            return {"type": "http.disconnect"}
+
+    return receive_until_deadline

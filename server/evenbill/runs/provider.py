@@ -17,7 +17,7 @@ MAX_RETRY_AFTER_SECONDS = 2
 
 class Provider(Protocol):
     def stream_completion(self, messages: Messages) -> AsyncGenerator[str, None]:
-        """Yield the model's output. Raise ApiError or TimeoutError unless it finishes normally."""
+        """Yield the model's output. Raise ApiError unless it finishes normally."""
 
     async def close(self) -> None: ...
 
@@ -27,7 +27,6 @@ class ChatCompletionsProvider:
         self._session = aiohttp.ClientSession(
             connector=aiohttp.TCPConnector(limit=0),
             cookie_jar=aiohttp.DummyCookieJar(),
-            timeout=aiohttp.ClientTimeout(),
         )
 
     async def close(self) -> None:
@@ -37,21 +36,20 @@ class ChatCompletionsProvider:
         parser = CompletionParser()
         try:
             async with await self._open_stream(messages) as response:
-                while True:
-                    async with asyncio.timeout(settings.AI_IDLE_TIMEOUT_SECONDS):
-                        data = await response.content.readany()
-                    if not data:
-                        raise ApiError(ErrorCode.PROVIDER_UNAVAILABLE, "EOF before a finish reason")
-                    if content := parser.feed_bytes(data):
+                async for data in response.content.iter_any():
+                    content = parser.feed_bytes(data)
+                    if content:
                         yield content
                     if parser.is_finished:
                         return
                     if content:
-                        # Later chunks accumulate meanwhile and are relayed as one delta.
-                        await asyncio.sleep(settings.DELTA_INTERVAL_SECONDS)
+                        await pause_reading(response, settings.DELTA_INTERVAL_SECONDS)
+        except aiohttp.ServerTimeoutError:
+            raise ApiError(ErrorCode.PROVIDER_TIMEOUT, "AI_IDLE_TIMEOUT_SECONDS") from None
         except aiohttp.ClientError as error:
             # Only the type is kept: the exception's repr can contain the API key.
             raise ApiError(ErrorCode.PROVIDER_UNAVAILABLE, type(error).__name__) from None
+        raise ApiError(ErrorCode.PROVIDER_UNAVAILABLE, "EOF before a finish reason")
 
     async def _open_stream(self, messages: Messages) -> aiohttp.ClientResponse:
         """Return a 200 response, retrying once if the provider asks for a short wait."""
@@ -74,16 +72,27 @@ class ChatCompletionsProvider:
             "store": False,
             settings.AI_TOKEN_LIMIT_PARAMETER: settings.AI_MAX_OUTPUT_TOKENS,
         }
-        async with asyncio.timeout(settings.AI_IDLE_TIMEOUT_SECONDS):
-            return await self._session.post(
-                f"{settings.AI_BASE_URL.rstrip('/')}/chat/completions",
-                data=orjson.dumps(body),
-                headers={
-                    "Authorization": f"Bearer {settings.AI_API_KEY}",
-                    "Content-Type": "application/json",
-                },
-                allow_redirects=False,
-            )
+        idle_timeout = settings.AI_IDLE_TIMEOUT_SECONDS
+        return await self._session.post(
+            f"{settings.AI_BASE_URL.rstrip('/')}/chat/completions",
+            data=orjson.dumps(body),
+            headers={
+                "Authorization": f"Bearer {settings.AI_API_KEY}",
+                "Content-Type": "application/json",
+            },
+            allow_redirects=False,
+            timeout=aiohttp.ClientTimeout(connect=idle_timeout, sock_read=idle_timeout),
+        )
+
+
+async def pause_reading(response: aiohttp.ClientResponse, duration_seconds: float) -> None:
+    """Let chunks accumulate in the socket, so that several cost one read and one delta."""
+    transport = response.connection and response.connection.transport
+    if transport is None:  # The whole body has been received.
+        return
+    transport.pause_reading()
+    await asyncio.sleep(duration_seconds)
+    transport.resume_reading()
 
 
 def is_short_delay(retry_after: str) -> bool:

@@ -6,7 +6,7 @@ from typing import Any
 from django.conf import settings
 
 from evenbill.api.errors import ApiError, ErrorCode
-from evenbill.runs.serializers import REQUEST_SERIALIZERS, ToolChoiceSerializer
+from evenbill.runs.serializers import REQUEST_SERIALIZERS, TOOL_CHOICE_SERIALIZER
 from evenbill.tools.definition import Tool
 from evenbill.tools.registry import TOOLS
 
@@ -20,16 +20,10 @@ class RunRequest:
 
 def parse_run_request(body: Any) -> RunRequest:
     """Validate `body` with its tool's serializer. Undeclared properties are dropped."""
-    tool_choice = ToolChoiceSerializer(data=body)
-    tool_choice.is_valid(raise_exception=True)
-    tool = TOOLS[tool_choice.validated_data["tool"]]
-
+    tool = TOOLS[TOOL_CHOICE_SERIALIZER.run_validation(body)["tool"]]
     if count_characters(body.get("inputs")) > settings.MAX_RUN_CHARACTERS:
         raise ApiError(ErrorCode.INPUT_TOO_LONG)
-
-    serializer = REQUEST_SERIALIZERS[tool.id](data=body)
-    serializer.is_valid(raise_exception=True)
-    validated = serializer.validated_data
+    validated = REQUEST_SERIALIZERS[tool.id].run_validation(body)
     return RunRequest(tool, validated["inputs"], validated.get("planFields"))
 
 

@@ -36,13 +36,16 @@ def create_tool_serializer(
     )
 
 
+# Requests share these instances through `run_validation`, which keeps no state. Instantiating
+# a serializer deep-copies its fields, which costs more than validating.
+TOOL_CHOICE_SERIALIZER = ToolChoiceSerializer()
 REQUEST_SERIALIZERS = {
     tool.id: create_tool_serializer(
         tool,
         "RunRequest",
         inputs=tool.input_serializer(),
         planFields=PlanFieldsSerializer(required=False, allow_null=True),
-    )
+    )()
     for tool in TOOLS.values()
 }
 

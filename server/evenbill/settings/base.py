@@ -13,6 +13,7 @@ def build_database_settings(database_url: str) -> dict[str, Any]:
     database["CONN_HEALTH_CHECKS"] = True
     database["OPTIONS"] = {
         "connect_timeout": 5,
+        "server_side_binding": True,
         **database.get("OPTIONS", {}),
         "pool": {"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", 4), "timeout": 5},
     }
@@ -69,6 +70,20 @@ SPECTACULAR_SETTINGS = {
 LOGGING_CONFIG = "evenbill.observability.config.configure_logging"
 LOGGING = {"level": env.str("LOG_LEVEL", "INFO")}
 
+# Operator error mail
+OPERATOR_EMAILS = env.list("OPERATOR_EMAILS", default=[])
+SERVER_EMAIL = env.str("SERVER_EMAIL", "evenbill@localhost")
+EMAIL_HOST = env.str("EMAIL_HOST", "localhost")
+EMAIL_PORT = env.int("EMAIL_PORT", 587)
+EMAIL_HOST_USER = env.str("EMAIL_HOST_USER", "")
+EMAIL_HOST_PASSWORD = env.str("EMAIL_HOST_PASSWORD", "")
+EMAIL_USE_TLS = env.bool("EMAIL_USE_TLS", True)
+EMAIL_TIMEOUT = 10
+
+# Background job
+CELERY_BROKER_URL = env.str("REDIS_URL", "redis://localhost:6379/0")
+CELERY_TASK_IGNORE_RESULT = True
+
 # Request limits
 MAX_BODY_BYTES = 256 * 1024
 MAX_RUN_CHARACTERS = 60_000
@@ -76,9 +91,7 @@ MAX_RUN_CHARACTERS = 60_000
 # Entitlement
 FREE_RUN_LIMIT = 3
 DAILY_RUN_LIMIT = 100
-RECEIPT_VERIFIER = env.str(
-    "RECEIPT_VERIFIER", "evenbill.entitlements.receipts.UnavailableReceiptVerifier"
-)
+RECEIPT_VERIFIER = "evenbill.entitlements.receipts.UnavailableReceiptVerifier"
 
 # Spend limits
 DEVICES_PER_ADDRESS_PER_HOUR = env.int("DEVICES_PER_ADDRESS_PER_HOUR", 10)
@@ -94,6 +107,6 @@ AI_IDLE_TIMEOUT_SECONDS = env.float("AI_IDLE_TIMEOUT_SECONDS", 30)
 AI_TOTAL_TIMEOUT_SECONDS = env.float("AI_TOTAL_TIMEOUT_SECONDS", 180)
 
 # Streaming
-DELTA_INTERVAL_SECONDS = env.float("DELTA_INTERVAL_SECONDS", 0.1)
+DELTA_INTERVAL_SECONDS = env.float("DELTA_INTERVAL_SECONDS", 0.2)
 HEARTBEAT_INTERVAL_SECONDS = env.float("HEARTBEAT_INTERVAL_SECONDS", 10)
 RUN_LEASE_SECONDS = env.float("RUN_LEASE_SECONDS", AI_TOTAL_TIMEOUT_SECONDS + 30)

@@ -1,14 +1,21 @@
 """An HTTP client that calls the API as the app does."""
 
 import json
+import socket
+import threading
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 
 import httpx
 
+from dev.production_environment import HTTPS_HEADERS
 from evenbill.tools.registry import TOOLS
 
 http_client = httpx.Client(
-    timeout=60, trust_env=False, limits=httpx.Limits(max_keepalive_connections=0)
+    headers=HTTPS_HEADERS,
+    timeout=60,
+    trust_env=False,
+    limits=httpx.Limits(max_keepalive_connections=0),
 )
 
 
@@ -18,9 +25,22 @@ def build_run_body(tool_id, **input_overrides):
     return {**body, "inputs": {**body["inputs"], **input_overrides}}
 
 
+def parse_events(stream):
+    """Return the `(name, data)` pairs of a server-sent event stream, without heartbeats."""
+    frames = [frame.split("\n") for frame in stream.split("\n\n")]
+    return [
+        (lines[0].removeprefix("event: "), json.loads(lines[1].removeprefix("data: ")))
+        for lines in frames
+        if lines[0].startswith("event: ")
+    ]
+
+
 @dataclass
 class RunOutcome:
     response: httpx.Response
+
+    def __post_init__(self):
+        self.response.read()
 
     @property
     def status(self):
@@ -28,13 +48,7 @@ class RunOutcome:
 
     @property
     def events(self):
-        """The `(name, data)` pairs of the stream, without heartbeats."""
-        frames = [frame.split("\n") for frame in self.response.text.split("\n\n")]
-        return [
-            (lines[0].removeprefix("event: "), json.loads(lines[1].removeprefix("data: ")))
-            for lines in frames
-            if lines[0].startswith("event: ")
-        ]
+        return parse_events(self.response.text)
 
     @property
     def text(self):
@@ -84,7 +98,37 @@ class DeviceClient:
         headers = {"Accept": "text/event-stream", "X-Time-Zone": time_zone}
         return RunOutcome(self.send_request("POST", "/v1/runs", headers, json=body))
 
+    def post_parallel_runs(self, body, run_count):
+        """Start `run_count` runs at the same moment, and return their outcomes."""
+        barrier = threading.Barrier(run_count)
+
+        def post_run_after_barrier(_):
+            barrier.wait()
+            return self.post_run(body)
+
+        with ThreadPoolExecutor(run_count) as executor:
+            return list(executor.map(post_run_after_barrier, range(run_count)))
+
     def open_run(self, body):
         """Return a context manager for a streaming response; leaving it disconnects."""
         url = f"{self.base_url}/v1/runs"
         return http_client.stream("POST", url, headers=self.headers, json=body)
+
+    def send_raw_run(self, body, receive_buffer_bytes=65_536):
+        """Write a run request to a new socket, and return the socket without reading from it."""
+        content = json.dumps(body)
+        headers = {
+            **HTTPS_HEADERS,
+            **self.headers,
+            "Host": "127.0.0.1",
+            "Connection": "close",
+            "Content-Type": "application/json",
+            "Content-Length": len(content),
+        }
+        header_lines = "".join(f"{name}: {value}\r\n" for name, value in headers.items())
+        connection = socket.socket()
+        connection.settimeout(60)
+        connection.setsockopt(socket.SOL_SOCKET, socket.SO_RCVBUF, receive_buffer_bytes)
+        connection.connect(("127.0.0.1", httpx.URL(self.base_url).port))
+        connection.sendall(f"POST /v1/runs HTTP/1.1\r\n{header_lines}\r\n{content}".encode())
+        return connection

@@ -70,6 +70,9 @@ class ScriptedProvider(ThreadingHTTPServer):
     def __init__(self):
         super().__init__(("127.0.0.1", 0), ScriptHandler)
         self.base_url = f"http://127.0.0.1:{self.server_port}/v1"
+        self.reset()
+
+    def reset(self):
         self.scripts = [Script(status=500)]
         self.requests = []
         self.open_handlers = set()
@@ -80,6 +83,12 @@ class ScriptedProvider(ThreadingHTTPServer):
     def set_output(self, *chunks):
         """Send each of `chunks` as model output, then finish normally."""
         self.set_steps(*map(encode_chunk, chunks), STOP)
+
+    def set_paused_result(self, result):
+        """Send some text, and the `result` only after the returned Pause is resumed."""
+        pause = Pause()
+        self.set_steps(encode_chunk("Partial. "), pause, encode_chunk(format_output(result)), STOP)
+        return pause
 
     def set_result(self, result, text="Explanation."):
         self.set_output(format_output(result, text))

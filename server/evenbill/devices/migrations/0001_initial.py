@@ -20,7 +20,6 @@ class Migration(migrations.Migration):
                 ),
                 ("token_digest", models.CharField(max_length=64, unique=True)),
                 ("premium_expires_at", models.DateTimeField(null=True)),
-                ("day_ends_at", models.DateTimeField(null=True)),
             ],
         ),
     ]
