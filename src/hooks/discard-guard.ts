@@ -3,6 +3,15 @@ import { useState } from 'react';
 
 import { closeScreen } from '@/libs/navigation';
 import { useServices } from '@/services/context';
+import type { Confirmation } from '@/services/types';
+
+export const DISCARD_CONFIRMATION: Confirmation = {
+  title: 'Discard your changes?',
+  message: 'What you entered here hasn’t been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
 
 /**
  * Asks before a screen with unsaved changes closes. Returns the function that leaves without
@@ -13,13 +22,7 @@ export function useDiscardGuard(hasChanges: boolean): (navigate?: () => void) =>
   const [isLeaving, setIsLeaving] = useState(false);
 
   const disablePrevention = usePreventRemove(hasChanges && !isLeaving, async ({ repeat }) => {
-    const isConfirmed = await dialogs.confirm({
-      title: 'Discard your changes?',
-      message: 'What you entered here hasn’t been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    });
+    const isConfirmed = await dialogs.confirm(DISCARD_CONFIRMATION);
     if (!isConfirmed) return;
     setIsLeaving(true);
     repeat();
@@ -30,4 +33,10 @@ export function useDiscardGuard(hasChanges: boolean): (navigate?: () => void) =>
     disablePrevention();
     navigate();
   };
+}
+
+/** Returns a function that asks whether to discard changes, for an editor that is not a route. */
+export function useConfirmDiscard(): () => Promise<boolean> {
+  const { dialogs } = useServices();
+  return () => dialogs.confirm(DISCARD_CONFIRMATION);
 }

@@ -34,9 +34,9 @@ export function ActionSheet({
   return (
     <BottomSheet title={title} isVisible={isVisible} onClose={onClose} onDismiss={runPendingAction}>
       <ListCard>
-        {actions.map((action) => (
+        {actions.map((action, index) => (
           <ListRow
-            key={action.label}
+            key={index}
             title={action.label}
             subtitle={action.subtitle}
             titleColor={action.isDestructive ? 'danger' : 'text'}

@@ -15,5 +15,12 @@ export function checkEob(
     owedCents: askedCents,
     eobOwedCents: statement.youOweCents ?? null,
   };
-  return checkBill(bill, toLineItemDrafts(statement.lines), plan);
+  // `toLineItemDrafts` omits a line without a charge, which shifts the indexes after it.
+  const statementIndexes = statement.lines.flatMap((line, index) =>
+    line.billedCents === undefined ? [] : index,
+  );
+  return checkBill(bill, toLineItemDrafts(statement.lines), plan).map((finding) => ({
+    ...finding,
+    lineIndexes: finding.lineIndexes.flatMap((index) => statementIndexes[index] ?? []),
+  }));
 }

@@ -1,3 +1,4 @@
+export * from './bill-match';
 export * from './breakdown';
 export * from './complete-statement';
 export * from './findings';

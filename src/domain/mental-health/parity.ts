@@ -70,7 +70,7 @@ export const PARITY_VERDICTS: Record<
 > = {
   no_higher: {
     level: 'ok',
-    title: 'Therapy costs no more than a doctor’s visit',
+    title: 'Therapy costs you no extra',
     detail: 'Also watch for visit limits or approvals that medical care doesn’t need.',
   },
   between: {

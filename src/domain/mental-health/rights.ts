@@ -10,7 +10,7 @@ const PARITY_DETAIL =
 
 const PRIVATE_RIGHTS: readonly LegalRight[] = [
   {
-    title: 'A wrong directory is the plan’s problem',
+    title: 'You can rely on the directory',
     detail:
       'If the plan’s directory wrongly listed your therapist as in network, you pay the in-network amount. Keep a screenshot.',
     citation: '42 USC 300gg-115(b)',

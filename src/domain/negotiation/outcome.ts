@@ -16,10 +16,12 @@ export function getBillChanges(
 }
 
 /** Describes the outcome for the call log, which thereby keeps the amount first asked. */
-export function describeOutcome(outcome: CallOutcome, askedCents: number): string {
+export function describeOutcome(outcome: CallOutcome, askedCents: number | null): string {
   switch (outcome.kind) {
-    case 'agreed':
-      return `Agreed on ${formatMoney(outcome.agreedCents)}. The bill asked for ${formatMoney(askedCents)}.`;
+    case 'agreed': {
+      const earlier = askedCents === null ? '' : ` The bill asked for ${formatMoney(askedCents)}.`;
+      return `Agreed on ${formatMoney(outcome.agreedCents)}.${earlier}`;
+    }
     case 'under_review':
       return 'They are reviewing the bill.';
     case 'refused':

@@ -1,0 +1,29 @@
+import { formatLegalRight } from '@/domain/legal-right';
+import { PARITY_VERDICTS } from '@/domain/mental-health';
+import { BENEFIT_CATEGORY_LABELS } from '@/domain/plan';
+
+import { markText } from '../run/outgoing';
+import type { RequestDraft } from '../run/types';
+import { analyzeCoverage } from './analysis';
+import type { MentalHealthInput } from './types';
+import { listCostRows } from './wording';
+
+export function buildMentalHealthRequest(input: MentalHealthInput): RequestDraft<'mental_health'> {
+  const { cost, priceNote, parity, rights } = analyzeCoverage(input);
+  const calculation = [
+    priceNote,
+    ...listCostRows(cost).map(({ label, value }) => `${label}: ${value}`),
+    ...[parity.therapy, ...parity.medical].map(
+      ({ category, terms }) => `${BENEFIT_CATEGORY_LABELS[category]}: ${terms}`,
+    ),
+    PARITY_VERDICTS[parity.verdict].title,
+  ];
+  return {
+    inputs: {
+      question: markText('Your question', input.question),
+      calculation: calculation.map((line) => markText('What we calculated', line)),
+      rights: rights.map((right) => markText('Your rights', formatLegalRight(right))),
+    },
+    plan: input.plan,
+  };
+}
