@@ -667,12 +667,8 @@ components:
           minimum: -1000000000000000
           format: int64
         careKinds:
-          type: array
-          items:
-            type: string
-            minLength: 1
-            maxLength: 60
-          maxItems: 20
+          type: string
+          maxLength: 600
         plans:
           type: array
           items:
@@ -1068,8 +1064,9 @@ components:
         zip:
           type: string
           minLength: 1
-          maxLength: 5
-          pattern: ^[0-9]{5}$
+          description: Five digits, or a placeholder if the user hid them in the preview.
+          maxLength: 40
+          pattern: ^([0-9]{5}|\[[A-Z_]+_[0-9]+\])$
         coverageSource:
           enum:
           - employer

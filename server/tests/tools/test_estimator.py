@@ -17,6 +17,12 @@ def test_zip_other_than_five_ascii_digits_is_rejected(run_tool, zip_code):
     assert outcome.field_errors == {"inputs.zip": "invalid"}
 
 
+def test_zip_hidden_in_the_preview_is_accepted(run_tool_on_mock):
+    outcome = run_tool_on_mock(build_run_body("estimator", zip="[HIDDEN_1]"))
+
+    assert outcome.error_code is None
+
+
 def test_unordered_overall_range_fails(run_tool, result):
     result["priceRange"] = UNORDERED_RANGE
 

@@ -5,5 +5,6 @@ export {
   type CareSetting,
 } from './care-setting';
 export { CATALOG, getService } from './catalog';
+export { formatProcedureTitle, resolveProcedure, type Procedure } from './procedure';
 export { matchService, searchServices } from './search';
 export { BILLER_LABELS, type Biller, type CatalogService } from './service';

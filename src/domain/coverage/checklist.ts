@@ -9,12 +9,14 @@ import {
 } from './requirements';
 import { hasNetwork, isUnplanned, type Scenario } from './scenario';
 
+export type Contact = 'insurer' | 'provider';
+
 export type ChecklistItem = {
   /** Stored with the user's ticks: never rename one. */
   id: string;
   question: string;
   /** Who can answer. */
-  contact: 'insurer' | 'provider';
+  contact: Contact;
   /** The question as the user would say it on the phone. */
   script: string;
 };
@@ -124,18 +126,24 @@ export function getChecklist(scenario: Scenario): ChecklistItem[] {
   );
 }
 
-/** Returns what to say to `contact`, in order. */
-export function getCallScript(scenario: Scenario, contact: ChecklistItem['contact']): string[] {
+/** Returns what to say to `contact`, in order. A question's line has its checklist item's id. */
+export function getCallScript(
+  scenario: Scenario,
+  contact: Contact,
+): { id: string; text: string }[] {
   const { procedure, serviceDate, today } = scenario.query;
-  const timing = serviceDate > today ? ` on ${formatLongDate(serviceDate)}` : '';
+  const timing = serviceDate > today ? ` for ${formatLongDate(serviceDate)}` : '';
   const purpose = contact === 'insurer' ? 'check my benefits' : 'get a price';
+  const opening = `Hi, I’d like to ${purpose} before I book this${timing}: ${procedure.replace(/[.?!]+$/, '')}.`;
   const questions = getChecklist(scenario).filter((item) => item.contact === contact);
+  const closing = {
+    id: 'reference',
+    text: 'May I have your name and a reference number for this call?',
+  };
   return [
-    `Hi, I’d like to ${purpose} before I book this${timing}: ${procedure.replace(/[.?!]+$/, '')}.`,
-    ...questions.map(({ script }) => script),
-    contact === 'insurer'
-      ? 'May I have your name and a reference number for this call?'
-      : 'May I have your name, in case I need to call back?',
+    { id: 'opening', text: opening },
+    ...questions.map(({ id, script }) => ({ id, text: script })),
+    ...(contact === 'insurer' ? [closing] : []),
   ];
 }
 

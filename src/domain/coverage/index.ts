@@ -8,3 +8,6 @@ export { calculateScenarioShare, createScenario, hasNetwork, type Scenario } fro
 export * from './steps';
 export type { CoverageWarning, WarningSeverity } from './warning';
 export { getCoverageWarnings } from './warnings';
+export { findUnsupportedAmounts } from './explanation';
+export * from './firm-price';
+export * from './headline';

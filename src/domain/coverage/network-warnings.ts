@@ -15,7 +15,7 @@ function checkEmergency(scenario: Scenario): CoverageWarning | null {
     if (!isEmergency(scenario)) return null;
     return {
       id: 'emergency_protection',
-      severity: 'protection',
+      severity: 'safety',
       title: 'In an emergency, go',
       body: 'Don’t wait to check costs or networks. Ask your plan afterwards how it handles emergency care.',
     };
@@ -31,7 +31,7 @@ function checkEmergency(scenario: Scenario): CoverageWarning | null {
   if (!isEmergency(scenario)) return null;
   return {
     id: 'emergency_protection',
-    severity: 'protection',
+    severity: 'safety',
     title: 'In an emergency, go. You’re protected',
     body: 'Federal law limits you to your in-network share at any emergency room, with no approval needed and no extra bill for being out of network.',
   };
@@ -73,7 +73,7 @@ function checkOutOfNetwork(scenario: Scenario): CoverageWarning | null {
     id: 'balance_bill',
     severity: 'caution',
     title: 'The provider can bill you the difference',
-    body: 'Your plan may allow less than this price. You would owe the rest, and no maximum limits it. Ask for the allowed amount and record it below.',
+    body: 'Your plan may allow less than this price. You would owe the rest, and no maximum limits it. Ask your insurer for the allowed amount.',
   };
 }
 

@@ -1,19 +1,14 @@
 import type { CalendarDate } from '../calendar-date';
-import type { CareSetting } from '../catalog';
-import type { BenefitCategory, PlanDraft } from '../plan';
-
-export const MIN_PROCEDURE_LENGTH = 3;
-export const MAX_PROCEDURE_LENGTH = 300;
+import type { CareSetting, Procedure } from '../catalog';
+import type { PlanDraft } from '../plan';
 
 export type Network = 'in' | 'out';
+export const NETWORK_LABELS: Record<Network, string> = { in: 'In network', out: 'Out of network' };
+
 export type PlanYearChoice = 'current' | 'next';
 
 /** What the user asked. It holds a copy of the plan, so a saved result never changes by itself. */
-export type CoverageQuery = {
-  procedure: string;
-  /** Null for free text that names no catalog service. */
-  serviceId: string | null;
-  category: BenefitCategory;
+export type CoverageQuery = Procedure & {
   plan: PlanDraft;
   network: Network | 'unknown';
   quoteCents: number | null;

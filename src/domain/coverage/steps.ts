@@ -1,5 +1,6 @@
 import type { CostShare } from '../cost-share';
-import { formatMoney } from '../money';
+import { formatMoney, formatMoneyShort } from '../money';
+import { NO_MAXIMUM_CENTS } from '../plan';
 import { formatPlanYear } from './plan-terms';
 import { EXCLUSION_REASONS } from './rule';
 import { getExclusion, getServiceTerms, type Scenario } from './scenario';
@@ -82,4 +83,20 @@ export function listShareSteps(scenario: Scenario, share: CostShare): ShareStep[
     cents: share.planPaysCents,
   };
   return [...userSteps.filter(({ cents }) => cents > 0), planStep];
+}
+
+/** States where the deductible and the maximum stand once `share` has been paid. */
+export function describeLimitsAfter(scenario: Scenario, share: CostShare): string {
+  const { plan } = scenario;
+  const outOfNetworkTerms = getServiceTerms(scenario).network === 'out' ? plan.outOfNetwork : null;
+  const { deductibleRemainingAfterCents, oopRemainingAfterCents } = share;
+  const prefix = outOfNetworkTerms ? 'Afterwards, out of network,' : 'Afterwards,';
+  const deductible =
+    deductibleRemainingAfterCents === 0
+      ? 'you have no deductible left'
+      : `you have ${formatMoneyShort(deductibleRemainingAfterCents)} of deductible left`;
+  if ((outOfNetworkTerms ?? plan).oopMaxCents >= NO_MAXIMUM_CENTS)
+    return `${prefix} ${deductible}.`;
+  if (oopRemainingAfterCents === 0) return `${prefix} you have reached your yearly maximum.`;
+  return `${prefix} ${deductible} and are ${formatMoneyShort(oopRemainingAfterCents)} from your yearly maximum.`;
 }

@@ -1,4 +1,5 @@
-export const WARNING_SEVERITIES = ['critical', 'caution', 'protection', 'note'] as const;
+/** In display order. `safety` says not to delay emergency care, so it precedes every cost. */
+export const WARNING_SEVERITIES = ['safety', 'critical', 'caution', 'protection', 'note'] as const;
 export type WarningSeverity = (typeof WARNING_SEVERITIES)[number];
 
 export type CoverageWarning = {

@@ -4,12 +4,18 @@ from rest_framework import serializers
 
 from evenbill.tools.care_fields import BENEFIT_CATEGORIES, CARE_SETTINGS, MarketRangeSerializer
 from evenbill.tools.fields import ProcedureField, SuggestedCodeSerializer, TextListField
+from evenbill.tools.plan_fields import COVERAGE_SOURCES
 
 
 class InputSerializer(serializers.Serializer[Any]):
     procedure = ProcedureField()
     category = serializers.ChoiceField(BENEFIT_CATEGORIES)
-    zip = serializers.RegexField(r"^[0-9]{5}$", max_length=5)
+    zip = serializers.RegexField(
+        r"^([0-9]{5}|\[[A-Z_]+_[0-9]+\])$",
+        max_length=40,
+        help_text="Five digits, or a placeholder if the user hid them in the preview.",
+    )
+    coverageSource = serializers.ChoiceField(COVERAGE_SOURCES, required=False)
 
 
 class SettingPriceSerializer(serializers.Serializer[Any]):

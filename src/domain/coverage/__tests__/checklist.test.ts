@@ -34,18 +34,20 @@ test('opens the call with the procedure and its date', () => {
     buildScenario({ query: { serviceDate: '2027-04-02' } }),
     'insurer',
   );
-  expect(opening).toBe(
-    'Hi, I’d like to check my benefits before I book this on April 2, 2027: Knee MRI.',
+  expect(opening?.text).toBe(
+    'Hi, I’d like to check my benefits before I book this for April 2, 2027: Knee MRI.',
   );
 });
 
 test('ends the insurer call by asking for a reference number', () => {
-  expect(getCallScript(buildScenario(), 'insurer').at(-1)).toContain('reference number');
+  expect(getCallScript(buildScenario(), 'insurer').at(-1)?.text).toContain('reference number');
 });
 
 test('names the other billers to the provider', () => {
   const script = getCallScript(buildScenario({ serviceId: 'diagnostic-colonoscopy' }), 'provider');
-  expect(script.join(' ')).toContain('the facility, anesthesiologist and pathologist?');
+  expect(script.map(({ text }) => text).join(' ')).toContain(
+    'the facility, anesthesiologist and pathologist?',
+  );
 });
 
 test('a recorded price settles its question and a pending approval does not', () => {

@@ -134,3 +134,9 @@ test('never states that a service is covered', () => {
   const warnings = CATALOG.flatMap(({ id }) => getWarnings({ serviceId: id }));
   expect(warnings.filter(({ title, body }) => /\bcovered\b/i.test(title + body))).toEqual([]);
 });
+
+test('puts the advice not to delay emergency care before every cost warning', () => {
+  expect(getWarnings({ serviceId: 'emergency-visit', plan: { year: 2026 } })[0]?.id).toBe(
+    'emergency_protection',
+  );
+});

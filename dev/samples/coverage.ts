@@ -1,0 +1,3 @@
+import type { SampleSets } from './types';
+
+export const coverageSamples = {} satisfies SampleSets;

@@ -1,0 +1,32 @@
+import type { BenefitCategory } from '../plan';
+import { matchService } from './search';
+
+export type Procedure = {
+  /** The user's own words. */
+  procedure: string;
+  /** Null for free text that names no catalog service. */
+  serviceId: string | null;
+  category: BenefitCategory;
+};
+
+/**
+ * Classifies typed `text`. The user's `chosenCategory` overrides an inferred match, but not a
+ * catalog name, for which the form offers no choice.
+ */
+export function resolveProcedure(text: string, chosenCategory: BenefitCategory | null): Procedure {
+  const match = matchService(text);
+  const isMatchKept =
+    match && (match.name === text || (chosenCategory ?? match.category) === match.category);
+  return isMatchKept
+    ? { procedure: text, serviceId: match.id, category: match.category }
+    : { procedure: text, serviceId: null, category: chosenCategory ?? 'other' };
+}
+
+const MAX_TITLE_LENGTH = 40;
+
+/** Shortens the user's words to one capitalized line, ending on a whole word. */
+export function formatProcedureTitle({ procedure }: Procedure): string {
+  const text = procedure.charAt(0).toUpperCase() + procedure.slice(1).replace(/\s+/g, ' ');
+  if (text.length <= MAX_TITLE_LENGTH) return text;
+  return `${text.slice(0, MAX_TITLE_LENGTH).replace(/ \S*$/, '')}…`;
+}

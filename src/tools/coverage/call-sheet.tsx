@@ -1,0 +1,171 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useForm, useWatch, type Control, type FieldErrors } from 'react-hook-form';
+
+import { BottomSheet } from '@/components/ui/bottom-sheet';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { ChoiceField } from '@/components/ui/choice-field';
+import { FieldRow } from '@/components/ui/field';
+import { Column } from '@/components/ui/layout';
+import { toOptions } from '@/components/ui/options';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { Caption, Text } from '@/components/ui/text';
+import { MoneyField, TextField } from '@/components/ui/text-field';
+import {
+  APPROVAL_STATUS_LABELS,
+  getCallScript,
+  NETWORK_LABELS,
+  type CallAnswers,
+  type Contact,
+  type Scenario,
+} from '@/domain/coverage';
+import { useToday } from '@/hooks/clock';
+import { DISCARD_CONFIRMATION } from '@/hooks/discard-guard';
+import { showFailure } from '@/libs/toast';
+import { useServices } from '@/services/context';
+
+import { answersSchema, toAnswerValues, type AnswerValues, type ParsedAnswers } from './answers';
+
+const CONTACT_OPTIONS = toOptions<Contact>({ insurer: 'Your insurer', provider: 'The provider' });
+const CONTACT_HINTS: Record<Contact, string> = {
+  insurer: 'Call the number on the back of your insurance card. Your answers stay on this phone.',
+  provider: 'Ask for the billing office. Call them first if you don’t have the billing codes.',
+};
+const NETWORK_OPTIONS = toOptions({ ...NETWORK_LABELS, '': 'Not sure' });
+const APPROVAL_OPTIONS = toOptions(APPROVAL_STATUS_LABELS);
+
+type AnswerFieldProps = { lineId: string; control: Control<AnswerValues, unknown, ParsedAnswers> };
+
+/** The field for the answer to one line of the script, if that answer is recorded. */
+function AnswerField({ lineId, control }: AnswerFieldProps): ReactElement | null {
+  switch (lineId) {
+    case 'network':
+      return (
+        <ChoiceField
+          control={control}
+          name="network"
+          label="The provider is"
+          options={NETWORK_OPTIONS}
+        />
+      );
+    case 'approval':
+      return (
+        <ChoiceField
+          control={control}
+          name="approval"
+          label="Approval"
+          term="priorAuthorization"
+          variant="chips"
+          options={APPROVAL_OPTIONS}
+        />
+      );
+    case 'deductible':
+      return (
+        <MoneyField control={control} name="deductibleMetCents" label="Deductible met so far" />
+      );
+    case 'allowed_amount':
+      return (
+        <MoneyField
+          control={control}
+          name="allowedCents"
+          label="Allowed amount"
+          term="allowedAmount"
+        />
+      );
+    case 'price':
+      return (
+        <MoneyField
+          control={control}
+          name="priceCents"
+          label="Their price"
+          hint="The whole price, not only your share."
+        />
+      );
+    case 'reference':
+      return (
+        <FieldRow>
+          <TextField
+            control={control}
+            name="representative"
+            label="Spoke with"
+            autoCapitalize="words"
+            autoCorrect={false}
+          />
+          <TextField
+            control={control}
+            name="referenceNumber"
+            label="Reference number"
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+        </FieldRow>
+      );
+    default:
+      return null;
+  }
+}
+
+type Props = {
+  scenario: Scenario;
+  initialContact: Contact;
+  onSave: (answers: CallAnswers) => void;
+  onClose: () => void;
+};
+
+/** The call script, with a field under each question for its answer. */
+export function CallSheet({ scenario, initialContact, onSave, onClose }: Props): ReactElement {
+  const today = useToday();
+  const { dialogs } = useServices();
+  const [contact, setContact] = useState(initialContact);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(answersSchema),
+    defaultValues: toAnswerValues(scenario.answers),
+  });
+  const { isDirty } = formState;
+  const [network, allowedText] = useWatch({ control, name: ['network', 'allowedCents'] });
+  // A typed allowed amount keeps its question, so that an error in it is never out of view.
+  const script = getCallScript(
+    { ...scenario, network: allowedText ? 'out' : network || scenario.network },
+    contact,
+  );
+
+  async function closeSheet(): Promise<void> {
+    if (!isDirty || (await dialogs.confirm(DISCARD_CONFIRMATION))) onClose();
+  }
+
+  function saveAnswers(answers: ParsedAnswers): void {
+    if (isDirty) onSave({ ...answers, recordedOn: today });
+    onClose();
+  }
+
+  function showErrors(errors: FieldErrors<AnswerValues>): void {
+    setContact(errors.priceCents ? 'provider' : 'insurer');
+    showFailure('Check the highlighted fields');
+  }
+
+  return (
+    <BottomSheet
+      isVisible
+      title="What to ask"
+      onClose={closeSheet}
+      footer={<Button label="Save answers" onPress={handleSubmit(saveAnswers, showErrors)} />}
+    >
+      <SegmentedControl
+        label="Who you are calling"
+        options={CONTACT_OPTIONS}
+        value={contact}
+        onChange={setContact}
+      />
+      <Caption>{CONTACT_HINTS[contact]}</Caption>
+      {script.map(({ id, text }) => (
+        <Column key={id} gap="sm">
+          <Card color="primaryTint">
+            <Text variant="rowTitle">“{text}”</Text>
+          </Card>
+          <AnswerField lineId={id} control={control} />
+        </Column>
+      ))}
+    </BottomSheet>
+  );
+}

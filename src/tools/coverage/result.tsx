@@ -1,0 +1,114 @@
+import type { ReactElement } from 'react';
+
+import { PendingPriceCard } from '@/components/coverage/pending-price-card';
+import { PriceInput } from '@/components/coverage/price-input';
+import { PriceRangeCard } from '@/components/coverage/price-range-card';
+import { ShareBreakdown } from '@/components/coverage/share-breakdown';
+import { WarningList } from '@/components/coverage/warning-list';
+import { SuggestedCodes } from '@/components/run/suggested-codes';
+import { Badge } from '@/components/ui/badge';
+import { toOptions } from '@/components/ui/options';
+import { Section } from '@/components/ui/section';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { SummaryCard, SummaryStats } from '@/components/ui/summary-card';
+import { Caption } from '@/components/ui/text';
+import {
+  formatPlanYear,
+  formatPriceRange,
+  getHeadline,
+  NETWORK_LABELS,
+  selectPrice,
+  type CoverageControls,
+} from '@/domain/coverage';
+import { isUnfinished } from '@/domain/tool';
+import { toMoneyText } from '@/libs/form-schemas';
+
+import { RunExplanation } from '../run/run-explanation';
+import { analyzeCoverage, checkExplanation, type CoverageAnalysis } from './analysis';
+import { recordAnswers } from './answers';
+import { BookingSection } from './booking-section';
+import { ComparisonTable } from './comparison-table';
+import type { CoverageRun } from './types';
+
+const NETWORK_OPTIONS = toOptions(NETWORK_LABELS);
+
+function AnswerCard({ analysis }: { analysis: CoverageAnalysis }): ReactElement {
+  const { estimate, scenario } = analysis;
+  const { pricing, shareRange, rule } = estimate;
+  return (
+    <SummaryCard
+      {...getHeadline(estimate)}
+      accessory={
+        scenario.planYear === 'next' ? (
+          <Badge tone="onSummary" label={`In ${formatPlanYear(scenario.plan)}`} />
+        ) : undefined
+      }
+    >
+      {shareRange && pricing?.price.origin === 'ai_estimate' && (
+        <SummaryStats
+          stats={[{ label: rule.sentence, value: `Likely ${formatPriceRange(shareRange)}` }]}
+        />
+      )}
+    </SummaryCard>
+  );
+}
+
+export function CoverageResult({ run }: { run: CoverageRun }): ReactElement {
+  const { state, updateState } = run;
+  const analysis = analyzeCoverage(run);
+  const { scenario, estimate, marketRange } = analysis;
+  const { pricing } = estimate;
+  const unadjustedPrice = selectPrice(scenario, {}, marketRange);
+  const explanationCaveat = checkExplanation(run);
+
+  function updateControls(changes: CoverageControls): void {
+    updateState({ controls: { ...state.controls, ...changes } });
+  }
+
+  return (
+    <>
+      {analysis.networks.length > 1 && (
+        <SegmentedControl
+          label="Network"
+          options={NETWORK_OPTIONS}
+          value={scenario.network}
+          onChange={(network) => updateControls({ network })}
+        />
+      )}
+      <AnswerCard analysis={analysis} />
+      {pricing && <ShareBreakdown scenario={scenario} share={pricing.share} />}
+      {!pricing && isUnfinished(run.status) && <PendingPriceCard />}
+      <WarningList warnings={analysis.warnings} />
+      <Section title="What if">
+        <PriceInput
+          // Recording a price releases this control, so its text must start over.
+          key={JSON.stringify(state.answers)}
+          label={unadjustedPrice ? 'Try another price' : 'Try a price'}
+          placeholder={toMoneyText(unadjustedPrice?.cents)}
+          hint="Worked out on this phone. Uses no runs."
+          initialCents={state.controls.priceCents ?? null}
+          onChange={(cents) => updateControls({ priceCents: cents ?? undefined })}
+        />
+        <ComparisonTable analysis={analysis} onSelect={updateControls} />
+      </Section>
+      <BookingSection
+        scenario={scenario}
+        checkedItemIds={state.checkedItemIds}
+        onCheckedChange={(checkedItemIds) => updateState({ checkedItemIds })}
+        onAnswersChange={(answers) => updateState(recordAnswers(state, answers))}
+      />
+      {marketRange && (
+        <Section title="What it usually costs">
+          <PriceRangeCard
+            range={marketRange}
+            shareRange={estimate.shareRange}
+            quoteCents={selectPrice(scenario, {}, null)?.cents ?? null}
+          />
+        </Section>
+      )}
+      <RunExplanation run={run} />
+      {explanationCaveat && <Caption color="warning">{explanationCaveat}</Caption>}
+      <SuggestedCodes codes={run.output?.suggestedCodes ?? []} />
+    </>
+  );
+}
