@@ -5,3 +5,4 @@ export { getSignedCents, listActiveLines, sumLineAmounts } from './line-amounts'
 export { isDeniedLine } from './line-checks';
 export { calculateHighestShare } from './plan-check';
 export { mergeStatement, type BillContent } from './merge-statement';
+export { joinGapWithDuplicate } from './explain-gap';

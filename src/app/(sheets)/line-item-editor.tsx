@@ -1,0 +1,1 @@
+export { LineItemEditorScreen as default } from '@/components/bills/line-item-editor-screen';

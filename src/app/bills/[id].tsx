@@ -1,0 +1,1 @@
+export { BillDetailScreen as default } from '@/components/bills/bill-detail-screen';

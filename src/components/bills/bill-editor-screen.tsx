@@ -1,0 +1,142 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { ListCard } from '@/components/ui/card';
+import { MissingRecord } from '@/components/ui/missing-record';
+import { Section } from '@/components/ui/section';
+import { SheetScreen } from '@/components/ui/sheet-screen';
+import { SwitchField } from '@/components/ui/switch-row';
+import { EMPTY_BILL, type Bill, type LineItem } from '@/domain/bill';
+import { checkBill, mergeStatement, type BillContent } from '@/domain/bills';
+import type { CalendarDate } from '@/domain/calendar-date';
+import type { SavedDocument } from '@/domain/document';
+import { parseStatement, type ParsedStatement } from '@/domain/documents';
+import { findPlanForDate } from '@/domain/plan-year';
+import { formatCount } from '@/domain/plural';
+import { useBill, useLineItems, useSaveBill } from '@/hooks/bills';
+import { useToday } from '@/hooks/clock';
+import { useDiscardGuard } from '@/hooks/discard-guard';
+import { useDocument } from '@/hooks/documents';
+import { usePlans } from '@/hooks/plans';
+import { playSuccessHaptic } from '@/libs/haptics';
+
+import { BillFields } from './bill-fields';
+import { billFormSchema, toBillFormValues, type BillFormOutput } from './bill-form';
+import { LineItemList } from './line-item-list';
+import type { BillEditorParams } from './navigation';
+import { MatchingBillNotice, ReadingNotices } from './reading-notices';
+
+type Props = {
+  saved: Bill | null;
+  savedLines: LineItem[];
+  document: SavedDocument | null;
+  returnsToCaller: boolean;
+};
+
+function readInitialContent({
+  saved,
+  savedLines,
+  document,
+}: Props): BillContent & { statement?: ParsedStatement } {
+  const content = { bill: saved ?? EMPTY_BILL, lines: savedLines };
+  if (!document) return content;
+  const statement = parseStatement(document.ocrText);
+  return {
+    ...mergeStatement(content, statement, document.kind === 'bill' ? 'bill' : 'eob'),
+    statement,
+  };
+}
+
+function BillEditor(props: Props): ReactElement {
+  const { saved, document, returnsToCaller } = props;
+  const plans = usePlans();
+  const today = useToday();
+  const [{ bill, lines, statement }] = useState(() => readInitialContent(props));
+  const findPlanId = (date: CalendarDate | null): string =>
+    findPlanForDate(plans, date ?? today)?.id ?? '';
+  const { control, handleSubmit, formState, resetField, getFieldState } = useForm({
+    resolver: zodResolver(billFormSchema),
+    defaultValues: toBillFormValues(
+      saved ? bill : { ...bill, planId: findPlanId(bill.serviceDate) },
+    ),
+  });
+  const leaveScreen = useDiscardGuard(formState.isDirty);
+  const saveBill = useSaveBill();
+  const [serviceDate, hasReadLines] = useWatch({ control, name: ['serviceDate', 'hasReadLines'] });
+  const canAddLines = statement !== undefined && statement.lines.length > 0 && lines.length > 0;
+
+  // The service date selects the plan of a new bill, until the user chooses one.
+  const selectPlanForDate = useEffectEvent((date: CalendarDate | null) => {
+    if (!saved && !getFieldState('planId').isDirty)
+      resetField('planId', { defaultValue: findPlanId(date) });
+  });
+  useEffect(() => selectPlanForDate(serviceDate), [serviceDate]);
+
+  function submitBill({ hasReadLines: shouldSaveLines, ...draft }: BillFormOutput): void {
+    const input = {
+      id: saved?.id,
+      bill: draft,
+      lines: canAddLines && shouldSaveLines ? lines : undefined,
+      documentId: document?.id,
+    };
+    saveBill.mutate(input, {
+      onSuccess: (id) => {
+        playSuccessHaptic();
+        const shouldOpenBill = !returnsToCaller && (!saved || document !== null);
+        leaveScreen(shouldOpenBill ? () => router.dismissTo(`/bills/${id}`) : undefined);
+      },
+    });
+  }
+
+  return (
+    <SheetScreen
+      title={saved ? 'Edit bill' : 'New bill'}
+      isSaving={saveBill.isPending}
+      onSave={handleSubmit(submitBill)}
+    >
+      {statement && <ReadingNotices statement={statement} />}
+      {statement?.serviceDate && !saved && (
+        <MatchingBillNotice statement={statement} serviceDate={statement.serviceDate} />
+      )}
+      <BillFields control={control} />
+      {canAddLines && (
+        <Section title="Line items">
+          <ListCard>
+            <SwitchField
+              control={control}
+              name="hasReadLines"
+              title={`Save ${formatCount(lines.length, 'line')} with this bill`}
+              subtitle="You can correct any line afterward."
+            />
+          </ListCard>
+          {hasReadLines && (
+            <LineItemList
+              lines={lines}
+              billDate={bill.serviceDate}
+              findings={checkBill(bill, lines)}
+            />
+          )}
+        </Section>
+      )}
+    </SheetScreen>
+  );
+}
+
+export function BillEditorScreen(): ReactElement {
+  const { id, documentId, after } = useLocalSearchParams<BillEditorParams>();
+  const saved = useBill(id);
+  const savedLines = useLineItems(id);
+  const document = useDocument(documentId);
+  if (id && !saved) return <MissingRecord noun="bill" />;
+  return (
+    <BillEditor
+      key={id}
+      saved={saved}
+      savedLines={savedLines}
+      document={document}
+      returnsToCaller={after === 'back'}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import type { Bill, LineFlag, LineItemDraft } from '@/domain/bill';
+import type { BillFinding } from '@/domain/bills';
+import { countDaysBetween, formatShortDate, type CalendarDate } from '@/domain/calendar-date';
+import { formatMoney } from '@/domain/money';
+import { formatCount } from '@/domain/plural';
+
+export const LINE_FLAG_LABELS: Record<LineFlag, string> = {
+  none: 'Looks right',
+  duplicate: 'Duplicate',
+  overcharge: 'Overcharge',
+  unbundled: 'Split into parts',
+  coding: 'Wrong code',
+};
+
+export function formatKnownMoney(cents: number | null): string {
+  return cents === null ? '—' : formatMoney(cents);
+}
+
+/** Returns the few words that a list row has for a bill's findings. */
+export function summarizeFindings(findings: readonly BillFinding[]): string | undefined {
+  const problems = findings.filter(({ severity }) => severity !== 'info');
+  const duplicateCount = problems.filter(({ kind }) => kind === 'duplicate').length;
+  if (duplicateCount > 0) return formatCount(duplicateCount, 'possible duplicate');
+  if (problems[0]?.kind === 'above_eob')
+    return `${formatMoney(problems[0].amountCents)} over your EOB`;
+  return problems.length > 0 ? `${formatCount(problems.length, 'thing')} to check` : undefined;
+}
+
+export function describeDueDate(
+  { dueDate, status }: Bill,
+  today: CalendarDate,
+): string | undefined {
+  if (dueDate === null || status === 'resolved') return undefined;
+  const dayCount = countDaysBetween(today, dueDate);
+  if (dayCount === 0) return 'Due today';
+  return `${dayCount < 0 ? 'Was due' : 'Due'} ${formatShortDate(dueDate, today)}`;
+}
+
+export function getLineTitle({ description, code }: LineItemDraft): string {
+  return description || (code ? `Code ${code}` : 'Service');
+}
+
+/** Lists the line's code, quantity and share, and its date when that is not `billDate`. */
+export function describeLine(
+  line: LineItemDraft,
+  billDate: CalendarDate | null,
+  today: CalendarDate,
+): string {
+  const { code, modifier, description, serviceDate, units, youOweCents, isCredit } = line;
+  return [
+    description ? [code, modifier].filter(Boolean).join('-') : modifier,
+    serviceDate !== null && serviceDate !== billDate && formatShortDate(serviceDate, today),
+    units > 1 && `× ${units}`,
+    youOweCents !== null && !isCredit && `Your share ${formatMoney(youOweCents)}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
