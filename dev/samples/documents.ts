@@ -4,7 +4,7 @@ import type { CalendarDate } from '@/domain/calendar-date';
 import { DOCUMENT_KINDS, type DocumentDraft, type DocumentKind } from '@/domain/document';
 import { suggestDocumentTitle } from '@/domain/document-summary';
 
-import { createSampleTexts } from './pages';
+import { createSampleTexts, drawPage, readPageText } from './pages';
 import type { SampleSets } from './types';
 
 /** `FakeFiles` draws the sample page at this path without storing it. */
@@ -18,7 +18,7 @@ export function insertSampleDocument(
   today: CalendarDate,
   draft: Pick<DocumentDraft, 'kind'> & Partial<DocumentDraft>,
 ): string {
-  const ocrText = createSampleTexts(today)[draft.kind];
+  const ocrText = readPageText(drawPage(createSampleTexts(today)[draft.kind]));
   const title = suggestDocumentTitle(draft.kind, ocrText);
   return insertDocument(context, {
     title,

@@ -104,6 +104,8 @@ export function drawPage(text: string): string {
   return DATA_URI_PREFIX + encodeURIComponent(svg);
 }
 
+/** Drops the column alignment, as text recognition does. */
 export function readPageText(pageUri: string): string {
-  return decodeURIComponent(/<desc>(.*)<\/desc>/.exec(decodeURIComponent(pageUri))?.[1] ?? '');
+  const encodedText = /<desc>(.*)<\/desc>/.exec(decodeURIComponent(pageUri))?.[1] ?? '';
+  return decodeURIComponent(encodedText).replace(/ +/g, ' ');
 }

@@ -21,8 +21,11 @@ test('capture with the camera', async ({ app }) => {
   await app.press('Take photo');
   await app.press('Done');
   await captureScreen(app, 'capture/review', { isMain: true });
-  await app.press('Compare with the photo');
+  await app.press('View photo');
   await captureScreen(app, 'capture/photo');
+  await app.press('Close');
+  await app.press('Page actions');
+  await captureScreen(app, 'capture/page-actions');
   await app.press('Close');
   await app.press('Add page');
   await captureScreen(app, 'capture/add-page');
@@ -49,7 +52,8 @@ test('capture problems', async ({ app }) => {
   await app.press('Skip file');
   await chooseFiles(app, [createFakePhoto('')]);
   await captureScreen(app, 'capture/no-text');
-  await app.press('Delete page');
+  await app.press('Page actions');
+  await app.press(/Delete page/);
   await app.page.evaluate(() => (window.evenbill.fakes.textRecognizer.isReady = false));
   await chooseFiles(app, [createFakePhoto(bill)]);
   await captureScreen(app, 'capture/recognizer-not-ready');

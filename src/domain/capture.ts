@@ -50,7 +50,7 @@ export function describeImportProblem(problem: ImportProblem): ProblemText {
     case 'tooManyPages':
       return {
         title: `A document holds up to ${MAX_DOCUMENT_PAGES} pages`,
-        message: `${formatCount(problem.skippedCount, 'page')} didn’t fit. Save this document, then add the rest as another one.`,
+        message: `${formatCount(problem.skippedCount, 'page')} didn’t fit. You can add photos of the rest as another document.`,
       };
     case 'fileTooLarge':
       return {

@@ -35,7 +35,7 @@ function getKindHint(
   if (suggestedKind) return `This looks like ${KIND_STYLES[suggestedKind].noun}.`;
   return kind
     ? `It will be saved as ${KIND_STYLES[kind].noun}.`
-    : 'An EOB comes from your insurer. A bill comes from your provider.';
+    : 'Insurers send EOBs. Providers send bills.';
 }
 
 export function CaptureScreen(): ReactElement {
@@ -118,7 +118,7 @@ export function CaptureScreen(): ReactElement {
           )}
           <CapturePages
             pages={pages}
-            selectedPageId={selectedPageId}
+            selectedIndex={selectedIndex}
             onSelect={(id) => session.selectPage(id)}
           />
           <PageEditor

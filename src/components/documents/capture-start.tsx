@@ -38,7 +38,7 @@ export function CaptureStart({ sources, kind }: Props): ReactElement {
           icon="camera"
           title="Camera access is off"
           message="You can still choose a photo or a file, or type the text."
-          action={sources.permissionAction}
+          action={{ ...sources.permissionAction, icon: undefined }}
         />
       ) : (
         <SummaryCard

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { IconButton, TextButton } from '@/components/ui/button';
+import { ActionMenu, type MenuAction } from '@/components/ui/action-menu';
+import { TextButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
@@ -30,6 +31,7 @@ type Props = {
 
 function PageToolbar({ session, page, index, pageCount, onRetake }: Props): ReactElement {
   const { dialogs } = useServices();
+  const [isViewing, setIsViewing] = useState(false);
 
   async function confirmDeletion(): Promise<void> {
     const isEmpty = page.imageUri === null && page.text === '';
@@ -45,55 +47,58 @@ function PageToolbar({ session, page, index, pageCount, onRetake }: Props): Reac
   }
 
   async function confirmRetake(): Promise<void> {
+    const hasTextToLose = page.text !== '' && (page.isEdited || page.source === 'pdf');
     const isConfirmed =
-      !page.isEdited ||
+      !hasTextToLose ||
       (await dialogs.confirm({
         title: `Retake page ${index + 1}?`,
-        message: 'The text from the new photo will replace what you typed on this page.',
+        message: 'The text from the new photo will replace this page’s text.',
         confirmLabel: 'Retake',
       }));
     if (isConfirmed) onRetake();
   }
 
+  const actions = [
+    index > 0 && {
+      label: 'Move earlier',
+      icon: 'arrow-back',
+      onPress: () => session.movePage(page.id, index - 1),
+    },
+    index < pageCount - 1 && {
+      label: 'Move later',
+      icon: 'arrow-forward',
+      onPress: () => session.movePage(page.id, index + 1),
+    },
+    {
+      label: page.source === 'image' ? 'Retake page' : 'Replace with a photo',
+      icon: 'camera',
+      onPress: confirmRetake,
+    },
+    { label: 'Delete page', icon: 'trash', isDestructive: true, onPress: confirmDeletion },
+  ] satisfies (MenuAction | false)[];
+
   return (
     <Row justify="space-between" wrap style={styles.toolbar}>
-      <Text variant="rowTitle" role="heading">
-        Page {index + 1} text
+      <Text variant="section" role="heading">
+        Page {index + 1}
       </Text>
-      <Row gap="xxs">
-        {pageCount > 1 && (
-          <>
-            <IconButton
-              label="Move page earlier"
-              icon="arrow-back"
-              color="primary"
-              disabled={index === 0}
-              onPress={() => session.movePage(page.id, index - 1)}
-            />
-            <IconButton
-              label="Move page later"
-              icon="arrow-forward"
-              color="primary"
-              disabled={index === pageCount - 1}
-              onPress={() => session.movePage(page.id, index + 1)}
-            />
-          </>
+      <Row gap="sm">
+        {page.imageUri !== null && (
+          <TextButton label="View photo" onPress={() => setIsViewing(true)} />
         )}
-        {page.source === 'image' && (
-          <IconButton
-            label="Retake page"
-            icon="camera-outline"
-            color="primary"
-            onPress={confirmRetake}
-          />
-        )}
-        <IconButton
-          label="Delete page"
-          icon="trash-outline"
-          color="danger"
-          onPress={confirmDeletion}
+        <ActionMenu
+          label="Page actions"
+          title={`Page ${index + 1}`}
+          actions={actions.filter((action) => action !== false)}
         />
       </Row>
+      {isViewing && page.imageUri !== null && (
+        <PageViewer
+          imageUris={[page.imageUri]}
+          initialIndex={0}
+          onClose={() => setIsViewing(false)}
+        />
+      )}
     </Row>
   );
 }
@@ -102,7 +107,6 @@ function PageToolbar({ session, page, index, pageCount, onRetake }: Props): Reac
 export function PageEditor(props: Props): ReactElement {
   const { session, page, index, onRetake } = props;
   const colors = useColors();
-  const [isViewing, setIsViewing] = useState(false);
   const problemAction = canRereadPage(page)
     ? { label: 'Try again', onPress: () => session.rereadFailedPages() }
     : { label: 'Retake', onPress: onRetake };
@@ -122,30 +126,20 @@ export function PageEditor(props: Props): ReactElement {
           onChangeText={(text) => session.editPage(page.id, text)}
         />
       ) : (
-        <Card style={[PAGE_TEXT_INPUT_PROPS.style, styles.progress]}>
+        <Card style={styles.progress}>
           <ActivityIndicator color={colors.primary} aria-hidden />
           <Caption role="status">Reading page {index + 1}…</Caption>
         </Card>
-      )}
-      {page.imageUri !== null && (
-        <TextButton
-          label="Compare with the photo"
-          icon="image"
-          onPress={() => setIsViewing(true)}
-        />
-      )}
-      {isViewing && page.imageUri !== null && (
-        <PageViewer
-          imageUris={[page.imageUri]}
-          initialIndex={0}
-          onClose={() => setIsViewing(false)}
-        />
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  progress: { alignItems: 'center', justifyContent: 'center' },
-  toolbar: { rowGap: 0, marginVertical: -spacing.sm },
+  progress: {
+    minHeight: PAGE_TEXT_INPUT_PROPS.style.minHeight,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  toolbar: { gap: 0, marginVertical: -spacing.sm },
 });

@@ -8,7 +8,7 @@ import { radius, sizes, spacing, useColors } from '@/libs/theme';
 
 /** US Letter. */
 export const PAGE_ASPECT_RATIO = 8.5 / 11;
-const THUMBNAIL_WIDTH = 78;
+export const THUMBNAIL_WIDTH = 78;
 
 type Props = {
   caption: string;

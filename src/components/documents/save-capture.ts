@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { describeImportProblem, joinPageTexts, type CapturePage } from '@/domain/capture';
 import type { DocumentKind, SavedDocument } from '@/domain/document';
 import { suggestDocumentTitle } from '@/domain/document-summary';
+import { formatCount } from '@/domain/plural';
 import { useTrackDenial } from '@/hooks/appeals';
 import { useDiscardGuard } from '@/hooks/discard-guard';
 import { useCreateDocument } from '@/hooks/documents';
@@ -17,7 +18,7 @@ export function useSaveCapture(
   pages: CapturePage[],
   { billId, planId, after }: CaptureParams,
 ): { saveCapture: (kind: DocumentKind) => void; isSaving: boolean } {
-  const { files } = useServices();
+  const { dialogs, files } = useServices();
   const createDocument = useCreateDocument();
   const trackDenial = useTrackDenial();
   const leaveScreen = useDiscardGuard(pages.some(({ imageUri, text }) => imageUri || text));
@@ -40,7 +41,19 @@ export function useSaveCapture(
     );
   }
 
-  function saveCapture(kind: DocumentKind): void {
+  async function confirmUnreadPages(): Promise<boolean> {
+    const unreadCount = pages.filter((page) => page.problem && page.text.trim() === '').length;
+    if (unreadCount === 0) return true;
+    return dialogs.confirm({
+      title: `Save with ${formatCount(unreadCount, 'page')} unread?`,
+      message: 'Any charges or dates there will be missing from your checks.',
+      confirmLabel: 'Save anyway',
+      cancelLabel: 'Go back',
+    });
+  }
+
+  async function saveCapture(kind: DocumentKind): Promise<void> {
+    if (!(await confirmUnreadPages())) return;
     const ocrText = joinPageTexts(pages);
     createDocument.mutate(
       {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { toast } from 'sonner-native';
 
 import { listAppeals } from '@/db/appeals';
@@ -31,6 +31,16 @@ function getSavedDocument(): SavedDocument | null {
 async function choosePhotos(...texts: string[]): Promise<void> {
   services.pickers.photos = texts.map(createFakePhoto);
   await pressButton(/Choose from your photos/);
+  await advanceTime();
+}
+
+/** On iOS the action runs when the menu has been dismissed, which Jest's Modal never reports. */
+async function chooseMenuAction(menuLabel: string, actionName: RegExp): Promise<void> {
+  await pressButton(menuLabel);
+  const [menu] = screen.container.queryAll(({ type }) => type === 'Modal');
+  const reportDismissal = menu?.props.onDismiss;
+  await pressButton(actionName);
+  await act(async () => reportDismissal());
   await advanceTime();
 }
 
@@ -134,12 +144,28 @@ describe('checking the text', () => {
     await renderApp(services, '/capture');
     await choosePhotos('5150.00');
     await typeText('Text of page 1', '$150.00');
-    await pressButton('Retake page');
+    await chooseMenuAction('Page actions', /Retake page/);
+    expect(services.dialogs.confirmations).toMatchObject([{ title: 'Retake page 1?' }]);
     expect(screen.queryByRole('button', { name: 'Take photo' })).toBeNull();
   });
 });
 
 describe('saving', () => {
+  it('follows the order that the user gave the pages', async () => {
+    await renderApp(services, '/capture?kind=bill&after=back');
+    await choosePhotos('second', 'first');
+    await chooseMenuAction('Page actions', /Move later/);
+    await pressButton('Save');
+    expect(getSavedDocument()?.ocrText).toBe('first\n\nsecond');
+  });
+
+  it('asks before leaving out a page that was not read', async () => {
+    await renderApp(services, '/capture?kind=bill&after=back');
+    await choosePhotos('Amount due $80.00', '');
+    await pressButton('Save');
+    expect(services.dialogs.confirmations).toMatchObject([{ title: 'Save with 1 page unread?' }]);
+  });
+
   it('keeps the edit and stores nothing when the storage is full', async () => {
     await renderApp(services, '/capture?kind=bill');
     await choosePhotos('5150.00');
@@ -198,13 +224,7 @@ describe('a saved document', () => {
   });
 
   it('is deleted with its images', async () => {
-    await pressButton('More actions');
-    const deleteButton = screen.getByRole('button', { name: /Delete document/ });
-    const [sheet] = screen.container.queryAll(({ type }) => type === 'Modal');
-    const dismissSheet = sheet?.props.onDismiss;
-    await fireEvent.press(deleteButton);
-    dismissSheet?.();
-    await advanceTime();
+    await chooseMenuAction('More actions', /Delete document/);
     expect(getSavedDocument()).toBeNull();
     expect(services.files.contents.size).toBe(0);
   });
