@@ -39,8 +39,8 @@ export function createCoveredPlan(candidate: PlanDraft, coverage: Coverage): Pla
   };
 }
 
-/** Returns the next January 1, or the next month's first day while January enrollment is open. */
+/** Returns the next January 1, except in January, when enrollment for this year may be open. */
 export function getDefaultStartDate(today: CalendarDate): CalendarDate {
   const year = getYear(today);
-  return today <= `${year}-01-15` ? `${year}-02-01` : `${year + 1}-01-01`;
+  return `${today < `${year}-02-01` ? year : year + 1}-01-01`;
 }

@@ -1,18 +1,21 @@
-import type { Comparison, Scenario } from './comparison';
+import { rankOutcomes, type Comparison, type Scenario } from './comparison';
 import { getCurveTotal } from './cost-curve';
 
-const INTERVAL_COUNT = 120;
+export const CHART_INTERVAL_COUNT = 120;
 const MINIMUM_RANGE_CENTS = 10_000_00;
 const ROUND_FACTORS = [1, 2, 3, 4, 5, 6, 8, 10];
 
 /** The chart of total cost against care used, shared by the screen and the PDF. */
 export type CostChart = {
   maxAllowedCents: number;
+  minTotalCents: number;
+  maxTotalCents: number;
   /** Evenly spaced gridline values, lowest first. */
   totalTicks: number[];
   /** Per candidate, totals at evenly spaced amounts from zero to `maxAllowedCents`. */
   series: number[][];
-  marker: { allowedCents: number; planIndex: number; totalCents: number };
+  /** The cheapest plan of the scenario, positioned as fractions of the two axes. */
+  marker: { planIndex: number; xFraction: number; yFraction: number };
 };
 
 function roundUpToTick(cents: number): number {
@@ -43,20 +46,25 @@ function listTotalTicks(totals: readonly number[]): number[] {
 export function buildCostChart(comparison: Comparison, scenario: Scenario): CostChart {
   const maxAllowedCents = getAllowedRange(comparison, scenario);
   const series = comparison.outcomes.map(({ curve }) =>
-    Array.from({ length: INTERVAL_COUNT + 1 }, (_, index) =>
-      getCurveTotal(curve, (maxAllowedCents * index) / INTERVAL_COUNT),
+    Array.from({ length: CHART_INTERVAL_COUNT + 1 }, (_, index) =>
+      getCurveTotal(curve, (maxAllowedCents * index) / CHART_INTERVAL_COUNT),
     ),
   );
-  const totals = comparison.outcomes.map(({ costs }) => costs[scenario].totalCents);
-  const totalCents = Math.min(...totals);
+  const cheapest = rankOutcomes(comparison.outcomes, scenario)[0] ?? comparison.winner;
+  const { totalCents } = cheapest.costs[scenario];
+  const totalTicks = listTotalTicks([...series.flat(), totalCents]);
+  const minTotalCents = Math.min(...totalTicks);
+  const maxTotalCents = Math.max(...totalTicks);
   return {
     maxAllowedCents,
-    totalTicks: listTotalTicks([...series.flat(), totalCents]),
+    minTotalCents,
+    maxTotalCents,
+    totalTicks,
     series,
     marker: {
-      allowedCents: comparison.allowedCents[scenario],
-      planIndex: totals.indexOf(totalCents),
-      totalCents,
+      planIndex: cheapest.planIndex,
+      xFraction: comparison.allowedCents[scenario] / maxAllowedCents,
+      yFraction: (totalCents - minTotalCents) / (maxTotalCents - minTotalCents),
     },
   };
 }

@@ -5,7 +5,7 @@ export {
   MAX_CANDIDATE_COUNT,
   MIN_CANDIDATE_COUNT,
 } from './candidate';
-export { buildCostChart, formatAxisAmount, type CostChart } from './chart';
+export { buildCostChart, CHART_INTERVAL_COUNT, formatAxisAmount, type CostChart } from './chart';
 export { listEnrollmentChecks } from './checklist';
 export {
   comparePlans,
@@ -19,7 +19,8 @@ export {
 export { projectPlanCost, type PlanCost } from './projection';
 export { describeRanges, describeRecommendation } from './recommendation';
 export { getEnrollmentReminders } from './reminders';
-export { findTermQuestions, type TermContext } from './term-questions';
+export { findTermQuestions, type TermQuestions } from './term-questions';
 export * from './usage';
-export { summarizeBilledUsage, type BillSource } from './usage-from-bills';
+export { summarizeBilledUsage, type BilledUsage, type BillSource } from './usage-from-bills';
 export * from './usage-presets';
+export type { TaxOptions } from './tax-savings';

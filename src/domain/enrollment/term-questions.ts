@@ -70,7 +70,7 @@ export function findTermQuestions(terms: TypedTerms, context: TermContext): Term
   const { deductibleCents, oopMaxCents, coinsurancePct } = terms;
   const family = context.isFamily ? terms.family : null;
   const swapped = 'This is above the out-of-pocket maximum. Are the two swapped?';
-  const belowPerson = 'This is below the amount for one person. Are the two swapped?';
+  const belowPerson = 'is below one person’s. Are the two swapped?';
   return {
     premium: checkPremium(terms.premiumCents, context),
     deductible: checkOrder(deductibleCents, oopMaxCents, swapped),
@@ -82,11 +82,15 @@ export function findTermQuestions(terms: TypedTerms, context: TermContext): Term
     employerHsa: checkEmployerHsa(terms.employerHsaCents, context),
     ...(family && {
       familyDeductible:
-        checkOrder(family.deductibleCents, family.oopMaxCents, swapped) ??
-        checkOrder(deductibleCents, family.deductibleCents, belowPerson),
+        checkOrder(
+          family.deductibleCents,
+          family.oopMaxCents,
+          'The family deductible is above the family maximum. Are the two swapped?',
+        ) ??
+        checkOrder(deductibleCents, family.deductibleCents, `The family deductible ${belowPerson}`),
       familyOopMax:
         checkLegalCap(family.oopMaxCents, context.year, true) ??
-        checkOrder(oopMaxCents, family.oopMaxCents, belowPerson),
+        checkOrder(oopMaxCents, family.oopMaxCents, `The family maximum ${belowPerson}`),
     }),
   };
 }

@@ -1,4 +1,9 @@
-import type { ExpectedProcedure, RoutineCounts, RoutinePrices } from './usage';
+import {
+  NO_ROUTINE_CARE,
+  type ExpectedProcedure,
+  type RoutineCounts,
+  type RoutinePrices,
+} from './usage';
 
 /** Round starting points chosen for this app, not survey data. The form shows each for editing. */
 export const ASSUMED_PRICES: RoutinePrices = {
@@ -9,17 +14,12 @@ export const ASSUMED_PRICES: RoutinePrices = {
   brandPrescriptionsMonthly: 400_00,
 };
 
-export const USAGE_LEVELS = ['low', 'medium', 'high'] as const;
+export const USAGE_LEVELS = ['none', 'low', 'medium', 'high'] as const;
 export type UsageLevel = (typeof USAGE_LEVELS)[number];
 
 export const USAGE_PRESETS: Record<UsageLevel, RoutineCounts> = {
-  low: {
-    visits: 1,
-    specialistVisits: 0,
-    therapyVisits: 0,
-    prescriptionsMonthly: 0,
-    brandPrescriptionsMonthly: 0,
-  },
+  none: NO_ROUTINE_CARE,
+  low: { ...NO_ROUTINE_CARE, visits: 1 },
   medium: {
     visits: 4,
     specialistVisits: 2,

@@ -42,16 +42,24 @@ export type MemberUsage = RoutineCounts & { name: string; expectedProcedures: Ex
 
 export type HouseholdUsage = { members: MemberUsage[]; prices: RoutinePrices };
 
+export const NO_ROUTINE_CARE: RoutineCounts = {
+  visits: 0,
+  specialistVisits: 0,
+  therapyVisits: 0,
+  prescriptionsMonthly: 0,
+  brandPrescriptionsMonthly: 0,
+};
+
 export function createEmptyUsage(name: string): MemberUsage {
-  return {
-    name,
-    visits: 0,
-    specialistVisits: 0,
-    therapyVisits: 0,
-    prescriptionsMonthly: 0,
-    brandPrescriptionsMonthly: 0,
-    expectedProcedures: [],
-  };
+  return { ...NO_ROUTINE_CARE, name, expectedProcedures: [] };
+}
+
+/** Appends `member`, numbering its name when another member has it: `Child`, `Child 2`. */
+export function addMember(usage: HouseholdUsage, member: MemberUsage): HouseholdUsage {
+  const usedNames = new Set(usage.members.map(({ name }) => name));
+  let { name } = member;
+  for (let number = 2; usedNames.has(name); number++) name = `${member.name} ${number}`;
+  return { ...usage, members: [...usage.members, { ...member, name }] };
 }
 
 /** Returns the routine care and procedures of `member` with yearly counts, cheapest first. */
@@ -83,4 +91,8 @@ export function listServices(usage: HouseholdUsage, yearFraction = 1): CareServi
       }),
     ),
   );
+}
+
+export function sumHouseholdCare({ members, prices }: HouseholdUsage): number {
+  return sumCents(members.map((member) => sumMemberCare(member, prices)));
 }

@@ -1,5 +1,5 @@
 export { listYearEndSteps, type YearEndStep } from './checklist';
-export { getFsaStatus, type FsaInput, type FsaStatus } from './fsa';
+export { findYearEndPlan } from './plan-selection';
 export {
   compareAcrossReset,
   getHsaTaxYear,

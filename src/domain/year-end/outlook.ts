@@ -25,6 +25,7 @@ export type HsaStatus = {
   taxYear: number;
   deadline: CalendarDate;
   balanceCents: number | null;
+  contributedCents: number | null;
   /** Null when the yearly table lacks `taxYear`. */
   limitCents: number | null;
   /** Null when the limit or the amount contributed is unknown. */
@@ -59,6 +60,7 @@ function getHsaStatus(hsa: HsaInput, taxYear: number): HsaStatus {
     taxYear,
     deadline: getHsaDeadline(taxYear),
     balanceCents: hsa.balanceCents,
+    contributedCents: hsa.contributedCents,
     limitCents,
     remainingCents:
       limitCents === null || hsa.contributedCents === null

@@ -8,7 +8,7 @@ type YearEndChecklist = { id: string; path: string; steps: YearEndStep[]; checke
 export function getYearEndReminders(checklist: YearEndChecklist, now: Date): Reminder[] {
   const { id, path, steps, checkedIds } = checklist;
   const openSteps = steps.filter((step) => step.isDeadline && !checkedIds.includes(step.id));
-  return [...new Set(openSteps.map((step) => step.date))].flatMap((deadline) =>
+  const reminders = [...new Set(openSteps.map((step) => step.date))].flatMap((deadline) =>
     createDeadlineReminders(
       {
         id: `year-end:${id}:${deadline}`,
@@ -20,4 +20,5 @@ export function getYearEndReminders(checklist: YearEndChecklist, now: Date): Rem
       now,
     ),
   );
+  return reminders.sort((left, right) => left.fireAt.getTime() - right.fireAt.getTime());
 }

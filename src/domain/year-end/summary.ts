@@ -14,6 +14,7 @@ export function formatTimeLeft(date: CalendarDate, today: CalendarDate): string 
 }
 
 function describeFsa(fsa: FsaStatus): string {
+  if (fsa.balanceCents === 0) return 'You have used all of it.';
   const carryover = formatMoneyShort(fsa.carryoverCents);
   if (fsa.expiringCents === 0)
     return `All ${carryover} of your FSA carries over to the next plan year.`;

@@ -40,7 +40,7 @@ class InputSerializer(serializers.Serializer[Any]):
     year = serializers.IntegerField(min_value=2000, max_value=2100)
     memberCount = serializers.IntegerField(min_value=1, max_value=10)
     expectedCareCents = TotalField()
-    careKinds = TextListField(max_items=20, max_item_length=60)
+    careKinds = TextField(600, allow_blank=True)
     plans = serializers.ListField(child=CandidateSerializer(), min_length=2, max_length=4)
     lowestCostPlan = serializers.ChoiceField(PLAN_LETTERS)
     isTie = serializers.BooleanField()

@@ -1,0 +1,18 @@
+import { toCalendarDate } from '@/domain/calendar-date';
+import type { Reminder } from '@/domain/reminder';
+
+import { useReplaceResultReminders } from './results';
+
+/** Returns a function that makes `reminders` the stored reminders of one result. */
+export function useStoreReminders(resultId: string): (reminders: readonly Reminder[]) => void {
+  const { mutate } = useReplaceResultReminders();
+  return (reminders) =>
+    mutate({
+      resultId,
+      reminders: reminders.map(({ fireAt, title, body }) => ({
+        date: toCalendarDate(fireAt),
+        title,
+        body,
+      })),
+    });
+}
