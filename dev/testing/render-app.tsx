@@ -92,3 +92,13 @@ export async function selectDate(label: string, date: string): Promise<void> {
     await advanceTime();
   }
 }
+
+/** On iOS the action runs when the menu has been dismissed, which Jest's Modal never reports. */
+export async function chooseMenuAction(menuLabel: string, actionName: RegExp): Promise<void> {
+  await pressButton(menuLabel);
+  const [menu] = screen.container.queryAll(({ type }) => type === 'Modal');
+  const reportDismissal = menu?.props.onDismiss;
+  await pressButton(actionName);
+  await act(async () => reportDismissal());
+  await advanceTime();
+}
