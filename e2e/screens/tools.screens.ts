@@ -34,3 +34,57 @@ test('mental health', async ({ app }) => {
   await app.setOnline(false);
   await captureScreen(app, 'mental-health/crisis-offline');
 });
+
+test('EOB analyzer', async ({ app }) => {
+  await app.open('/tools/eob', { samples: ['profile', 'plan', 'emergencyBill', 'emergencyEob'] });
+  await captureScreen(app, 'eob/form');
+  await app.runTool();
+  await captureScreen(app, 'eob/result', { isMain: true });
+  await app.press('Share PDF');
+  await capturePdf(app, 'eob/result');
+  await app.press(/^Abdominal CT/);
+  await captureScreen(app, 'eob/line-editor');
+  await app.press('Close');
+  await app.press('Accept these lines');
+  await app.getButton('Update plan').scrollIntoViewIfNeeded();
+  await captureScreen(app, 'eob/accepted');
+});
+
+test('EOB with a denial', async ({ app }) => {
+  await app.open('/tools/eob', { samples: ['deniedEob'] });
+  await app.runTool();
+  await captureScreen(app, 'eob/denied');
+});
+
+test('tools without records', async ({ app }) => {
+  await app.open('/tools/eob');
+  await captureScreen(app, 'eob/form-empty');
+  await app.navigate('/tools/negotiator');
+  await captureScreen(app, 'negotiator/form-empty');
+});
+
+test('negotiator', async ({ app }) => {
+  await app.open('/tools/negotiator', { samples: ['plan', 'emergencyBill'] });
+  await app.fill('Your EOB says', '1420');
+  await app.fill('What you can afford', '100');
+  await captureScreen(app, 'negotiator/form', { isMain: true });
+  await app.runTool();
+  await captureScreen(app, 'negotiator/result', { isMain: true });
+  await app.press('Share PDF');
+  await capturePdf(app, 'negotiator/result');
+  await app.press('Open the call view');
+  await app.press('Next');
+  await captureScreen(app, 'negotiator/call', { isMain: true });
+  await app.page.goBack();
+  await app.press('Record the outcome');
+  await app.press('We agreed');
+  await captureScreen(app, 'negotiator/outcome');
+  await app.press('Save');
+  await captureScreen(app, 'negotiator/settled');
+
+  await app.page.goBack();
+  await app.fill('Your EOB says', '');
+  await app.select('Insurance', 'I didn’t use insurance');
+  await app.runTool();
+  await captureScreen(app, 'negotiator/self-pay');
+});

@@ -51,8 +51,8 @@ export function PrescriptionForm({
       dose: '',
       quantity: '30',
       pricePaidCents: '',
-      refillInterval: '30',
-      paymentMethod: 'insurance',
+      refillInterval: '30' as const,
+      paymentMethod: 'insurance' as const,
       planId: params.planId ?? currentPlan?.id ?? '',
     },
   });

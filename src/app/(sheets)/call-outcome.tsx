@@ -1,0 +1,1 @@
+export { OutcomeScreen as default } from '@/tools/negotiator/outcome-screen';
