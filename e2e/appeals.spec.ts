@@ -29,6 +29,7 @@ test('a child’s therapy denial goes from the notice to external review', async
 
   await app.press('Add decision');
   await app.press('Denied');
+  await app.press('External review');
   await app.fill('Date on the decision letter', '2027-01-06');
   await app.press('Save');
   await expect(app.getText('Send by May 6, 2027')).toBeVisible();

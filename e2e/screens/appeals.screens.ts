@@ -44,6 +44,7 @@ test('appeal from the notice to external review', async ({ app }) => {
   await captureScreen(app, 'appeals/timeline', { isMain: true });
   await app.press('Add decision');
   await app.press('Denied');
+  await app.press('External review');
   await app.fill('Date on the decision letter', '2027-01-06');
   await captureScreen(app, 'appeals/decision');
   await app.press('Save');

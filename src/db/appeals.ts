@@ -11,7 +11,7 @@ import {
 import type { BillStatus } from '@/domain/bill';
 import type { CalendarDate } from '@/domain/calendar-date';
 
-import { updateBill } from './bills';
+import { getBill, updateBill } from './bills';
 import type { Database, WriteContext } from './database';
 import { deleteResult, getResult, updateResult } from './results';
 import { appeals } from './schema/appeals';
@@ -63,8 +63,9 @@ export function saveAppeal(
   { id, draft }: { id: string | null; draft: AppealDraft },
 ): string {
   if (id === null) return insertAppeal(context, draft);
+  const isNewBill = getAppeal(context.db, id)?.billId !== draft.billId;
+  if (isNewBill) setBillStatus(context, draft.billId, 'appealing');
   updateAppeal(context, { id, changes: draft });
-  if (!draft.outcome) setBillStatus(context, draft.billId, 'appealing');
   return id;
 }
 
@@ -106,10 +107,10 @@ export function openNextLevel(
 /** Deletes one level. The level before it, if any, becomes current and takes back the call log. */
 export function deleteAppeal(context: WriteContext, appeal: Appeal): void {
   const { db } = context;
-  const { id, previousAppealId, billId, resultId, outcome } = appeal;
+  const { id, previousAppealId, billId, resultId } = appeal;
   if (previousAppealId) {
     db.update(calls).set({ appealId: previousAppealId }).where(eq(calls.appealId, id)).run();
-  } else if (outcome !== 'won') {
+  } else if (billId && getBill(db, billId)?.status === 'appealing') {
     setBillStatus(context, billId, 'new');
   }
   if (resultId) deleteResult(context, resultId);

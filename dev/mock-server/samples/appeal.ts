@@ -1,7 +1,6 @@
 import type { Sample, SampleRequest } from '../sample-types';
 
 type Inputs = {
-  stage: string;
   patient: string;
   service?: string;
   noticeText?: string;
@@ -26,11 +25,10 @@ function findCodes(noticeText: string): object[] {
 }
 
 export function buildSample({ inputs }: SampleRequest<Inputs>): Sample {
-  const plan = inputs.stage === 'external' ? 'The plan’s' : 'Your';
   const history = inputs.patient === 'self' ? 'my history' : 'the patient’s history';
   const paragraphs = [
     [
-      `${plan} decision does not take account of ${history}.`,
+      `The denial does not take account of ${history}.`,
       ...inputs.answers.map(({ answer }) => endSentence(answer)),
       INVENTED_FACT,
     ],

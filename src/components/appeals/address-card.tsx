@@ -20,14 +20,14 @@ export function AddressCard({ appeal }: AppealProps): ReactElement {
     <ListCard>
       <ListRow
         icon="business"
-        title={recipientName ? `To ${recipientName}` : 'To'}
+        title={`To ${recipientName || 'the appeals department'}`}
         subtitle={formatOneLine(recipientAddress)}
         badge={!recipientAddress && <Badge tone="warning" label="Add the address to mail it" />}
-        onPress={() => openAppealSheet('details', id)}
+        onPress={() => openAppealSheet('details', id, 'recipientName')}
       />
       <ListRow
         icon="person"
-        title={name ? `From ${name}` : 'From'}
+        title={`From ${name || 'you'}`}
         subtitle={formatOneLine(address)}
         badge={!address && <Badge tone="warning" label="Add your address" />}
         onPress={() => openAppealSheet('details', id)}

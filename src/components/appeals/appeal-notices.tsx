@@ -87,7 +87,7 @@ export function ReminderNotice({ appeal }: AppealProps): ReactElement | null {
     <Notice
       icon="notifications-off"
       title="Reminders are off"
-      message="Evenbill can’t warn you about this date until you allow notifications. It still shows on Home."
+      message="Allow notifications to be warned in time."
       action={
         permission === 'denied'
           ? { label: 'Open Settings', onPress: () => sharing.openSystemSettings() }

@@ -14,6 +14,7 @@ import {
   getLevelRule,
   getNextLevels,
   getTriageSteps,
+  isUnsent,
 } from '@/domain/appeals';
 import { useToday } from '@/hooks/clock';
 
@@ -38,7 +39,7 @@ type Props = AppealProps & {
 function AppealFooter({ appeal }: AppealProps): ReactElement {
   const { shareLetter } = useLetterActions(appeal);
   const { stage } = getAppealStatus(appeal, useToday());
-  const isUnsent = stage === 'unsent' || stage === 'late';
+  const isDue = stage === 'unsent' || stage === 'late';
   const canContinue = appeal.outcome !== 'won' && getNextLevels(appeal).length > 0;
   const decidedLabel = canContinue ? 'Appeal again' : 'Edit decision';
   return (
@@ -50,7 +51,7 @@ function AppealFooter({ appeal }: AppealProps): ReactElement {
         label="Share PDF"
         onPress={shareLetter}
       />
-      {isUnsent ? (
+      {isDue ? (
         <Button
           fill
           icon="paper-plane"
@@ -70,9 +71,8 @@ function AppealFooter({ appeal }: AppealProps): ReactElement {
 }
 
 export function AppealView({ appeal, run }: Props): ReactElement {
-  const isOpen = !appeal.sentDate && !appeal.outcome;
   const [selectedTab, setSelectedTab] = useState<Tab | null>(null);
-  const tab = selectedTab ?? (isOpen ? 'letter' : 'timeline');
+  const tab = selectedTab ?? (isUnsent(appeal) ? 'letter' : 'timeline');
   const checklist = getEnclosureChecklist(appeal);
   const checkedCount = checklist.filter(({ isChecked }) => isChecked).length;
 
@@ -85,7 +85,7 @@ export function AppealView({ appeal, run }: Props): ReactElement {
       <StatusCard appeal={appeal} />
       <StageNotice appeal={appeal} />
       <ReminderNotice appeal={appeal} />
-      {isOpen && (
+      {isUnsent(appeal) && (
         <TriageList
           steps={getTriageSteps(appeal).filter(({ priority }) => priority !== 'supporting')}
           onLogCall={() => openCallEditor({ appealId: appeal.id })}

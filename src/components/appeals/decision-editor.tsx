@@ -47,16 +47,21 @@ export function DecisionEditor({ appeal }: AppealProps): ReactElement {
   const recordDecision = useRecordDecision();
   const clearDecision = useClearDecision();
   const nextLevels = getNextLevels(appeal);
-  const schema = z.object({
-    outcome: z
-      .enum(APPEAL_OUTCOMES)
-      .nullable()
-      .pipe(z.enum(APPEAL_OUTCOMES, 'Choose what they decided')),
-    outcomeDate: createEventDateSchema(appeal.sentDate ?? appeal.denialDate, today),
-    wonCents: optionalMoneySchema,
-    partialCents: optionalMoneySchema,
-    nextLevel: z.enum([...APPEAL_LEVELS, 'none']),
-  });
+  const schema = z
+    .object({
+      outcome: z
+        .enum(APPEAL_OUTCOMES)
+        .nullable()
+        .pipe(z.enum(APPEAL_OUTCOMES, 'Choose what they decided')),
+      outcomeDate: createEventDateSchema(appeal.sentDate ?? appeal.denialDate, today),
+      wonCents: optionalMoneySchema,
+      partialCents: optionalMoneySchema,
+      nextLevel: z.enum([...APPEAL_LEVELS, 'none']).nullable(),
+    })
+    .refine(({ outcome, nextLevel }) => outcome === 'won' || nextLevel !== null, {
+      path: ['nextLevel'],
+      error: 'Choose the step that the decision letter offers',
+    });
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(schema),
     defaultValues: {
@@ -65,17 +70,19 @@ export function DecisionEditor({ appeal }: AppealProps): ReactElement {
       outcomeDate: appeal.outcomeDate,
       wonCents: toMoneyText(appeal.outcome === 'won' ? appeal.recoveredCents : appeal.amountCents),
       partialCents: toMoneyText(appeal.outcome === 'partial' ? appeal.recoveredCents : null),
-      nextLevel: nextLevels.at(-1) ?? ('none' as const),
+      // No default between two levels: only the decision letter says which one applies.
+      nextLevel: nextLevels.length > 1 ? null : (nextLevels[0] ?? ('none' as const)),
     },
   });
-  const { outcome, outcomeDate, nextLevel = 'none' } = useWatch({ control });
+  const { outcome, outcomeDate, nextLevel } = useWatch({ control });
   const leaveScreen = useDiscardGuard(formState.isDirty);
   const closeOnSuccess = { onSuccess: () => leaveScreen() };
   const canContinue = (outcome === 'lost' || outcome === 'partial') && nextLevels.length > 0;
 
+  const level = canContinue && nextLevel && nextLevel !== 'none' ? nextLevel : null;
+
   const submitForm = handleSubmit(({ wonCents, partialCents, ...decision }) => {
     const recoveredCents = { won: wonCents, partial: partialCents, lost: null }[decision.outcome];
-    const level = canContinue && nextLevel !== 'none' ? nextLevel : null;
     recordDecision.mutate(
       { ...decision, appeal, recoveredCents, nextLevel: level },
       closeOnSuccess,
@@ -109,16 +116,16 @@ export function DecisionEditor({ appeal }: AppealProps): ReactElement {
               : undefined
           }
           options={[
-            ...nextLevels.map((level) => ({
-              value: level,
-              label: getLevelRule({ ...appeal, level }).label,
+            ...nextLevels.map((value) => ({
+              value,
+              label: getLevelRule({ ...appeal, level: value }).label,
             })),
             { value: 'none', label: 'Stop here' },
           ]}
         />
       )}
-      {canContinue && nextLevel !== 'none' && outcomeDate && (
-        <NextLevelNotice next={createNextAppeal(appeal, nextLevel, outcomeDate)} />
+      {level && outcomeDate && (
+        <NextLevelNotice next={createNextAppeal(appeal, level, outcomeDate)} />
       )}
       {appeal.outcome !== null && (
         <Button

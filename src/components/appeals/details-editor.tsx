@@ -54,7 +54,7 @@ export function DetailsEditor({ appeal }: AppealProps): ReactElement {
   );
 
   function getRequiredProps(name: RequiredField) {
-    const warning = values[name]?.trim() ? undefined : 'The letter needs this';
+    const warning = values[name]?.trim() ? undefined : 'Needed before you share the letter';
     return {
       control,
       name,
@@ -66,7 +66,7 @@ export function DetailsEditor({ appeal }: AppealProps): ReactElement {
 
   return (
     <SheetScreen title="Letter details" isSaving={saveDetails.isPending} onSave={submitForm}>
-      <Caption>These go into the letter on this phone. They are never sent to the AI.</Caption>
+      <Caption>Added on this phone, and never sent to the AI.</Caption>
       <Section title="From">
         <TextField {...getRequiredProps('name')} autoComplete="name" autoCapitalize="words" />
         <TextField {...getRequiredProps('address')} autoComplete="street-address" multiline />
@@ -87,7 +87,13 @@ export function DetailsEditor({ appeal }: AppealProps): ReactElement {
         </FieldRow>
       </Section>
       <Section title="To">
-        <TextField {...getRequiredProps('recipientName')} autoCapitalize="words" />
+        <TextField
+          control={control}
+          name="recipientName"
+          label="Insurer or reviewer"
+          autoFocus={focus === 'recipientName'}
+          autoCapitalize="words"
+        />
         <TextField
           control={control}
           name="recipientAddress"

@@ -11,7 +11,7 @@ import {
 import { useToday } from '@/hooks/clock';
 import { useProfile } from '@/hooks/profile';
 import { useSharing } from '@/hooks/sharing';
-import { showFailure } from '@/libs/toast';
+import { playFailureHaptic } from '@/libs/haptics';
 
 import { openLetterGap } from './navigation';
 import { toPrintDocument } from './print-letter';
@@ -30,16 +30,14 @@ export function useLetterActions(appeal: Appeal): LetterActions {
     return () => {
       const [gap] = gaps;
       if (!gap) return void exportLetter();
-      showFailure(`Fill this in first: ${gap.label}`);
+      playFailureHaptic();
       openLetterGap(appeal.id, gap);
     };
   }
 
   const letterGaps = findLetterGaps(appeal, context.profile);
   const fieldGaps = findFieldGaps(appeal, context.profile);
-  const clinicianGaps = fieldGaps.filter(
-    ({ field }) => field !== 'memberId' && field !== 'recipientName',
-  );
+  const clinicianGaps = fieldGaps.filter(({ field }) => field !== 'memberId');
   const buildLetter = () => buildAppealLetter(appeal, context);
   return {
     shareLetter: createAction(letterGaps, () => sharePdf(toPrintDocument(buildLetter()))),

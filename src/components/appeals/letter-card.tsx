@@ -42,14 +42,14 @@ function collectMarks(appeal: Appeal, profile: Profile): Map<string, Mark> {
 type MarkedTextProps = {
   text: string;
   marks: ReadonlyMap<string, Mark>;
-  isBold?: boolean;
+  variant?: 'body' | 'bodyStrong' | 'caption';
   onOpenCitation: (citation: Citation) => void;
 };
 
-function MarkedText({ text, marks, isBold, onOpenCitation }: MarkedTextProps): ReactElement {
+function MarkedText({ text, marks, variant, onOpenCitation }: MarkedTextProps): ReactElement {
   const colors = useColors();
   return (
-    <Text variant={isBold ? 'bodyStrong' : 'body'}>
+    <Text variant={variant}>
       {splitMarkedText(text, marks).map(({ text: part, mark }, index) => {
         if (mark === undefined) return part;
         if (typeof mark === 'object') {
@@ -68,7 +68,12 @@ function MarkedText({ text, marks, isBold, onOpenCitation }: MarkedTextProps): R
         const color = mark === 'gap' ? 'danger' : 'primary';
         const backgroundColor = colors[`${color}Tint`];
         return (
-          <Text key={index} variant="bodyStrong" color={color} style={{ backgroundColor }}>
+          <Text
+            key={index}
+            variant={variant === 'caption' ? 'label' : 'bodyStrong'}
+            color={color}
+            style={{ backgroundColor }}
+          >
             {part}
           </Text>
         );
@@ -94,9 +99,10 @@ export function LetterCard({ appeal }: AppealProps): ReactElement {
     <Card testID="appeal-letter" style={styles.card}>
       <Row justify="space-between" style={styles.header}>
         <Row fill>
-          {appeal.reason !== 'other' && (
-            <Badge tone="warning" label={REASON_LABELS[appeal.reason]} />
-          )}
+          <Badge
+            tone="warning"
+            label={appeal.reason === 'other' ? 'Denied' : REASON_LABELS[appeal.reason]}
+          />
         </Row>
         <TextButton
           label="Edit"
@@ -106,9 +112,9 @@ export function LetterCard({ appeal }: AppealProps): ReactElement {
         />
       </Row>
       <Column gap="xxs">
-        <MarkedText isBold text={`Re: ${letter.subject}`} {...textProps} />
+        <MarkedText variant="bodyStrong" text={`Re: ${letter.subject}`} {...textProps} />
         {letter.details.map(({ label, value }) => (
-          <MarkedText key={label} text={`${label}: ${value}`} {...textProps} />
+          <MarkedText key={label} variant="caption" text={`${label}: ${value}`} {...textProps} />
         ))}
       </Column>
       {[...letter.paragraphs, `Sincerely,\n${letter.signature}`].map((paragraph, index) => (

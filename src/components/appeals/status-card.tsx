@@ -15,6 +15,7 @@ import {
   getAppealReminders,
   getAppealStatus,
   getLevelRule,
+  isUnsent,
   type Appeal,
   type AppealStatus,
 } from '@/domain/appeals';
@@ -113,9 +114,9 @@ export function StatusCard({ appeal }: AppealProps): ReactElement {
             value={countDaysBetween(startDate, today)}
             total={countDaysBetween(startDate, status.dueDate)}
           />
-          <Row justify="space-between">
+          <Row wrap justify="space-between">
             <ReminderNote appeal={appeal} />
-            {!appeal.sentDate && (
+            {isUnsent(appeal) && (
               <Touchable
                 aria-label="About this deadline"
                 style={styles.link}

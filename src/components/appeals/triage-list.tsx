@@ -19,7 +19,7 @@ const CLOSING_LINE = 'May I have your name and a reference number for this call?
 
 type Props = { steps: readonly TriageStep[]; onLogCall?: () => void };
 
-function TriageRow({
+export function TriageRow({
   step,
   onLogCall,
 }: {
@@ -56,7 +56,7 @@ function TriageRow({
                   <Text variant="amount" color="primary">
                     {index + 1}
                   </Text>
-                  <Text variant="input" selectable style={{ flex: 1 }}>
+                  <Text variant="input" selectable>
                     {line}
                   </Text>
                 </Row>

@@ -28,7 +28,6 @@ export const REQUIRED_FIELD_LABELS = {
   address: 'Your mailing address',
   memberId: 'Member ID',
   patientName: 'Patient’s name',
-  recipientName: 'Insurer’s name',
 };
 export type RequiredField = keyof typeof REQUIRED_FIELD_LABELS;
 
@@ -43,7 +42,6 @@ function getFieldValues(appeal: AppealDraft, profile: Profile): Record<RequiredF
     address: profile.address,
     memberId: appeal.memberId || profile.memberId,
     patientName: appeal.patientRelation === 'self' ? profile.name : appeal.patientName,
-    recipientName: appeal.recipientName,
   };
 }
 
@@ -52,6 +50,12 @@ function splitLines(text: string): string[] {
     .split('\n')
     .map((line) => line.trim())
     .filter(Boolean);
+}
+
+function getRecipientLines({ recipientName, recipientAddress }: AppealDraft): string[] {
+  const isNameInAddress = recipientAddress.toLowerCase().startsWith(recipientName.toLowerCase());
+  const lines = splitLines(`${isNameInAddress ? '' : recipientName}\n${recipientAddress}`);
+  return lines.length > 0 ? lines : ['Appeals Department'];
 }
 
 /** Returns the parts that every letter of an appeal shares. A missing value shows as `[label]`. */
@@ -75,7 +79,7 @@ export function buildLetterFrame(
   return {
     senderLines: [getValue('name'), ...splitLines(`${getValue('address')}\n${profile.phone}`)],
     date: today,
-    recipientLines: [getValue('recipientName'), ...splitLines(appeal.recipientAddress)],
+    recipientLines: getRecipientLines(appeal),
     details: Object.entries(details)
       .filter(([, value]) => value !== '')
       .map(([label, value]) => ({ label, value })),

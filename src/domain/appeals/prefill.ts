@@ -20,10 +20,10 @@ type PrefillSources = {
 };
 
 const COVERAGE_PATTERNS: [CoverageSource, RegExp][] = [
-  ['part_d', /\bMedicare (?:Part D|prescription drug)/i],
+  ['part_d', /\bMedicare (?:Part D|prescription drug) (?:plan|coverage)/i],
   ['medicare_advantage', /\bMedicare (?:Advantage|health plan)|\bCMS[- ]?10003\b/i],
   ['original_medicare', /\bMedicare Summary Notice\b/i],
-  ['medicaid', /\b(?:Medi-Cal|Medicaid(?! Services))\b/i],
+  ['medicaid', /\b(?:your|state) (?:Medicaid|Medi-Cal)\b|\bMedicaid (?:health plan|managed care)/i],
 ];
 
 const SERVICE_PATTERNS = [
@@ -59,6 +59,18 @@ function isSamePerson(firstName: string, secondName: string): boolean {
   return getGivenName(firstName) === getGivenName(secondName);
 }
 
+/** Prefers a plan whose insurer the notice names, then the plan year that contains `date`. */
+function findPlan(
+  plans: readonly Plan[],
+  noticeText: string,
+  date?: CalendarDate,
+): Plan | undefined {
+  const text = noticeText.toLowerCase();
+  const namedPlans = plans.filter(({ insurer }) => insurer && text.includes(insurer.toLowerCase()));
+  const candidates = namedPlans.length > 0 ? namedPlans : plans;
+  return (date ? findPlanForDate(candidates, date) : undefined) ?? namedPlans[0];
+}
+
 /** Reads what it can from the notice, then from the bill, the plan and the profile. */
 export function prefillAppeal({ document, bill, plans, profile }: PrefillSources): AppealPrefill {
   const text = document?.ocrText ?? '';
@@ -66,17 +78,21 @@ export function prefillAppeal({ document, bill, plans, profile }: PrefillSources
   const codes = findAdjustmentCodes(text);
   const code = codes.find(({ isDenial }) => isDenial);
   const serviceDate = notice.serviceDate ?? bill?.serviceDate ?? null;
-  const planDate = serviceDate ?? notice.denialDate;
   const plan =
     plans.find(({ id }) => id === (document?.planId ?? bill?.planId)) ??
-    (planDate ? findPlanForDate(plans, planDate) : undefined);
+    findPlan(plans, text, serviceDate ?? notice.denialDate);
   const { patientName = '' } = notice;
   const isOtherPatient = patientName && profile.name && !isSamePerson(patientName, profile.name);
 
   return {
     ...createEmptyAppeal(''),
-    coverageSource: COVERAGE_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? 'other',
-    ...(plan && { planId: plan.id, coverageSource: plan.coverageSource, funding: plan.funding }),
+    planId: plan?.id ?? null,
+    // A notice that names Medicare or Medicaid outranks the plan: its window is the shorter one.
+    coverageSource:
+      COVERAGE_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ??
+      plan?.coverageSource ??
+      'other',
+    funding: plan?.funding ?? 'unknown',
     documentId: document?.id ?? null,
     billId: bill?.id ?? document?.billId ?? null,
     reason: notice.denialReason ?? code?.reason ?? 'other',
@@ -90,7 +106,9 @@ export function prefillAppeal({ document, bill, plans, profile }: PrefillSources
     serviceDate,
     amountCents: notice.amountAtStakeCents ?? bill?.owedCents ?? null,
     recipientName: notice.insurer ?? plan?.insurer ?? '',
-    recipientAddress: notice.appealsAddress ?? '',
+    recipientAddress: [notice.appealsAddress, notice.appealsFax && `Fax ${notice.appealsFax}`]
+      .filter(Boolean)
+      .join('\n'),
     denialDate: notice.denialDate ?? null,
     noticeWindowDays: notice.appealWindowDays ?? null,
     customDeadline: notice.appealDeadline ?? null,

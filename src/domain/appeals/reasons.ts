@@ -15,7 +15,7 @@ export const REASON_LABELS: Record<AppealReason, string> = {
   preventive: 'Charged for preventive care',
   parity: 'Mental health care limited',
   eligibility: 'Not enrolled on that date',
-  other: 'Something else',
+  other: 'Other or not sure',
 };
 
 export const QUESTION_IDS = [
@@ -83,13 +83,13 @@ export const REASON_GUIDES: Record<AppealReason, ReasonGuide> = {
   medical_necessity: {
     statedReason: 'the care was not medically necessary',
     position:
-      'I dispute this finding. Please compare the complete medical record with each of your criteria, and identify any criterion that you believe is not met.',
+      'I dispute this finding. Please compare the complete medical record with each of the plan’s criteria, and identify any criterion that is found not to be met.',
     questions: [TREATMENT_HISTORY, CLINICIAN_OPINION, DAILY_IMPACT],
   },
   prior_authorization: {
     statedReason: 'the care was not authorized in advance',
     position:
-      'Please check your records for an authorization or referral, and confirm that one was required. If it was, I ask that you review the request on its merits and authorize it now.',
+      'Please check the plan’s records for an authorization or referral, and confirm that one was required. If it was, I ask that the request be reviewed on its merits and authorized now.',
     questions: [
       {
         id: 'authorization_history',
@@ -103,7 +103,7 @@ export const REASON_GUIDES: Record<AppealReason, ReasonGuide> = {
   out_of_network: {
     statedReason: 'the provider was outside the network',
     position:
-      'I ask that you review the circumstances of this care and cover it at the in-network level, or grant a network exception.',
+      'I ask that this care be covered at the in-network level in light of its circumstances, or that a network exception be granted.',
     questions: [
       {
         id: 'provider_choice',
@@ -153,7 +153,7 @@ export const REASON_GUIDES: Record<AppealReason, ReasonGuide> = {
   timely_filing: {
     statedReason: 'the claim was filed too late',
     position:
-      'Please check when you first received this claim, and process it on its merits. If the provider was responsible for filing it, please confirm in writing that I do not owe this amount.',
+      'Please check when the plan first received this claim, and process it on its merits. If the provider was responsible for filing it, please confirm in writing that I do not owe this amount.',
     questions: [
       {
         id: 'filing_history',
@@ -179,7 +179,7 @@ export const REASON_GUIDES: Record<AppealReason, ReasonGuide> = {
   excluded: {
     statedReason: 'the care is not a covered benefit',
     position:
-      'Please quote the exact exclusion or limit on which you relied, and explain how it applies to this care. If it does not clearly apply, the care should be covered.',
+      'Please quote the exact exclusion or limit on which the denial relied, and explain how it applies to this care. If it does not clearly apply, the care should be covered.',
     questions: [
       {
         id: 'plan_wording',
@@ -193,7 +193,7 @@ export const REASON_GUIDES: Record<AppealReason, ReasonGuide> = {
   coordination_of_benefits: {
     statedReason: 'another plan may have to pay first',
     position:
-      'Please tell me which other coverage your records show, correct them where they are out of date, and process this claim again.',
+      'Please tell me which other coverage the plan’s records show, correct them where they are out of date, and process this claim again.',
     questions: [
       {
         id: 'other_coverage',
@@ -206,7 +206,7 @@ export const REASON_GUIDES: Record<AppealReason, ReasonGuide> = {
   step_therapy: {
     statedReason: 'the drug is not on the formulary, or another must be tried first',
     position:
-      'I request an exception for this drug. Please review the prescription history and any statement from the prescriber, and identify each alternative that you believe must be tried.',
+      'I request an exception for this drug. Please review the prescription history and any statement from the prescriber, and identify each alternative that the plan would require first.',
     questions: [
       { ...TREATMENT_HISTORY, example: 'Two other drugs. One didn’t work, one caused a rash' },
       CLINICIAN_OPINION,
@@ -228,7 +228,7 @@ export const REASON_GUIDES: Record<AppealReason, ReasonGuide> = {
   parity: {
     statedReason: 'a limit on mental health or substance use care applied',
     position:
-      'Please identify the limit or criteria that you applied, and show that you apply them no more strictly than you do to comparable medical care.',
+      'Please identify the limit or criteria that were applied, and show that they are applied no more strictly than for comparable medical care.',
     questions: [
       {
         id: 'limit_applied',
@@ -243,7 +243,7 @@ export const REASON_GUIDES: Record<AppealReason, ReasonGuide> = {
   eligibility: {
     statedReason: 'coverage was not in effect',
     position:
-      'Please check your enrollment and premium records, tell me the dates of coverage that they show, and process this claim again once they are correct.',
+      'Please check the plan’s enrollment and premium records, tell me the dates of coverage that they show, and process this claim again once they are correct.',
     questions: [
       {
         id: 'enrollment_history',

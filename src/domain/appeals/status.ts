@@ -23,6 +23,11 @@ export function getAppealStatus(appeal: AppealDraft, today: CalendarDate): Appea
   return { stage: daysLeft < 0 ? 'late' : 'unsent', dueDate, daysLeft };
 }
 
+/** True until the appeal is marked as sent or has an outcome. */
+export function isUnsent({ sentDate, outcome }: AppealDraft): boolean {
+  return sentDate === null && outcome === null;
+}
+
 /** Formats `daysLeft` as `157 days left`, `Due today` or `3 days late`. */
 export function formatDaysLeft(daysLeft: number): string {
   if (daysLeft === 0) return 'Due today';
@@ -36,7 +41,7 @@ export function getCurrentAppeals(appeals: readonly Appeal[]): Appeal[] {
 }
 
 /**
- * Returns the appeal with the earliest due date. A missed filing deadline ranks last, so that an
+ * Returns the appeal with the earliest due date. A date that has passed ranks last, so that an
  * abandoned appeal never hides one that can still be sent on time.
  */
 export function findNextDeadline(
@@ -49,5 +54,5 @@ export function findNextDeadline(
       return status.dueDate === null ? [] : [{ appeal, status }];
     })
     .sort((first, second) => first.status.daysLeft - second.status.daysLeft);
-  return entries.find((entry) => entry.status.stage !== 'late') ?? entries.at(-1);
+  return entries.find((entry) => entry.status.daysLeft >= 0) ?? entries.at(-1);
 }

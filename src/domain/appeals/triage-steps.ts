@@ -30,7 +30,7 @@ const CRITERIA_CALL = {
 /** The step for each denial reason. The wording is editorial and states no law. */
 export const REASON_STEPS: Record<AppealReason, TriageStep> = {
   medical_necessity: createSupportingStep(
-    'Get the criteria, and the doctor’s help',
+    'Get the plan’s criteria',
     'Appeals like this are won by showing that each of the plan’s criteria is met. The doctor can also ask to speak with the plan’s reviewer.',
     CRITERIA_CALL,
   ),

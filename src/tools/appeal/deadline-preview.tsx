@@ -10,17 +10,20 @@ import { useToday } from '@/hooks/clock';
 
 import { windowDaysSchema, type AppealFormControl, type AppealFormValues } from './form-schema';
 
+type Props = { control: AppealFormControl; hasNotice: boolean };
+
 /** The deadline and the first steps, as the form now stands. */
-export function DeadlinePreview({ control }: { control: AppealFormControl }): ReactElement {
+export function DeadlinePreview({ control, hasNotice }: Props): ReactElement | null {
   const today = useToday();
   const values = useWatch({ control, compute: (current: AppealFormValues) => current });
   const { denialDate } = values;
   if (!denialDate) {
+    if (!hasNotice) return null;
     return (
       <Notice
         icon="alarm"
-        title="When was it denied?"
-        message="Your deadline counts from the date on the notice, not the day of your care. Choose it above."
+        title="We couldn’t find the notice’s date"
+        message="Your deadline counts from it, not from the day of your care. Choose it above."
       />
     );
   }

@@ -18,7 +18,10 @@ type Props = { control: AppealFormControl; setValue: UseFormSetValue<AppealFormV
 /** The facts that decide the deadline and the law. */
 export function DenialFields({ control, setValue }: Props): ReactElement {
   const plans = usePlans();
-  const [planId, patientRelation] = useWatch({ control, name: ['planId', 'patientRelation'] });
+  const [planId, coverageSource, patientRelation] = useWatch({
+    control,
+    name: ['planId', 'coverageSource', 'patientRelation'],
+  });
   const row = { control, variant: 'row' } as const;
 
   function selectPlan(id: string): void {
@@ -50,6 +53,9 @@ export function DenialFields({ control, setValue }: Props): ReactElement {
           {...row}
           name="coverageSource"
           label="Coverage"
+          warning={
+            coverageSource === 'other' ? 'This sets your deadline and your rights' : undefined
+          }
           options={toOptions(COVERAGE_SOURCE_LABELS)}
         />
         <SelectField

@@ -4,8 +4,6 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import type { ToolParams } from '@/components/run/tool-listings';
-import { TextButton } from '@/components/ui/button';
-import { Row } from '@/components/ui/layout';
 import { Caption } from '@/components/ui/text';
 import { attachResult, saveAppeal } from '@/db/appeals';
 import { getAppealPath } from '@/domain/appeals';
@@ -28,6 +26,7 @@ import {
 } from './form-schema';
 import { appealLogic, type AppealInput } from './logic';
 import { NoticeField } from './notice-field';
+import { SkipRunButton } from './skip-run-button';
 import { useAppealSource } from './use-appeal-source';
 
 export function AppealForm({ params }: { params: ToolParams }): ReactElement {
@@ -81,13 +80,11 @@ export function AppealForm({ params }: { params: ToolParams }): ReactElement {
       }}
       openPath={openAppeal}
       footer={
-        <Row justify="center">
-          <TextButton
-            label={isEditing ? 'Save without running' : 'Continue without AI, free'}
-            disabled={saveWithoutRun.isPending}
-            onPress={submitWithoutRun}
-          />
-        </Row>
+        <SkipRunButton
+          isEditing={isEditing}
+          disabled={saveWithoutRun.isPending}
+          onPress={submitWithoutRun}
+        />
       }
     >
       <NoticeField document={document} billId={base.billId} onChange={selectDocument} />
@@ -95,7 +92,7 @@ export function AppealForm({ params }: { params: ToolParams }): ReactElement {
         <Caption>Filled in from your letter. Check before you continue.</Caption>
       )}
       <DenialFields control={form.control} setValue={form.setValue} />
-      <DeadlinePreview control={form.control} />
+      <DeadlinePreview control={form.control} hasNotice={document !== null} />
       <CaseFields control={form.control} />
       <MoreFields control={form.control} />
     </RunForm>

@@ -35,9 +35,7 @@ export function RunStatus({ run, partialArgument }: Props): ReactElement | null 
   return (
     <>
       <RunFailureNotice run={run} />
-      <Text color="secondaryText">
-        The letter below is complete without it, and you can send it.
-      </Text>
+      <Text color="secondaryText">You can still send the letter below.</Text>
       {partialArgument !== '' && (
         <Disclosure label="See the unfinished AI draft">
           <Card>

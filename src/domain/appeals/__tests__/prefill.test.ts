@@ -35,6 +35,16 @@ describe('prefillAppeal', () => {
     expect(prefillFromText(text, [createPlan(2027), createPlan(2026)]).planId).toBe('plan-2026');
   });
 
+  it('selects a plan from another year when the notice names its insurer', () => {
+    const text = 'LAKESIDE\nDate of notice: 12/18/2026';
+    expect(prefillFromText(text, [createPlan(2027)]).planId).toBe('plan-2027');
+  });
+
+  it('takes Medicare Advantage from the notice when the saved plan is an employer’s', () => {
+    const text = 'Date of notice: 01/08/2027\nAppeal to your Medicare Advantage plan.';
+    expect(prefillFromText(text, [createPlan(2027)]).coverageSource).toBe('medicare_advantage');
+  });
+
   it.each([
     ['Evergreen is a Medicare Advantage plan.', 'medicare_advantage'],
     ['Medicare Summary Notice', 'original_medicare'],

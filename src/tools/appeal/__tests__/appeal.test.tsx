@@ -3,6 +3,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { createTherapyDenialText } from '@dev/samples/denial-texts';
 import {
   advanceTime,
+  chooseMenuAction,
   createTestServices,
   pressButton,
   renderApp,
@@ -12,9 +13,11 @@ import {
   type TestServices,
 } from '@dev/testing/render-app';
 import { listAppeals, updateAppeal } from '@/db/appeals';
+import { getBill, insertBill } from '@/db/bills';
 import { insertDocument } from '@/db/documents';
 import { updateProfile } from '@/db/profile';
 import type { Appeal } from '@/domain/appeals';
+import { EMPTY_BILL } from '@/domain/bill';
 import { addCalendarDays, toCalendarDate, toLocalTime } from '@/domain/calendar-date';
 
 const THERAPY_DENIAL_DATE = '2026-10-12';
@@ -59,6 +62,52 @@ async function openAppeal(
   await renderApp(services, `/appeals/${id}`);
   return services;
 }
+
+describe('starting an appeal', () => {
+  it('schedules the reminders as soon as a denial with a date is saved', async () => {
+    const services = await createTestServices();
+    services.reminders.permission = 'granted';
+    await renderApp(services, '/capture?kind=denial');
+    await pressButton(/Type or paste the text/);
+    await typeText('Text of page 1', createTherapyDenialText('2027-01-10'));
+    await pressButton('Save');
+
+    expect(getReminderDates(services)).toEqual(['2027-03-27', '2027-04-07']);
+  });
+
+  it('takes the amount from a bill, and marks the bill as appealing', async () => {
+    const services = await createTestServices();
+    const bill = { ...EMPTY_BILL, provider: 'Northside Imaging', owedCents: 185_000 };
+    const billId = insertBill(services.context, bill);
+    await renderApp(services, `/tools/appeal?billId=${billId}`);
+    await selectDate('Denied on', '2027-01-08');
+    await typeText('What was denied?', 'knee MRI');
+    await pressButton('Continue without AI, free');
+
+    expect(screen.getByText('$1,850.00')).toBeOnTheScreen();
+    expect(getBill(services.database, billId)?.status).toBe('appealing');
+  });
+
+  it('opens the appeal that a bill already has', async () => {
+    const services = await createTestServices(['onboarded', 'appeal']);
+    const billId = insertBill(services.context, { ...EMPTY_BILL, provider: 'Northside Imaging' });
+    const { id } = listAppeals(services.database)[0]!;
+    updateAppeal(services.context, { id, changes: { billId } });
+    const { getPathname } = await renderApp(services, `/tools/appeal?billId=${billId}`);
+
+    expect(getPathname()).toBe(`/appeals/${id}`);
+  });
+
+  it('keeps the letter’s edits when the denial details are changed', async () => {
+    await openAppeal({ letterEdits: { argument: 'My own argument.' } });
+    await chooseMenuAction('More actions', /Edit denial details/);
+    await selectOption('Coverage', 'medicaid');
+    await pressButton('Save without running');
+
+    expect(screen.getByText('Send by February 16, 2027')).toBeOnTheScreen();
+    expect(getLetter().getByText('My own argument.')).toBeOnTheScreen();
+  });
+});
 
 describe('generating an appeal', () => {
   it('acceptance 10: adds the name locally and schedules a reminder 166 days after the denial', async () => {
@@ -212,8 +261,7 @@ describe('follow-through', () => {
 
   it('removes the reminders with the appeal', async () => {
     const services = await openAppeal();
-    await pressButton('More actions');
-    await pressButton(/Delete appeal/);
+    await chooseMenuAction('More actions', /Delete appeal/);
 
     expect(getReminderDates(services)).toEqual([]);
   });
@@ -275,6 +323,7 @@ describe('follow-through', () => {
     await openAppeal({ sentDate: '2026-12-20', sendMethod: 'fax' });
     await pressButton('Add decision');
     await pressRadio('Denied');
+    await pressRadio('External review');
     await selectDate('Date on the decision letter', '2027-01-08');
     await pressButton('Save');
 
