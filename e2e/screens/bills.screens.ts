@@ -14,6 +14,9 @@ test('bills list and detail', async ({ app }) => {
   await app.press('Cancel');
   await app.press(/^Riverside Hospital/);
   await captureScreen(app, 'bills/detail', { isMain: true });
+  await app.press(/^Status/);
+  await captureScreen(app, 'bills/status');
+  await app.press(/^Negotiating.+/);
   await app.press(/^Chest X-ray/);
   await app.press('More');
   await captureScreen(app, 'bills/line-editor');
@@ -28,6 +31,8 @@ test('bills list and detail', async ({ app }) => {
   await app.page.goBack();
   await app.fill('Search bills', 'dentist');
   await captureScreen(app, 'bills/no-match');
+  await app.press('Home');
+  await captureScreen(app, 'bills/home');
 });
 
 test('bill from a document', async ({ app }) => {
@@ -36,7 +41,7 @@ test('bill from a document', async ({ app }) => {
   await app.navigate('/bill-editor?documentId=bill-document');
   await captureScreen(app, 'bills/editor-prefilled', { isMain: true });
   await app.press('Save');
-  await captureScreen(app, 'bills/detail-no-problems');
+  await captureScreen(app, 'bills/detail-without-eob');
   await app.navigate('/bill-editor?documentId=eob-document');
   await captureScreen(app, 'bills/editor-same-visit');
   await app.press('Add to that bill');

@@ -25,7 +25,6 @@ export type BillFilter = {
   status?: BillStatus;
   /** Every word must occur in the provider, the notes or a line, or equal an amount. */
   search?: string;
-  limit: number;
 };
 
 export type BillTotals = {
@@ -58,17 +57,20 @@ function matchWord(db: Database, word: string): SQL | undefined {
   );
 }
 
-/** Returns only ids, which keeps a long list cheap to reread; each visible row reads its bill. */
-export function listBillIds(db: Database, { status, search = '', limit }: BillFilter): string[] {
+export function listBills(
+  db: Database,
+  { status, search = '' }: BillFilter,
+  page: { limit: number; offset: number },
+): Bill[] {
   const words = search.match(/\S+/g) ?? [];
   return db
-    .select({ id: bills.id })
+    .select()
     .from(bills)
     .where(and(status && eq(bills.status, status), ...words.map((word) => matchWord(db, word))))
     .orderBy(...NEWEST_FIRST)
-    .limit(limit)
-    .all()
-    .map(({ id }) => id);
+    .limit(page.limit)
+    .offset(page.offset)
+    .all();
 }
 
 /** Returns the `limit` bills that were added last. */

@@ -5,7 +5,7 @@ import {
   deleteBill,
   getBill,
   getBillTotals,
-  listBillIds,
+  listBills,
   listBillsWithLines,
   listRecentBills,
   saveBill,
@@ -21,13 +21,19 @@ import type { Bill, LineItem } from '@/domain/bill';
 import { checkBill, type BillFinding } from '@/domain/bills';
 import type { CalendarDate } from '@/domain/calendar-date';
 
-import { useDatabaseMutation, useDatabaseQuery, type DatabaseMutation } from './database';
+import {
+  useDatabaseMutation,
+  useDatabasePages,
+  useDatabaseQuery,
+  type DatabaseMutation,
+  type PagedRows,
+} from './database';
 import { usePlan } from './plans';
 
 const MAX_BILL_OPTIONS = 200;
 
-export function useBillIds(filter: BillFilter): string[] {
-  return useDatabaseQuery(['bill-ids', filter], (db) => listBillIds(db, filter));
+export function useBillPages(filter: BillFilter): PagedRows<Bill> {
+  return useDatabasePages(['bills', filter], (db, page) => listBills(db, filter, page));
 }
 
 export function useBillTotals(): BillTotals {

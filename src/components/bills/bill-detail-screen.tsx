@@ -6,6 +6,7 @@ import { CallLog } from '@/components/calls/call-log';
 import { BillDocuments } from '@/components/documents/bill-documents';
 import { openCapture } from '@/components/documents/navigation';
 import { openTool, TOOL_LISTINGS } from '@/components/run/tool-listings';
+import { BillResults } from '@/components/saved/bill-results';
 import { ActionMenu, type MenuAction } from '@/components/ui/action-menu';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
@@ -111,10 +112,9 @@ function BillDetail({ bill }: { bill: Bill }): ReactElement {
       </Section>
       <BillDetails bill={bill} />
       <BillDocuments billId={billId} />
+      <BillResults billId={billId} />
       <CallLog subject={{ billId }} />
-      <Caption align="center">
-        Checked on this phone, from the amounts you entered or confirmed.
-      </Caption>
+      <Caption align="center">Checked on this phone, from amounts you confirmed</Caption>
     </Screen>
   );
 }

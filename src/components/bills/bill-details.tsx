@@ -1,37 +1,47 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { getPlanLabel } from '@/components/plans/plan-labels';
+import { ActionSheet, type MenuAction } from '@/components/ui/action-menu';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
-import { toOptions } from '@/components/ui/options';
 import { Section } from '@/components/ui/section';
-import { Select } from '@/components/ui/select-field';
-import { BILL_STATUS_LABELS, type Bill } from '@/domain/bill';
+import { BILL_STATUS_LABELS, BILL_STATUSES, type Bill, type BillStatus } from '@/domain/bill';
 import { formatDate } from '@/domain/calendar-date';
 import { useUpdateBill } from '@/hooks/bills';
 import { usePlan } from '@/hooks/plans';
 
 import { openBillEditor } from './navigation';
 
-export const STATUS_OPTIONS = toOptions(BILL_STATUS_LABELS);
+const STATUS_HINTS: Record<BillStatus, string> = {
+  new: 'Not looked at yet',
+  analyzed: 'Compared with its EOB',
+  negotiating: 'You asked the provider to lower it',
+  appealing: 'You asked your insurer to reconsider',
+  resolved: 'Paid or dropped, so no longer owed',
+};
 
 export function BillDetails({ bill }: { bill: Bill }): ReactElement {
   const plan = usePlan(bill.planId);
   const updateBill = useUpdateBill();
   const editBill = (): void => openBillEditor({ id: bill.id });
+  const [isChoosingStatus, setIsChoosingStatus] = useState(false);
+  const statusActions = BILL_STATUSES.map((status): MenuAction => ({
+    label: BILL_STATUS_LABELS[status],
+    subtitle: STATUS_HINTS[status],
+    icon: status === bill.status ? 'checkmark-circle' : 'ellipse-outline',
+    onPress: () => updateBill.mutate({ id: bill.id, changes: { status } }),
+  }));
   return (
     <Section title="Details" action={{ label: 'Edit', onPress: editBill }}>
       <ListCard>
-        <Select
-          label="Status"
-          variant="row"
-          options={STATUS_OPTIONS}
-          value={bill.status}
-          onChange={(status) => updateBill.mutate({ id: bill.id, changes: { status } })}
+        <ListRow
+          title="Status"
+          value={BILL_STATUS_LABELS[bill.status]}
+          onPress={() => setIsChoosingStatus(true)}
         />
         {bill.dueDate !== null && <ListRow title="Due date" value={formatDate(bill.dueDate)} />}
-        {bill.denied && <ListRow title="Claim" value="Denied in whole or in part" />}
+        {bill.denied && <ListRow title="Claim" value="Denied" />}
         <ListRow
           title="Plan"
           value={plan ? getPlanLabel(plan) : 'None'}
@@ -39,6 +49,12 @@ export function BillDetails({ bill }: { bill: Bill }): ReactElement {
         />
         {bill.notes !== '' && <ListRow title="Notes" subtitle={bill.notes} />}
       </ListCard>
+      <ActionSheet
+        title="Status"
+        actions={statusActions}
+        isVisible={isChoosingStatus}
+        onClose={() => setIsChoosingStatus(false)}
+      />
     </Section>
   );
 }

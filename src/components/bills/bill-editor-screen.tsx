@@ -17,16 +17,17 @@ import { findPlanForDate } from '@/domain/plan-year';
 import { formatCount } from '@/domain/plural';
 import { useBill, useLineItems, useSaveBill } from '@/hooks/bills';
 import { useToday } from '@/hooks/clock';
-import { useDiscardGuard } from '@/hooks/discard-guard';
+import { DISCARD_CONFIRMATION, useDiscardGuard } from '@/hooks/discard-guard';
 import { useDocument } from '@/hooks/documents';
 import { usePlans } from '@/hooks/plans';
 import { playSuccessHaptic } from '@/libs/haptics';
+import { useServices } from '@/services/context';
 
 import { BillFields } from './bill-fields';
 import { billFormSchema, toBillFormValues, type BillFormOutput } from './bill-form';
 import { LineItemList } from './line-item-list';
 import type { BillEditorParams } from './navigation';
-import { MatchingBillNotice, ReadingNotices } from './reading-notices';
+import { MatchingBillNotice, OmittedLinesNotice, ReadingNotices } from './reading-notices';
 
 type Props = {
   saved: Bill | null;
@@ -51,6 +52,7 @@ function readInitialContent({
 
 function BillEditor(props: Props): ReactElement {
   const { saved, document, returnsToCaller } = props;
+  const { dialogs } = useServices();
   const plans = usePlans();
   const today = useToday();
   const [{ bill, lines, statement }] = useState(() => readInitialContent(props));
@@ -73,6 +75,11 @@ function BillEditor(props: Props): ReactElement {
       resetField('planId', { defaultValue: findPlanId(date) });
   });
   useEffect(() => selectPlanForDate(serviceDate), [serviceDate]);
+
+  async function switchToBill(id: string): Promise<void> {
+    if (!formState.isDirty || (await dialogs.confirm(DISCARD_CONFIRMATION)))
+      router.setParams({ id });
+  }
 
   function submitBill({ hasReadLines: shouldSaveLines, ...draft }: BillFormOutput): void {
     const input = {
@@ -98,7 +105,11 @@ function BillEditor(props: Props): ReactElement {
     >
       {statement && <ReadingNotices statement={statement} />}
       {statement?.serviceDate && !saved && (
-        <MatchingBillNotice statement={statement} serviceDate={statement.serviceDate} />
+        <MatchingBillNotice
+          statement={statement}
+          serviceDate={statement.serviceDate}
+          onSelect={switchToBill}
+        />
       )}
       <BillFields control={control} />
       {canAddLines && (
@@ -120,6 +131,7 @@ function BillEditor(props: Props): ReactElement {
           )}
         </Section>
       )}
+      {statement && <OmittedLinesNotice statement={statement} />}
     </SheetScreen>
   );
 }

@@ -6,13 +6,16 @@ import { ListCard } from '@/components/ui/card';
 import { DateField } from '@/components/ui/date-field';
 import { Disclosure } from '@/components/ui/disclosure';
 import { FieldRow } from '@/components/ui/field';
+import { toOptions } from '@/components/ui/options';
 import { SelectField } from '@/components/ui/select-field';
 import { SwitchField } from '@/components/ui/switch-row';
 import { MoneyField, TextField } from '@/components/ui/text-field';
+import { BILL_STATUS_LABELS } from '@/domain/bill';
 import { parseAmount } from '@/domain/money';
 
-import { STATUS_OPTIONS } from './bill-details';
 import type { BillFormOutput, BillFormValues } from './bill-form';
+
+const STATUS_OPTIONS = toOptions(BILL_STATUS_LABELS);
 
 export function BillFields({
   control,

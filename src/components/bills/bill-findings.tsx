@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { openCapture } from '@/components/documents/navigation';
 import { Disclosure } from '@/components/ui/disclosure';
 import { Notice } from '@/components/ui/notice';
 import type { Bill, LineItem } from '@/domain/bill';
@@ -11,40 +12,42 @@ import { FindingNotice } from './finding-notice';
 
 const VISIBLE_FINDING_COUNT = 2;
 
-/** Says which checks passed, so that missing data is not mistaken for a correct bill. */
-function describePassedChecks({ owedCents, eobOwedCents }: Bill, hasLines: boolean): string {
-  const isComparable = owedCents !== null && eobOwedCents !== null;
-  const missing = eobOwedCents === null ? 'your EOB' : 'the provider’s bill';
-  return [
-    hasLines && 'No duplicates or math errors in the lines.',
-    isComparable
-      ? 'The bill asks no more than your EOB.'
-      : `Add ${missing} to compare the two before you pay.`,
-  ]
-    .filter(Boolean)
-    .join(' ');
+/** Shown without findings. Only a bill that was compared with its EOB is called fine. */
+function CheckStatus({ bill, hasLines }: { bill: Bill; hasLines: boolean }): ReactElement {
+  const lineResult = hasLines ? 'The lines show no duplicates or math errors. ' : '';
+  if (bill.owedCents !== null && bill.eobOwedCents !== null) {
+    return (
+      <Notice
+        tone="success"
+        title="No problems found"
+        message={`${lineResult}The bill asks no more than your EOB.`}
+      />
+    );
+  }
+  const isEobMissing = bill.eobOwedCents === null;
+  return (
+    <Notice
+      tone="blue"
+      title={isEobMissing ? 'Compare with your EOB before you pay' : 'Wait for the provider’s bill'}
+      message={
+        lineResult +
+        (isEobMissing
+          ? 'Your insurer’s explanation of benefits says what you really owe.'
+          : 'An EOB is not a bill. When one arrives, it should ask for no more than this.')
+      }
+      action={{
+        label: isEobMissing ? 'Add your EOB' : 'Add the bill',
+        onPress: () => openCapture({ billId: bill.id, kind: isEobMissing ? 'eob' : 'bill' }),
+      }}
+    />
+  );
 }
 
 type Props = { bill: Bill; lines: LineItem[]; findings: BillFinding[] };
 
 export function BillFindings({ bill, lines, findings }: Props): ReactElement {
   const updateLineItems = useUpdateLineItems();
-  if (findings.length === 0) {
-    const isChecked = lines.length > 0 || (bill.owedCents !== null && bill.eobOwedCents !== null);
-    return isChecked ? (
-      <Notice
-        tone="success"
-        title="No problems found"
-        message={describePassedChecks(bill, lines.length > 0)}
-      />
-    ) : (
-      <Notice
-        tone="neutral"
-        title="Nothing to check yet"
-        message="Add the line items or your EOB, and Evenbill looks for duplicates and math errors."
-      />
-    );
-  }
+  if (findings.length === 0) return <CheckStatus bill={bill} hasLines={lines.length > 0} />;
 
   function dismissDuplicate({ lineIndexes }: BillFinding): void {
     const ids = lineIndexes.map((index) => lines[index]!.id);
@@ -60,7 +63,7 @@ export function BillFindings({ bill, lines, findings }: Props): ReactElement {
       finding={finding}
       action={
         finding.kind === 'duplicate'
-          ? { label: 'Not a duplicate', onPress: () => dismissDuplicate(finding) }
+          ? { label: 'Mark as not a duplicate', onPress: () => dismissDuplicate(finding) }
           : undefined
       }
     />

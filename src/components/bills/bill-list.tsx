@@ -12,23 +12,22 @@ import { Column } from '@/components/ui/layout';
 import { toOptions } from '@/components/ui/options';
 import { SummaryCard } from '@/components/ui/summary-card';
 import type { BillTotals } from '@/db/bills';
-import { BILL_STATUS_LABELS, type BillStatus } from '@/domain/bill';
+import { BILL_STATUS_LABELS, type Bill, type BillStatus } from '@/domain/bill';
 import { formatMoney } from '@/domain/money';
 import { formatCount } from '@/domain/plural';
-import { useBill, useBillIds, useBillTotals } from '@/hooks/bills';
+import { useBillPages, useBillTotals } from '@/hooks/bills';
 import { spacing } from '@/libs/theme';
 
 import { BillRow } from './bill-row';
 import { openBillEditor } from './navigation';
 
-const PAGE_SIZE = 50;
 const STATUS_OPTIONS = toOptions({ all: 'All', ...BILL_STATUS_LABELS });
 
 function OwedSummary({ totals }: { totals: BillTotals }): ReactElement {
   const { openCount, owedCents, aboveEobCents } = totals;
   const caption = [
     openCount === 0 ? 'Every bill is resolved' : formatCount(openCount, 'open bill'),
-    aboveEobCents > 0 && `${formatMoney(aboveEobCents)} more than your EOBs say`,
+    aboveEobCents > 0 && `${formatMoney(aboveEobCents)} over your EOBs`,
   ];
   return (
     <SummaryCard
@@ -39,16 +38,13 @@ function OwedSummary({ totals }: { totals: BillTotals }): ReactElement {
   );
 }
 
-function BillItem({ id }: { id: string }): ReactElement | null {
-  const bill = useBill(id);
+function BillItem({ bill }: { bill: Bill }): ReactElement {
   return (
-    bill && (
-      <View style={styles.item}>
-        <ListCard>
-          <BillRow bill={bill} hasStatus />
-        </ListCard>
-      </View>
-    )
+    <View style={styles.item}>
+      <ListCard>
+        <BillRow bill={bill} hasStatus />
+      </ListCard>
+    </View>
   );
 }
 
@@ -73,8 +69,10 @@ export function BillList({
   header: ReactElement;
 }): ReactElement {
   const [status, setStatus] = useState<BillStatus | 'all'>('all');
-  const [limit, setLimit] = useState(PAGE_SIZE);
-  const ids = useBillIds({ search, limit, status: status === 'all' ? undefined : status });
+  const { rows, loadNextPage } = useBillPages({
+    search,
+    status: status === 'all' ? undefined : status,
+  });
   const totals = useBillTotals();
   const hasBills = totals.billCount > 0;
 
@@ -99,10 +97,10 @@ export function BillList({
   return (
     <FlashList
       testID="bill-list"
-      data={ids}
-      keyExtractor={(id) => id}
-      renderItem={({ item }) => <BillItem id={item} />}
-      onEndReached={() => ids.length === limit && setLimit(limit + PAGE_SIZE)}
+      data={rows}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <BillItem bill={item} />}
+      onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       contentInsetAdjustmentBehavior="automatic"
       keyboardDismissMode="on-drag"

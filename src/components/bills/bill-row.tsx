@@ -29,9 +29,8 @@ export function BillRow({ bill, hasStatus }: { bill: Bill; hasStatus?: boolean }
     <ListRow
       title={getBillTitle(bill)}
       subtitle={[date, problem ?? describeDueDate(bill, today)].filter(Boolean).join(' · ')}
-      badge={
-        hasStatus &&
-        bill.status !== 'new' && (
+      amountBadge={
+        hasStatus && (
           <Badge label={BILL_STATUS_LABELS[bill.status]} tone={STATUS_TONES[bill.status]} />
         )
       }

@@ -33,9 +33,8 @@ function describeBalanceBill(line: LineItemDraft, amountCents: number): LineFind
     kind: 'balance_bill',
     severity: 'warning',
     title: `${formatMoney(amountCents)} is above your plan’s price`,
-    explanation: `${getLineName(line)} costs more than your plan allows, and the difference was passed on to you. This is called a balance bill.`,
-    nextStep:
-      'Ask your insurer whether you owe it. In-network providers can’t charge it, and federal law bans it for most emergency care.',
+    explanation: `${getLineName(line)}: the part your plan didn’t allow was passed on to you.`,
+    nextStep: 'Ask your insurer if you owe it: in network or in an emergency, you usually don’t.',
     amountCents,
     savingsCents: amountCents,
   };

@@ -13,7 +13,7 @@ type Totals = Pick<
 
 const UNREADABLE_AMOUNT: ParseWarning = {
   kind: 'unreadable_amount',
-  message: 'An amount looked misread, so it was left blank. Enter it from your document.',
+  message: 'An amount that looked misread was left blank.',
 };
 
 /** Blanks a cell whose leading digit, read as a dollar sign, would make its row add up. */
