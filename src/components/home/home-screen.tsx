@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { NextDeadlineRow } from '@/components/appeals/next-deadline-row';
+import { RecentBills } from '@/components/bills/recent-bills';
 import { Chip } from '@/components/ui/chips';
 import { TabScreen } from '@/components/ui/tab-screen';
 
@@ -19,6 +20,7 @@ export function HomeScreen(): ReactElement {
       <NextDeadlineRow />
       <ToolGrid />
       <PremiumBanner />
+      <RecentBills />
     </TabScreen>
   );
 }

@@ -21,6 +21,8 @@ type ListRowProps = {
   leading?: ReactNode;
   /** Bold text at the right. */
   amount?: string;
+  /** Shown under the amount. */
+  amountBadge?: ReactNode;
   /** Secondary text at the right. */
   value?: string;
   /** Replaces the chevron of a pressable row. */
@@ -38,6 +40,7 @@ export function ListRow({
   tone,
   leading,
   amount,
+  amountBadge,
   value,
   trailing,
   onPress,
@@ -58,7 +61,12 @@ export function ListRow({
             </Row>
           )}
         </Column>
-        {amount !== undefined && <Text variant="amount">{amount}</Text>}
+        {amount !== undefined && (
+          <Column gap="xs" align="flex-end">
+            <Text variant="amount">{amount}</Text>
+            {Boolean(amountBadge) && <Row>{amountBadge}</Row>}
+          </Column>
+        )}
         {value !== undefined && <Text color="secondaryText">{value}</Text>}
       </Row>
       {trailing}
