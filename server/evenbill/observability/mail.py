@@ -1,7 +1,6 @@
 """Error mail to the operator. It carries only an exception's type and stack frames."""
 
 import logging
-import time
 from concurrent.futures import ThreadPoolExecutor
 
 from django.conf import settings
@@ -32,11 +31,14 @@ class OperatorMailHandler(logging.Handler):
 
         description = describe_exception(exception)
         body = "\n".join([description["type"], "", *description["frames"]])
-        now = time.monotonic()
         last_sent_time = self._last_sent_times.get(body)
-        if last_sent_time is None or now - last_sent_time >= REPEAT_INTERVAL_SECONDS:
-            self._last_sent_times[body] = now
+        if last_sent_time is None or record.created - last_sent_time >= REPEAT_INTERVAL_SECONDS:
+            self._last_sent_times[body] = record.created
             self._executor.submit(send_operator_mail, f"[Evenbill] {description['type']}", body)
+
+    def close(self) -> None:
+        self._executor.shutdown()
+        super().close()
 
 
 def send_operator_mail(subject: str, body: str) -> None:

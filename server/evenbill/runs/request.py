@@ -28,15 +28,9 @@ def parse_run_request(body: Any) -> RunRequest:
 
 
 def count_characters(json_value: Any) -> int:
-    """Return the total length of the string values in `json_value`, however deeply nested."""
-    character_count = 0
-    pending_values = [json_value]
-    while pending_values:
-        value = pending_values.pop()
-        if isinstance(value, str):
-            character_count += len(value)
-        elif isinstance(value, dict):
-            pending_values.extend(value.values())
-        elif isinstance(value, list):
-            pending_values.extend(value)
-    return character_count
+    """Return the total length of the string values in `json_value`."""
+    if isinstance(json_value, dict):
+        return sum(map(count_characters, json_value.values()))
+    if isinstance(json_value, list):
+        return sum(map(count_characters, json_value))
+    return len(json_value) if isinstance(json_value, str) else 0

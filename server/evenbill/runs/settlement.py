@@ -9,6 +9,7 @@ from typing import Any, TypeVar
 
 from django import db
 
+from evenbill.api.database import acquire_live_connection
 from evenbill.entitlements.models import Reservation, ReservationState
 from evenbill.entitlements.reservations import complete_run, settle_reservation
 
@@ -52,6 +53,7 @@ async def run_query(query: Callable[[], T]) -> T:
 
     def run_and_release_connection() -> T:
         try:
+            acquire_live_connection()
             return query()
         finally:
             db.connection.close()

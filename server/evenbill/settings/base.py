@@ -10,12 +10,17 @@ env = environ.Env()
 def build_database_settings(database_url: str) -> dict[str, Any]:
     """Return a `DATABASES` entry with a connection pool for the PostgreSQL `database_url`."""
     database: dict[str, Any] = env.db_url_config(database_url)
-    database["CONN_HEALTH_CHECKS"] = True
     database["OPTIONS"] = {
         "connect_timeout": 5,
         "server_side_binding": True,
         **database.get("OPTIONS", {}),
-        "pool": {"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", 4), "timeout": 5},
+        "pool": {
+            "min_size": 1,
+            "max_size": env.int("DATABASE_POOL_SIZE", 4),
+            "timeout": env.float("DATABASE_TIMEOUT_SECONDS", 5),
+            # Ends the reconnection backoff early, so that the next request tries at once.
+            "reconnect_timeout": 5,
+        },
     }
     return database
 

@@ -29,10 +29,10 @@ class TextListField(serializers.ListField):
 
 
 class ProcedureField(serializers.CharField):
-    """A procedure in the user's words, 3 to 300 characters."""
+    """A procedure in the user's words. The app allows 300 characters, before placeholders."""
 
     def __init__(self, **kwargs: Any) -> None:
-        super().__init__(min_length=3, max_length=300, **kwargs)
+        super().__init__(min_length=3, max_length=1_000, **kwargs)
 
 
 class PriceRangeSerializer(serializers.Serializer[Any]):
