@@ -7,6 +7,9 @@ export const DOCUMENT_KIND_LABELS: Record<DocumentKind, string> = {
   sbc: 'Summary of benefits',
 };
 
+/** Holds every page image, inside the app's document directory. */
+export const IMAGE_DIRECTORY = 'pages';
+
 export type DocumentDraft = {
   kind: DocumentKind;
   title: string;

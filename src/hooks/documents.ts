@@ -8,7 +8,12 @@ import {
   updateDocument,
   type DocumentFilter,
 } from '@/db/documents';
-import type { DocumentDraft, DocumentListing, SavedDocument } from '@/domain/document';
+import {
+  IMAGE_DIRECTORY,
+  type DocumentDraft,
+  type DocumentListing,
+  type SavedDocument,
+} from '@/domain/document';
 import { useServices } from '@/services/context';
 
 import {
@@ -40,7 +45,7 @@ export function useCreateDocument(): DatabaseMutation<NewDocument, SavedDocument
     const imagePaths: string[] = [];
     try {
       for (const uri of imageUris) {
-        const path = `pages/${createId()}.jpg`;
+        const path = `${IMAGE_DIRECTORY}/${createId()}.jpg`;
         imagePaths.push(path);
         await files.copyFile(uri, path);
       }

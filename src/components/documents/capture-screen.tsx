@@ -3,11 +3,11 @@ import { useMemo, useState, type ReactElement } from 'react';
 
 import { ActionSheet } from '@/components/ui/action-menu';
 import { Button } from '@/components/ui/button';
+import { ChipGroup } from '@/components/ui/chips';
 import { Field } from '@/components/ui/field';
 import { Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
-import { SegmentedControl } from '@/components/ui/segmented-control';
 import { joinPageTexts } from '@/domain/capture';
 import { DOCUMENT_KINDS, type DocumentKind } from '@/domain/document';
 import { suggestDocumentKind } from '@/domain/documents';
@@ -70,7 +70,7 @@ export function CaptureScreen(): ReactElement {
   }
 
   const footer = selectedPage && (
-    <Row gap="sm">
+    <Row gap="sm" align="stretch">
       <Button
         fill
         variant="secondary"
@@ -103,7 +103,8 @@ export function CaptureScreen(): ReactElement {
             hint={getKindHint(kind, suggestedKind)}
             error={isKindMissing && !kind ? 'Choose the kind of document' : undefined}
           >
-            <SegmentedControl
+            <ChipGroup
+              wrap
               label="Save as"
               options={KIND_OPTIONS}
               value={kind ?? null}

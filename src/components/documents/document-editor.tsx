@@ -36,7 +36,13 @@ function DocumentForm({ document }: { document: SavedDocument }): ReactElement {
   return (
     <SheetScreen title="Edit document" isSaving={updateDocument.isPending} onSave={saveDocument}>
       <TextField control={control} name="title" label="Name" autoCapitalize="words" />
-      <ChoiceField control={control} name="kind" label="Kind" options={KIND_OPTIONS} />
+      <ChoiceField
+        control={control}
+        name="kind"
+        label="Kind"
+        variant="chips"
+        options={KIND_OPTIONS}
+      />
       <TextField {...PAGE_TEXT_INPUT_PROPS} control={control} name="ocrText" label="Text" />
     </SheetScreen>
   );

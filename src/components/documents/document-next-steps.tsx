@@ -26,7 +26,7 @@ export function DocumentNextSteps({ document }: { document: SavedDocument }): Re
       {kind === 'eob' && (
         <ListRow
           title="Analyze this EOB"
-          subtitle="What each line means, and what to question"
+          subtitle="See what each line means"
           icon={TOOL_LISTINGS.eob.icon}
           tone={TOOL_LISTINGS.eob.tone}
           onPress={() => openTool('eob', { documentId: id, ...(billId && { billId }) })}

@@ -73,7 +73,7 @@ export function ProfileScreen(): ReactElement {
         tone="primary"
         icon="lock-closed"
         title="These are never sent"
-        message="Evenbill removes them from everything that goes to the AI service, and adds them to your letters on this phone. All are optional."
+        message="They’re removed from text that goes to the AI service, and added to your letters on this phone."
       />
       <TextField
         {...NAME_INPUT_PROPS}

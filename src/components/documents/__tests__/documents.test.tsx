@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { toast } from 'sonner-native';
 
 import { listAppeals } from '@/db/appeals';
@@ -147,6 +148,25 @@ describe('checking the text', () => {
     await chooseMenuAction('Page actions', /Retake page/);
     expect(services.dialogs.confirmations).toMatchObject([{ title: 'Retake page 1?' }]);
     expect(screen.queryByRole('button', { name: 'Take photo' })).toBeNull();
+  });
+});
+
+describe('leaving', () => {
+  it('keeps the pages when the user declines to discard them', async () => {
+    services.dialogs.answer = false;
+    await renderApp(services, '/capture');
+    await choosePhotos('Amount due $80.00');
+    await act(async () => router.back());
+    await advanceTime();
+    expect(screen.getByDisplayValue('Amount due $80.00')).toBeOnTheScreen();
+  });
+
+  it('deletes the discarded photos from the cache', async () => {
+    await renderApp(services, '/capture');
+    await choosePhotos('Amount due $80.00');
+    await act(async () => router.back());
+    await advanceTime();
+    expect(services.files.deletedTemporaryUris).toEqual([services.pickers.photos[0]?.uri]);
   });
 });
 
