@@ -25,7 +25,7 @@ footer { margin-top: 10pt; padding-top: 5pt; border-top: 0.5pt solid ${separator
 .brand { color: ${primary}; font-weight: bold; white-space: nowrap; }
 .text { white-space: pre-wrap; }
 .note { color: ${secondaryText}; font-size: 8.5pt; }
-.summary { margin-bottom: 8pt; padding: 8pt 12pt; border: 1pt solid ${text}; border-radius: 8pt; }
+.summary { white-space: pre-line; margin-bottom: 8pt; padding: 8pt 12pt; border: 1pt solid ${text}; border-radius: 8pt; }
 .figure { font-size: 20pt; font-weight: bold; line-height: 1.2; }
 .notice { margin-bottom: 5pt; padding-left: 8pt; border-left: 2pt solid ${text}; }
 .columns { display: flex; gap: 18pt; font-size: 9pt; }
