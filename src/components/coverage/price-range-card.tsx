@@ -12,9 +12,9 @@ import { AI_ESTIMATE_LABEL } from '@/domain/tool';
 import { RangeBar } from './range-bar';
 
 const POINTS = [
-  { key: 'lowCents', label: 'Low', align: 'left' },
-  { key: 'typicalCents', label: 'Typical', align: 'center' },
-  { key: 'highCents', label: 'High', align: 'right' },
+  { key: 'lowCents', label: 'Low' },
+  { key: 'typicalCents', label: 'Typical' },
+  { key: 'highCents', label: 'High' },
 ] as const;
 /** Leaves track beyond the highest price, so that it does not read as a limit. */
 const SCALE_MARGIN = 1.1;
@@ -36,23 +36,27 @@ export function PriceRangeCard({ range, shareRange, quoteCents }: Props): ReactE
         <Caption>{AI_ESTIMATE_LABEL}</Caption>
       </Row>
       <RangeBar range={range} scaleCents={scaleCents} quoteCents={quoteCents} />
-      <Row wrap gap="sm" align="flex-start">
-        {POINTS.map(({ key, label, align }) => (
-          <Column key={key} accessible gap="xxs" style={styles.point}>
-            <Caption align={align}>{label}</Caption>
-            <Text variant="amount" align={align}>
-              {formatMoneyRounded(range[key])}
+      <Column gap="sm">
+        {POINTS.map(({ key, label }) => (
+          <Row key={key} accessible wrap align="baseline" style={styles.point}>
+            <Text variant="rowTitle" style={styles.label}>
+              {label}
             </Text>
             {shareRange && (
-              <Caption color="primary" align={align}>
-                You pay {formatMoneyRounded(shareRange[key])}
-              </Caption>
+              <Caption color="primary">You pay {formatMoneyRounded(shareRange[key])}</Caption>
             )}
-          </Column>
+            <Text variant="amount" align="right" style={styles.price}>
+              {formatMoneyRounded(range[key])}
+            </Text>
+          </Row>
         ))}
-      </Row>
+      </Column>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ point: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  point: { rowGap: 0 },
+  label: { flexGrow: 1 },
+  price: { minWidth: '24%' },
+});

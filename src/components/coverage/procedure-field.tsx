@@ -9,7 +9,7 @@ import { Field, type BindingProps } from '@/components/ui/field';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
-import { toOptions } from '@/components/ui/options';
+import { toOptions, type Option } from '@/components/ui/options';
 import { SelectField } from '@/components/ui/select-field';
 import { TextInput } from '@/components/ui/text-input';
 import { matchService, searchServices, type CatalogService } from '@/domain/catalog';
@@ -22,13 +22,12 @@ export const categorySchema = z
   .transform((category) => category || null);
 
 const LABEL = 'What care do you need?';
-const CATEGORY_OPTIONS = toOptions(BENEFIT_CATEGORY_LABELS);
 const COMMON_SERVICE_NAMES = [
   'Knee MRI',
   'Specialist visit',
+  'Flu shot',
   'Screening colonoscopy',
   'Physical therapy',
-  'Routine blood work',
 ];
 /** As many as fit above the keyboard. */
 const SUGGESTION_LIMIT = 4;
@@ -36,6 +35,13 @@ const SUGGESTION_LIMIT = 4;
 function describeService({ category, isPreventive }: CatalogService): string {
   if (isPreventive) return 'Preventive care';
   return category === 'other' ? 'Other care' : BENEFIT_CATEGORY_LABELS[category];
+}
+
+/** The first option follows the text: the category of `match`, when it has one. */
+function listCategoryOptions(match: CatalogService | undefined): Option[] {
+  const label = match ? describeService(match) : 'Not sure';
+  const others = toOptions(BENEFIT_CATEGORY_LABELS).filter((option) => option.label !== label);
+  return [{ value: '', label }, ...others];
 }
 
 /** Free text with suggestions from the catalog, and the kind of care for text outside it. */
@@ -104,13 +110,10 @@ export function ProcedureField<Values extends FieldValues, Output>({
             name={categoryName}
             label="Kind of care"
             variant="row"
-            options={[
-              { value: '', label: match ? `Same as ${match.name}` : 'Not sure' },
-              ...CATEGORY_OPTIONS,
-            ]}
+            options={listCategoryOptions(match)}
             hint={
               match
-                ? undefined
+                ? `Read as “${match.name}”`
                 : 'Your own words work too. The kind of care decides which copay applies.'
             }
           />

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import type { Action } from '@/components/ui/button';
 import { Disclosure } from '@/components/ui/disclosure';
 import type { IconName } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
@@ -16,12 +17,26 @@ const APPEARANCE: Record<WarningSeverity, { tone: Tone; icon?: IconName }> = {
 };
 const VISIBLE_WARNING_COUNT = 2;
 
-function renderWarning({ id, severity, title, body }: CoverageWarning): ReactElement {
-  return <Notice key={id} {...APPEARANCE[severity]} title={title} message={body} />;
-}
+type Props = {
+  warnings: readonly CoverageWarning[];
+  /** The next step to offer with a warning. */
+  actions?: Partial<Record<CoverageWarning['id'], Action>>;
+};
 
 /** Shows the first of the sorted `warnings` and every critical one; the rest open on a tap. */
-export function WarningList({ warnings }: { warnings: readonly CoverageWarning[] }): ReactElement {
+export function WarningList({ warnings, actions }: Props): ReactElement {
+  function renderWarning({ id, severity, title, body }: CoverageWarning): ReactElement {
+    return (
+      <Notice
+        key={id}
+        {...APPEARANCE[severity]}
+        title={title}
+        message={body}
+        action={actions?.[id]}
+      />
+    );
+  }
+
   const urgentCount = warnings.filter(
     ({ severity }) => severity === 'safety' || severity === 'critical',
   ).length;

@@ -56,7 +56,7 @@ function listInsurerItems(scenario: Scenario): ConditionalItem[] {
       isRelevant: true,
       contact: 'insurer',
       question: 'How much deductible have you met?',
-      script: 'How much of my deductible have I met as of today?',
+      script: `How much of my ${network === 'out' ? 'in-network ' : ''}deductible have I met as of today?`,
     },
     {
       id: 'allowed_amount',

@@ -5,6 +5,8 @@ import type { CoverageEstimate, Price } from './estimate';
 /** The answer, as the summary card and the PDF state it. */
 export type CoverageHeadline = { label: string; figure: string; caption: string };
 
+const CALCULATED_LABEL = 'Calculated from your plan';
+
 /** Cents would suggest a precision that an AI price does not have. */
 export function formatShare(cents: number, price: Price): string {
   return price.origin === 'ai_estimate' ? formatMoneyRounded(cents) : formatMoney(cents);
@@ -24,13 +26,12 @@ function describePrice({ cents, origin }: Price): string {
 }
 
 export function getHeadline({ rule, pricing, isLowerBound }: CoverageEstimate): CoverageHeadline {
-  if (!pricing)
-    return { label: 'Calculated from your plan', figure: rule.sentence, caption: rule.detail };
+  if (!pricing) return { label: CALCULATED_LABEL, figure: rule.sentence, caption: rule.detail };
   const { price, share } = pricing;
-  const origin = price.origin === 'ai_estimate' ? AI_ESTIMATE_LABEL : 'calculated from your plan';
+  const origin = price.origin === 'ai_estimate' ? AI_ESTIMATE_LABEL : CALCULATED_LABEL;
   return {
     label: isLowerBound ? 'You would pay at least' : 'You would pay about',
     figure: formatShare(share.youOweCents, price),
-    caption: `of ${describePrice(price)} · ${origin}`,
+    caption: `of ${describePrice(price)}\n${origin}`,
   };
 }

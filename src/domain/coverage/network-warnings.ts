@@ -72,7 +72,7 @@ function checkOutOfNetwork(scenario: Scenario): CoverageWarning | null {
   return {
     id: 'balance_bill',
     severity: 'caution',
-    title: 'The provider can bill you the difference',
+    title: 'You could be billed the difference',
     body: 'Your plan may allow less than this price. You would owe the rest, and no maximum limits it. Ask your insurer for the allowed amount.',
   };
 }
@@ -100,8 +100,8 @@ function checkSurpriseBilling(scenario: Scenario): CoverageWarning | null {
   return {
     id: 'surprise_billing',
     severity: 'protection',
-    title: 'You’re protected from surprise bills',
-    body: 'At an in-network hospital or surgery center, out-of-network doctors can charge only your in-network share, unless you sign that right away. Anesthesia, radiology and lab work can’t be signed away.',
+    title: 'The law limits surprise bills',
+    body: 'At an in-network hospital or surgery center, out-of-network doctors can charge only your in-network share. You don’t have to sign a form that gives this up.',
   };
 }
 

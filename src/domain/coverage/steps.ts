@@ -29,17 +29,18 @@ export function listShareSteps(scenario: Scenario, share: CostShare): ShareStep[
   const exclusion = getExclusion(scenario);
   const { network } = getServiceTerms(scenario);
   const isSeparateDeductible = network === 'out' && scenario.plan.outOfNetwork !== null;
-  const deductibleName = isSeparateDeductible ? 'out-of-network deductible' : 'deductible';
   const isDeductibleFinished = share.deductibleRemainingAfterCents === 0;
+  const ownDeductibleLabel = isDeductibleFinished
+    ? 'Rest of your deductible'
+    : 'Toward your deductible';
+  const deductibleLabel = isSeparateDeductible ? 'Out-of-network deductible' : ownDeductibleLabel;
   const afterDeductibleCents = share.coinsuranceCents + share.planPaysCents;
   const coinsuranceBase = `${share.coinsurancePct}% of ${share.deductibleCents > 0 ? 'the remaining ' : ''}${formatMoney(afterDeductibleCents)}`;
 
   const userSteps: ShareStep[] = [
     {
       kind: 'deductible',
-      label: isDeductibleFinished
-        ? `Rest of your ${deductibleName}`
-        : `Toward your ${deductibleName}`,
+      label: deductibleLabel,
       detail: isDeductibleFinished
         ? `This finishes it for ${formatPlanYear(scenario.plan)}`
         : `${formatMoney(share.deductibleRemainingAfterCents)} left after this`,

@@ -6,8 +6,10 @@ import {
   formatShare,
   getCoverageWarnings,
   hasNetwork,
+  isLowerBound,
   selectPrice,
   type CoverageEstimate,
+  type CoverageQuery,
   type CoverageWarning,
   type Network,
   type PlanYearChoice,
@@ -35,6 +37,8 @@ export type CoverageAnalysis = {
   networks: Network[];
   /** The share at the selected price in each plan year and network. */
   comparison: ComparisonRow[];
+  /** Explains the `+` after a lower bound; null when `comparison` has none. */
+  comparisonNote: string | null;
 };
 
 const PLAN_YEAR_LABELS: Record<PlanYearChoice, string> = {
@@ -42,21 +46,27 @@ const PLAN_YEAR_LABELS: Record<PlanYearChoice, string> = {
   next: 'Next plan year',
 };
 
-function describeEstimate({ pricing, rule, isLowerBound }: CoverageEstimate): string {
+function describeEstimate(estimate: CoverageEstimate): string {
+  const { pricing, rule } = estimate;
   if (!pricing) return rule.sentence;
-  return `${formatShare(pricing.share.youOweCents, pricing.price)}${isLowerBound ? '+' : ''}`;
+  return `${formatShare(pricing.share.youOweCents, pricing.price)}${estimate.isLowerBound ? '+' : ''}`;
+}
+
+function getCurrentQuery({ input, state }: CoverageRun): CoverageQuery {
+  return { ...input, plan: state.updatedPlan ?? input.plan };
 }
 
 /** Everything that the screen and the PDF show, recalculated from the stored input and state. */
-export function analyzeCoverage({ input, state, output }: CoverageRun): CoverageAnalysis {
-  const { answers, controls } = state;
-  const marketRange = output?.priceRange ?? null;
-  const scenario = createScenario(input, answers, controls);
+export function analyzeCoverage(run: CoverageRun): CoverageAnalysis {
+  const query = getCurrentQuery(run);
+  const { answers, controls } = run.state;
+  const marketRange = run.output?.priceRange ?? null;
+  const scenario = createScenario(query, answers, controls);
   const price = selectPrice(scenario, controls, marketRange);
   const networks: Network[] = hasNetwork(scenario.plan) ? ['in', 'out'] : ['in'];
 
   const comparison = (['current', 'next'] as const).map((planYear) => {
-    const yearScenario = createScenario(input, answers, { planYear });
+    const yearScenario = createScenario(query, answers, { planYear });
     return {
       planYear,
       label: PLAN_YEAR_LABELS[planYear],
@@ -67,6 +77,8 @@ export function analyzeCoverage({ input, state, output }: CoverageRun): Coverage
       })),
     };
   });
+  const hasLowerBound =
+    price !== null && isLowerBound({ ...scenario, network: 'out' }) && networks.includes('out');
   return {
     scenario,
     estimate: estimateCoverage(scenario, price, marketRange),
@@ -74,11 +86,15 @@ export function analyzeCoverage({ input, state, output }: CoverageRun): Coverage
     warnings: getCoverageWarnings(scenario, price?.cents ?? null),
     networks,
     comparison,
+    comparisonNote: hasLowerBound
+      ? '+ means at least. Out of network, the bill often runs higher.'
+      : null,
   };
 }
 
 /** Returns why the model's text may disagree with the figures shown, or null when it agrees. */
-export function checkExplanation({ input, state, text }: CoverageRun): string | null {
+export function checkExplanation(run: CoverageRun): string | null {
+  const { input, state, text } = run;
   if (text === '') return null;
   const sent = describeFacts(input);
   const { deductibleCents, deductibleMetCents, oopMaxCents, oopMetCents } = sent.plan;
@@ -90,7 +106,8 @@ export function checkExplanation({ input, state, text }: CoverageRun): string | 
   if (unsupportedCents.length > 0) {
     return `The AI wrote ${unsupportedCents.map(formatMoneyShort).join(', ')}, which we didn’t calculate. Go by the figures above.`;
   }
-  const current = describeFacts(input, state.answers, state.controls);
+  const current = describeFacts(getCurrentQuery(run), state.answers, state.controls);
+  // The first line is the price and the last is the share.
   const isUnchanged =
     current.rule === sent.rule &&
     current.calculation[0] === sent.calculation[0] &&

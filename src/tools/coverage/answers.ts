@@ -41,7 +41,7 @@ export function toAnswerValues(answers: CallAnswers): AnswerValues {
 }
 
 /** Stores `answers`, ticks what they settle, and releases the controls that would hide them. */
-export function recordAnswers(state: CoverageState, answers: CallAnswers): CoverageState {
+export function recordAnswers(state: CoverageState, answers: CallAnswers): Partial<CoverageState> {
   const { controls, checkedItemIds } = state;
   const previouslyAnswered = getAnsweredItemIds(state.answers);
   const manuallyChecked = checkedItemIds.filter((id) => !previouslyAnswered.includes(id));

@@ -6,7 +6,7 @@ import { Section } from '@/components/ui/section';
 import { getChecklist, type CallAnswers, type Contact, type Scenario } from '@/domain/coverage';
 
 import { listAnswerRows } from './answers';
-import { CallSheet } from './call-sheet';
+import { CALL_TITLES, CallSheet } from './call-sheet';
 
 type Props = {
   scenario: Scenario;
@@ -49,24 +49,21 @@ export function BookingSection({
         <ListCard>
           <ListRow
             icon="call"
-            title="Call your insurer"
-            subtitle="What to say, and a place for their answers"
+            title={CALL_TITLES.insurer}
+            subtitle="Read the script, note the answers"
             onPress={() => setContact('insurer')}
           />
           <ListRow
             icon="call"
             tone="blue"
-            title="Call the provider"
+            title={CALL_TITLES.provider}
             subtitle="Their price updates your estimate"
             onPress={() => setContact('provider')}
           />
         </ListCard>
       </Section>
       {answerRows.length > 0 && (
-        <Section
-          title="What they said"
-          action={{ label: 'Edit', onPress: () => setContact('insurer') }}
-        >
+        <Section title="What they said">
           <ListCard>
             {answerRows.map(({ label, value }) => (
               <ListRow key={label} title={label} value={value} />
@@ -77,7 +74,7 @@ export function BookingSection({
       {contact && (
         <CallSheet
           scenario={scenario}
-          initialContact={contact}
+          contact={contact}
           onSave={onAnswersChange}
           onClose={() => setContact(null)}
         />

@@ -1,15 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement } from 'react';
-import { useForm, useWatch, type Control, type FieldErrors } from 'react-hook-form';
+import type { ReactElement } from 'react';
+import { useForm, useWatch, type Control } from 'react-hook-form';
 
-import { BottomSheet } from '@/components/ui/bottom-sheet';
-import { Button } from '@/components/ui/button';
+import { EditSheet } from '@/components/forms/edit-sheet';
 import { Card } from '@/components/ui/card';
 import { ChoiceField } from '@/components/ui/choice-field';
 import { FieldRow } from '@/components/ui/field';
 import { Column } from '@/components/ui/layout';
 import { toOptions } from '@/components/ui/options';
-import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Caption, Text } from '@/components/ui/text';
 import { MoneyField, TextField } from '@/components/ui/text-field';
 import {
@@ -21,14 +19,14 @@ import {
   type Scenario,
 } from '@/domain/coverage';
 import { useToday } from '@/hooks/clock';
-import { DISCARD_CONFIRMATION } from '@/hooks/discard-guard';
-import { showFailure } from '@/libs/toast';
-import { useServices } from '@/services/context';
 
 import { answersSchema, toAnswerValues, type AnswerValues, type ParsedAnswers } from './answers';
 
-const CONTACT_OPTIONS = toOptions<Contact>({ insurer: 'Your insurer', provider: 'The provider' });
-const CONTACT_HINTS: Record<Contact, string> = {
+export const CALL_TITLES: Record<Contact, string> = {
+  insurer: 'Call your insurer',
+  provider: 'Call the provider',
+};
+const CALL_HINTS: Record<Contact, string> = {
   insurer: 'Call the number on the back of your insurance card. Your answers stay on this phone.',
   provider: 'Ask for the billing office. Call them first if you don’t have the billing codes.',
 };
@@ -108,21 +106,20 @@ function AnswerField({ lineId, control }: AnswerFieldProps): ReactElement | null
 
 type Props = {
   scenario: Scenario;
-  initialContact: Contact;
+  contact: Contact;
   onSave: (answers: CallAnswers) => void;
   onClose: () => void;
 };
 
 /** The call script, with a field under each question for its answer. */
-export function CallSheet({ scenario, initialContact, onSave, onClose }: Props): ReactElement {
+export function CallSheet({ scenario, contact, onSave, onClose }: Props): ReactElement {
   const today = useToday();
-  const { dialogs } = useServices();
-  const [contact, setContact] = useState(initialContact);
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(answersSchema),
     defaultValues: toAnswerValues(scenario.answers),
   });
-  const { isDirty } = formState;
+  const { control } = form;
+  const { isDirty } = form.formState;
   const [network, allowedText] = useWatch({ control, name: ['network', 'allowedCents'] });
   // A typed allowed amount keeps its question, so that an error in it is never out of view.
   const script = getCallScript(
@@ -130,34 +127,13 @@ export function CallSheet({ scenario, initialContact, onSave, onClose }: Props):
     contact,
   );
 
-  async function closeSheet(): Promise<void> {
-    if (!isDirty || (await dialogs.confirm(DISCARD_CONFIRMATION))) onClose();
-  }
-
   function saveAnswers(answers: ParsedAnswers): void {
     if (isDirty) onSave({ ...answers, recordedOn: today });
-    onClose();
-  }
-
-  function showErrors(errors: FieldErrors<AnswerValues>): void {
-    setContact(errors.priceCents ? 'provider' : 'insurer');
-    showFailure('Check the highlighted fields');
   }
 
   return (
-    <BottomSheet
-      isVisible
-      title="What to ask"
-      onClose={closeSheet}
-      footer={<Button label="Save answers" onPress={handleSubmit(saveAnswers, showErrors)} />}
-    >
-      <SegmentedControl
-        label="Who you are calling"
-        options={CONTACT_OPTIONS}
-        value={contact}
-        onChange={setContact}
-      />
-      <Caption>{CONTACT_HINTS[contact]}</Caption>
+    <EditSheet title={CALL_TITLES[contact]} form={form} onSave={saveAnswers} onClose={onClose}>
+      <Caption>{CALL_HINTS[contact]}</Caption>
       {script.map(({ id, text }) => (
         <Column key={id} gap="sm">
           <Card color="primaryTint">
@@ -166,6 +142,6 @@ export function CallSheet({ scenario, initialContact, onSave, onClose }: Props):
           <AnswerField lineId={id} control={control} />
         </Column>
       ))}
-    </BottomSheet>
+    </EditSheet>
   );
 }

@@ -52,6 +52,7 @@ export function ComparisonTable({ analysis, onSelect }: Props): ReactElement {
           </Row>
         </Column>
       ))}
+      {analysis.comparisonNote && <Caption>{analysis.comparisonNote}</Caption>}
     </Card>
   );
 }

@@ -15,6 +15,7 @@ import type { CoverageRun } from './types';
 
 function buildComparisonBlocks({
   comparison,
+  comparisonNote,
   networks,
   marketRange,
   estimate,
@@ -31,6 +32,7 @@ function buildComparisonBlocks({
       ],
       rows: comparison.map(({ yearLabel, cells }) => [yearLabel, ...cells.map(({ text }) => text)]),
     },
+    { kind: 'note', text: comparisonNote ?? '' },
   ];
   if (!marketRange || !estimate.shareRange) return blocks;
   return [
@@ -77,20 +79,27 @@ export function buildCoverageDocument(run: CoverageRun): PrintDocument {
         ]
       : []),
     ...buildComparisonBlocks(analysis),
-    ...buildBookingBlocks(analysis, run.state.checkedItemIds),
   ];
   const advice: PrintBlock[] = [
     ...(warnings.length > 0 ? [{ kind: 'heading', text: 'What to watch for' } as const] : []),
     ...buildWarningBlocks(warnings),
-    // Text that disagrees with the figures is left out, because a reader cannot ask which is right.
-    ...(checkExplanation(run) === null ? buildExplanationBlocks(run) : []),
   ];
+  const booking = buildBookingBlocks(analysis, run.state.checkedItemIds);
+  // Text that disagrees with the figures is left out, because a reader cannot ask which is right.
+  const explanation = checkExplanation(run) === null ? buildExplanationBlocks(run) : [];
+  const columns =
+    explanation.length > 0
+      ? [
+          [...figures, ...booking],
+          [...advice, ...explanation],
+        ]
+      : [figures, [...advice, ...booking]];
   return {
     title: run.title,
     subtitle: subtitleParts.join(' · '),
     blocks: [
       { kind: 'summary', ...getHeadline(estimate) },
-      { kind: 'columns', columns: [figures, advice] },
+      { kind: 'columns', columns },
       ...buildCodeBlocks(run.output?.suggestedCodes ?? []),
     ],
   };

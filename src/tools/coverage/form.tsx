@@ -16,13 +16,7 @@ import { SelectField } from '@/components/ui/select-field';
 import { MoneyField } from '@/components/ui/text-field';
 import type { CalendarDate } from '@/domain/calendar-date';
 import { CARE_SETTING_LABELS, CARE_SETTINGS, resolveProcedure } from '@/domain/catalog';
-import {
-  applyAmountsMet,
-  getPrimaryLimits,
-  hasNetwork,
-  NETWORK_LABELS,
-  type CoverageQuery,
-} from '@/domain/coverage';
+import { applyAmountsMet, getPrimaryLimits, hasNetwork, NETWORK_LABELS } from '@/domain/coverage';
 import { formatMoneyShort } from '@/domain/money';
 import { findPlanForDate, getPlanStatus } from '@/domain/plan-year';
 import { useToday } from '@/hooks/clock';
@@ -31,6 +25,7 @@ import { optionalMoneySchema, procedureSchema, toMoneyText } from '@/libs/form-s
 
 import { RunForm } from '../run/run-form';
 import type { ToolFormProps } from '../run/types';
+import type { CoverageInput } from './types';
 
 const schema = z.object({
   procedure: procedureSchema,
@@ -50,7 +45,7 @@ const SETTING_OPTIONS = toOptions({ '': 'Not sure', ...CARE_SETTING_LABELS });
 export function CoverageForm({
   tool,
   params,
-}: ToolFormProps<'coverage', CoverageQuery>): ReactElement {
+}: ToolFormProps<'coverage', CoverageInput>): ReactElement {
   const today = useToday();
   const plans = usePlans();
   const currentPlan = useCurrentPlan();
@@ -81,11 +76,12 @@ export function CoverageForm({
     if (planForDate) setValue('planId', planForDate.id);
   }
 
-  function buildQuery(values: z.output<typeof schema>): CoverageQuery | null {
+  function buildInput(values: z.output<typeof schema>): CoverageInput | null {
     if (!plan) return null;
     return {
       ...resolveProcedure(values.procedure, values.category),
       plan: limits ? applyAmountsMet(plan, values, today) : plan,
+      savedPlan: plan,
       network: hasNetwork(plan) ? values.network : 'in',
       quoteCents: values.quoteCents,
       serviceDate: values.serviceDate,
@@ -95,7 +91,7 @@ export function CoverageForm({
   }
 
   return (
-    <RunForm tool={tool} form={form} schema={schema} buildInput={buildQuery}>
+    <RunForm tool={tool} form={form} schema={schema} buildInput={buildInput}>
       <ProcedureField control={control} name="procedure" categoryName="category" />
       <PlanField control={control} name="planId" date={serviceDate < today ? serviceDate : today} />
       {(!plan || hasNetwork(plan)) && (
@@ -114,7 +110,7 @@ export function CoverageForm({
           control={control}
           name="quoteCents"
           label="Quoted price"
-          hint="The whole price with your plan’s discount, not only your share."
+          hint="The whole price, not only your share."
         />
         <ListCard>
           <DateSelect
@@ -139,7 +135,7 @@ export function CoverageForm({
               label="Deductible met"
               term="deductible"
               placeholder={toMoneyText(limits.deductibleMetCents)}
-              hint={`Of ${formatMoneyShort(limits.deductibleCents)}, for this check`}
+              hint={`Of ${formatMoneyShort(limits.deductibleCents)}. For this check only.`}
             />
             <MoneyField
               control={control}

@@ -64,7 +64,12 @@ function MarketPrice({ run, range, shareRange }: MarketPriceProps): ReactElement
   const stats = [
     { label: 'Usual range', value: formatPriceRange(range) },
     ...(shareRange
-      ? [{ label: 'Your share', value: `About ${formatMoneyRounded(shareRange.typicalCents)}` }]
+      ? [
+          {
+            label: 'Your share of it',
+            value: `About ${formatMoneyRounded(shareRange.typicalCents)}`,
+          },
+        ]
       : []),
   ];
   return (

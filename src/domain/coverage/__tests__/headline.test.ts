@@ -13,7 +13,7 @@ test('states the share of a quote to the cent, with its origin', () => {
   expect(getHeadline(estimateCoverage(buildScenario(), QUOTE))).toEqual({
     label: 'You would pay about',
     figure: '$760.00',
-    caption: 'of your $1,400.00 quote · calculated from your plan',
+    caption: 'of your $1,400.00 quote\nCalculated from your plan',
   });
 });
 
@@ -21,7 +21,7 @@ test('rounds and marks a share that rests on the model’s price', () => {
   const estimate = estimateCoverage(buildScenario(), { cents: 1_101_00, origin: 'ai_estimate' });
   expect(getHeadline(estimate)).toMatchObject({
     figure: '$700',
-    caption: 'of a typical $1,101 price · AI estimate, verify with provider',
+    caption: 'of a typical $1,101 price\nAI estimate, verify with provider',
   });
 });
 
