@@ -7,7 +7,7 @@ export const DOCUMENT_KIND_LABELS: Record<DocumentKind, string> = {
   sbc: 'Summary of benefits',
 };
 
-/** Holds every page image, inside the app's document directory. */
+/** Holds every stored image, relative to the app's document directory. */
 export const IMAGE_DIRECTORY = 'pages';
 
 export type DocumentDraft = {

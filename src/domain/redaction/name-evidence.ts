@@ -1,6 +1,6 @@
 import { isDistinctive } from './lexicon/classify-word';
 import type { NameCue } from './name-cues';
-import { AUXILIARY_NAMES, isUsedAsName } from './name-words';
+import { AUXILIARY_NAMES, DETERMINERS, isUsedAsName } from './name-words';
 import { isLineStart, isSentenceStart, type Word } from './words';
 
 /** A name candidate with its surroundings. */
@@ -35,7 +35,6 @@ const TABLE_CELL_PATTERN = /^\n(?:\$|\d+(?:\n|[.,]\d))/;
 const LINE_ITEM_END_PATTERN = /^(?: \w+){0,3}?[ \n](?:\w\d{4}\b|\$|[\d,]+\.\d\d)/;
 const VERB_PATTERN = /^(?:is|was|has|had|needs?|takes)$/;
 const MONTH_NAMES = new Set(['april', 'may', 'june', 'august', 'jan']);
-const DETERMINERS = new Set(['a', 'an', 'the', 'my', 'your', 'our', 'this']);
 /** Shorter capitalized words are abbreviations as often as names. */
 const MIN_UNLISTED_NAME_LENGTH = 3;
 

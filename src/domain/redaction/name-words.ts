@@ -4,6 +4,17 @@ import type { Span } from './span';
 import { isSentenceStart, type Word } from './words';
 
 export const AUXILIARY_NAMES = new Set(['will', 'may']);
+export const DETERMINERS = new Set(['a', 'an', 'the', 'my', 'your', 'our', 'this']);
+/** Given names that, in lower case, are nearly always the ordinary word. */
+const FREQUENT_WORDS = new Set([
+  ...AUXILIARY_NAMES,
+  'bill',
+  'chance',
+  'gene',
+  'hope',
+  'mark',
+  'max',
+]);
 const SUBJECT_PATTERN = /^(?:i|it|my|the|this|that|they|we|you|he|she)$/;
 const MIN_DISTINCTIVE_LENGTH = 3;
 const NAME_GAP_PATTERN = /^(?:,? |-|\. )$/;
@@ -33,6 +44,13 @@ export function isUsedAsName(
   return !(AUXILIARY_NAMES.has(word.key) && SUBJECT_PATTERN.test(follower?.key ?? ''));
 }
 
+/** People type `is grace covered`, but also `a grace period` and `my bill`. */
+function isTypedAsName(word: Word, previous: Word | undefined, next: Word | undefined): boolean {
+  if (word.wordClass !== 'ambiguousGiven' && word.wordClass !== 'unknown') return false;
+  if (FREQUENT_WORDS.has(word.key) || DETERMINERS.has(previous?.key ?? '')) return false;
+  return next?.key !== 'period' && next?.key !== 'visit';
+}
+
 function isNameWord(words: Word[], index: number, nameKeys: Set<string>): boolean {
   const previous = words[index - 1];
   const word = words[index];
@@ -44,6 +62,7 @@ function isNameWord(words: Word[], index: number, nameKeys: Set<string>): boolea
   if (isNextToNameWord) return true;
   if (NAME_PARTICLES.has(word.key) || GENERATION_SUFFIXES.has(word.key)) return false;
   if (isDistinctive(word.wordClass) && word.key.length >= MIN_DISTINCTIVE_LENGTH) return true;
+  if (word.letterCase === 'lower') return isTypedAsName(word, previous, next);
   return word.wordClass !== 'function' && isUsedAsName(word, previous, next);
 }
 

@@ -16,6 +16,12 @@ describe('profile values', () => {
     );
   });
 
+  it('remove a name typed in lower case, but not the word spelled like it', () => {
+    expect(redactWithProfile('does grace get a grace period', { name: 'Grace Quill' })).toBe(
+      'does [NAME_1] get a grace period',
+    );
+  });
+
   it('leave a short name inside ordinary words', () => {
     const text = 'denied as not medically necessary after an inpatient stay';
     expect(redactWithProfile(text, { name: 'Ed', householdNames: ['Pat'] })).toBe(text);
