@@ -6,6 +6,7 @@ import { createNativeServices } from '@/services/native';
 import { nativeTokenStore } from '@/services/native/token-store';
 import type { Services } from '@/services/types';
 
+import { FakeBilling } from './fakes/billing';
 import { addDevMenu } from './menu/dev-menu';
 import { createDevApiClient, getServerUrl } from './server-address';
 
@@ -18,6 +19,7 @@ export async function createDeviceServices(): Promise<Services> {
   });
   return {
     ...services,
+    billing: new FakeBilling(),
     api: createDevApiClient({ host, fetch, tokenStore: nativeTokenStore }),
   };
 }

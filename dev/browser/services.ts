@@ -9,7 +9,7 @@ import { addDevMenu } from '../menu/dev-menu';
 import { insertSampleSets } from '../samples';
 import { createDevApiClient, runTarget } from '../server-address';
 import type { LaunchOptions } from './automation';
-import { openBrowserDatabase } from './database';
+import { openBrowserDatabase, openScratchDatabase } from './database';
 import { BrowserDatePicker } from './date-picker';
 import { BrowserTabs } from './tabs';
 
@@ -41,6 +41,9 @@ export async function createBrowserServices(): Promise<Services> {
   const options: LaunchOptions | undefined = window.evenbillOptions;
   if (options?.isDatabaseBroken) throw new Error('Launch option isDatabaseBroken is set');
 
+  // A multiline input grows with its text on a phone.
+  document.head.insertAdjacentHTML('beforeend', '<style>textarea{field-sizing:content}</style>');
+
   const fakes = createFakes();
   if (options?.now) fakes.clock.now = new Date(options.now);
   runTarget.scenario = options?.scenario ?? null;
@@ -53,6 +56,7 @@ export async function createBrowserServices(): Promise<Services> {
     // Under Playwright the fakes record dialogs and shares, and the dev menu stays out of pictures.
     ...(options ? { controls } : { controls: addDevMenu(controls), dialogs, sharing }),
     database: await openBrowserDatabase(),
+    openScratchDatabase,
     createId: randomUUID,
     api: createDevApiClient({
       host: window.location.hostname,

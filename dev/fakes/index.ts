@@ -13,9 +13,10 @@ export type Fakes = FakeAccountServices &
 
 /** The stand-ins that the browser preview and the Jest tests share. */
 export function createFakes(): Fakes {
+  const captureServices = createFakeCaptureServices();
   return {
-    ...createFakeAccountServices(),
-    ...createFakeCaptureServices(),
+    ...createFakeAccountServices(captureServices.files),
+    ...captureServices,
     clock: new FakeClock(),
     network: new FakeNetwork(),
     dialogs: new FakeDialogs(),

@@ -12,7 +12,7 @@ import type { Services } from '@/services/types';
 
 import { createFakes, type Fakes } from '../fakes';
 import { insertSampleSets, type SampleSetName } from '../samples';
-import { createTestContext, TEST_NOW } from './database';
+import { createTestContext, openScratchDatabase, TEST_NOW } from './database';
 import { FakeApi } from './fake-api';
 
 export type TestServices = Services & Fakes & { api: FakeApi; context: WriteContext };
@@ -26,6 +26,7 @@ export async function createTestServices(
     ...createFakes(),
     context,
     database: context.db,
+    openScratchDatabase,
     createId: context.createId,
     api: new FakeApi(),
     controls: nativeControls,

@@ -5,7 +5,7 @@ import type { Database } from '@/db/database';
 import type { CalendarDate } from '@/domain/calendar-date';
 import type { Reminder } from '@/domain/reminder';
 
-import type { AccountServices } from './account';
+import type { AccountServices, ScratchDatabase } from './account';
 import type { CaptureServices } from './capture';
 
 export type Clock = { getNow(): Date };
@@ -61,6 +61,7 @@ export type Services = AccountServices &
   CaptureServices & {
     /** Migrated and ready. */
     database: Database;
+    openScratchDatabase(): Promise<ScratchDatabase>;
     createId(): string;
     api: ApiClient;
     clock: Clock;

@@ -9,6 +9,7 @@ import type { ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { ScreenLock, useLock } from '@/components/lock/app-lock';
 import { useSettings } from '@/hooks/settings';
 import { radius, typography, useColors } from '@/libs/theme';
 
@@ -25,6 +26,7 @@ export function RootStack(): ReactElement {
   const colors = useColors();
   const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const isMotionReduced = useReducedMotion();
+  const { isLocked } = useLock();
   const isOnboarded = useSettings().disclaimerAcceptedAt !== null;
 
   const { primary, background, text } = colors;
@@ -36,6 +38,8 @@ export function RootStack(): ReactElement {
     headerBackButtonDisplayMode: 'minimal',
     headerShadowVisible: false,
     headerTintColor: text,
+    // The native header is outside `ScreenLock`, and a title can name a provider or a procedure.
+    headerTitle: isLocked ? '' : undefined,
     headerTitleAlign: 'center',
     headerTitleStyle: { fontFamily, fontSize },
   };
@@ -43,6 +47,7 @@ export function RootStack(): ReactElement {
   return (
     <ThemeProvider value={{ ...baseTheme, colors: themeColors }}>
       <Stack
+        screenLayout={({ children }) => <ScreenLock>{children}</ScreenLock>}
         screenOptions={({ route }) =>
           route.name.startsWith('(sheets)') ? { ...screenOptions, ...SHEET_OPTIONS } : screenOptions
         }

@@ -8,7 +8,7 @@ import type { ResultListing } from '@/db/result-listings';
 import { formatShortDate, toCalendarDate, type CalendarDate } from '@/domain/calendar-date';
 import { isUnfinished, type ResultStatus } from '@/domain/tool';
 
-export function openResult(id: string): void {
+function openResult(id: string): void {
   router.push({ pathname: '/results/[id]', params: { id } });
 }
 

@@ -1,15 +1,16 @@
-import * as LocalAuthentication from 'expo-local-authentication';
-
 import type { AccountServices } from '../account';
+import { nativeAuthenticator } from './authenticator';
+import { nativeBackupFiles } from './backup-files';
+import { unavailableBilling } from './billing';
+import { nativeCipher } from './cipher';
+import { nativeStorage } from './storage';
 
 export function createNativeAccountServices(): AccountServices {
   return {
-    authenticator: {
-      isAvailable: async () =>
-        (await LocalAuthentication.getEnrolledLevelAsync()) !==
-        LocalAuthentication.SecurityLevel.NONE,
-      authenticate: async (promptMessage) =>
-        (await LocalAuthentication.authenticateAsync({ promptMessage })).success,
-    },
+    authenticator: nativeAuthenticator,
+    billing: unavailableBilling,
+    cipher: nativeCipher,
+    backupFiles: nativeBackupFiles,
+    storage: nativeStorage,
   };
 }

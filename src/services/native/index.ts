@@ -6,6 +6,7 @@ import { fetch } from 'expo/fetch';
 import { createApiClient } from '@/api/client';
 import { prepareDatabase } from '@/db/database';
 
+import type { ScratchDatabase } from '../account';
 import type { Controls, Services } from '../types';
 import { createNativeAccountServices } from './account';
 import { createNativeCaptureServices } from './capture';
@@ -17,6 +18,11 @@ import { nativeTokenStore } from './token-store';
 
 type Options = { apiUrl: string; controls: Controls };
 
+async function openScratchDatabase(): Promise<ScratchDatabase> {
+  const client = await openDatabaseAsync(':memory:', { useNewConnection: true });
+  return { database: drizzle(client), close: () => client.closeSync() };
+}
+
 /** Rejects when the database cannot be opened or migrated. It never deletes the database. */
 export async function createNativeServices({ apiUrl, controls }: Options): Promise<Services> {
   const database = drizzle(await openDatabaseAsync('evenbill.db'));
@@ -25,6 +31,7 @@ export async function createNativeServices({ apiUrl, controls }: Options): Promi
     ...createNativeAccountServices(),
     ...createNativeCaptureServices(),
     database,
+    openScratchDatabase,
     createId: randomUUID,
     api: createApiClient({ baseUrl: apiUrl, fetch, tokenStore: nativeTokenStore }),
     clock: { getNow: () => new Date() },

@@ -1,0 +1,108 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { TOOL_LISTINGS } from '@/components/run/tool-listings';
+import { ChipGroup } from '@/components/ui/chips';
+import { Column } from '@/components/ui/layout';
+import type { Option } from '@/components/ui/options';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { TabScreen } from '@/components/ui/tab-screen';
+import { SearchInput } from '@/components/ui/text-input';
+import { TOOL_IDS, type ToolId } from '@/domain/tool';
+import { useToday } from '@/hooks/clock';
+import { useDebouncedValue } from '@/hooks/debounced-value';
+import { useResultCounts, useResultPages } from '@/hooks/result-listings';
+import { spacing } from '@/libs/theme';
+
+import { EmptyResults } from './empty-results';
+import { ResultCard } from './result-card';
+import { useResultMenu } from './result-menu';
+
+type ListName = 'saved' | 'recent';
+type ToolFilter = ToolId | 'all';
+
+const SEARCH_DELAY_MS = 150;
+
+const LIST_OPTIONS: Option<ListName>[] = [
+  { value: 'saved', label: 'Saved' },
+  { value: 'recent', label: 'Recent' },
+];
+
+function getToolOptions(tools: readonly ToolId[]): Option<ToolFilter>[] {
+  return [
+    { value: 'all', label: 'All' },
+    ...tools.map((tool) => ({ value: tool, label: TOOL_LISTINGS[tool].label })),
+  ];
+}
+
+export function SavedScreen(): ReactElement {
+  const [listName, setListName] = useState<ListName>('saved');
+  const [chosenTool, setChosenTool] = useState<ToolFilter>('all');
+  const [searchText, setSearchText] = useState('');
+  const { openMenu, menu } = useResultMenu();
+  const today = useToday();
+  const counts = useResultCounts();
+  const search = useDebouncedValue(searchText, SEARCH_DELAY_MS).trim();
+
+  const isSaved = listName === 'saved';
+  const tools = TOOL_IDS.filter((id) =>
+    counts.some((count) => count.tool === id && count.isSaved === isSaved),
+  );
+  // A chip goes away with its tool's last result, and takes its filter with it.
+  const tool = tools.find((id) => id === chosenTool);
+  const { rows, loadNextPage } = useResultPages({ isSaved, tool, search });
+
+  const header = counts.length > 0 && (
+    <Column gap="sm" style={styles.header}>
+      <SegmentedControl
+        label="List"
+        options={LIST_OPTIONS}
+        value={listName}
+        onChange={setListName}
+      />
+      <SearchInput label="Search results" value={searchText} onChange={setSearchText} />
+      {tools.length > 0 && (
+        <ChipGroup
+          label="Tool"
+          options={getToolOptions(tools)}
+          value={tool ?? 'all'}
+          onChange={setChosenTool}
+        />
+      )}
+    </Column>
+  );
+
+  return (
+    <TabScreen title="Saved" isScrollable={false}>
+      <FlashList
+        testID="result-list"
+        data={rows}
+        keyExtractor={({ id }) => id}
+        contentInsetAdjustmentBehavior="automatic"
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={2}
+        ListHeaderComponent={header || null}
+        ListEmptyComponent={
+          <EmptyResults
+            isSaved={isSaved}
+            isFiltered={tools.length > 0}
+            hasOtherResults={counts.some((count) => count.isSaved !== isSaved)}
+            onShowOtherList={() => setListName(isSaved ? 'recent' : 'saved')}
+          />
+        }
+        renderItem={({ item }) => <ResultCard result={item} today={today} onOpenMenu={openMenu} />}
+      />
+      {menu}
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl },
+  header: { paddingBottom: spacing.sm },
+});
