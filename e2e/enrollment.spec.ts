@@ -1,13 +1,15 @@
 import { expect, test } from './support/app';
-import { addBirth, addBirthYearPlans } from './support/enrollment';
+import { addBirthYearPlans } from './support/enrollment';
 
 test('chooses among three plans for a year with a birth', async ({ app }) => {
   await app.open();
   await app.press('Pick a plan');
+  await app.press('+ Baby on the way');
   await app.press('Continue');
   await addBirthYearPlans(app);
   await app.press('Continue');
-  await addBirth(app);
+  await app.press('None');
+  await app.press('Add the birth for You');
   await app.press('Continue');
   await app.runTool();
 

@@ -67,7 +67,7 @@ function insertDraft(context: WriteContext, today: CalendarDate, candidates: Can
   const startDate = getDefaultStartDate(today);
   const base = { year: getYear(startDate), premiumFrequency: 'biweekly' } as const;
   const draft: EnrollmentDraft = {
-    stepIndex: 0,
+    stepId: 'people',
     startDate,
     payFrequency: base.premiumFrequency,
     candidates: candidates.map((candidate) => toPlanFormValues({ ...base, ...candidate })),

@@ -1,6 +1,6 @@
 import { expect, test, type App } from '../support/app';
 import { capturePdf, captureScreen } from '../support/capture';
-import { addBirth, addBirthYearPlans } from '../support/enrollment';
+import { addBirthYearPlans } from '../support/enrollment';
 
 async function runDraft(app: App): Promise<void> {
   for (let step = 0; step < 3; step++) await app.press('Continue');
@@ -10,6 +10,7 @@ async function runDraft(app: App): Promise<void> {
 test('enrollment form', async ({ app }) => {
   await app.open('/tools/enrollment', { samples: ['profile', 'plan', 'usageBills'] });
   await app.press('+ Sam Rivera');
+  await app.press('+ Baby on the way');
   await captureScreen(app, 'enrollment/people', { isMain: true });
   await app.press('Continue');
   await captureScreen(app, 'enrollment/plans-empty');
@@ -28,7 +29,10 @@ test('enrollment form', async ({ app }) => {
   await app.press(/Add expected care/);
   await captureScreen(app, 'enrollment/procedure');
   await app.press('Close');
-  await addBirth(app);
+  await app.press('Edit prices');
+  await captureScreen(app, 'enrollment/prices');
+  await app.press('Close');
+  await app.press('Add the birth for You');
   await app.press('Continue');
   await app.press('Count tax savings');
   await app.fill('Your tax rate', '24');

@@ -3,7 +3,7 @@ import { getCurveTotal } from './cost-curve';
 
 export const CHART_INTERVAL_COUNT = 120;
 const MINIMUM_RANGE_CENTS = 10_000_00;
-const ROUND_FACTORS = [1, 2, 3, 4, 5, 6, 8, 10];
+const ROUND_FACTORS = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8, 10];
 
 /** The chart of total cost against care used, shared by the screen and the PDF. */
 export type CostChart = {
@@ -73,6 +73,7 @@ export function buildCostChart(comparison: Comparison, scenario: Scenario): Cost
 export function formatAxisAmount(cents: number): string {
   const dollars = Math.abs(cents) / 100;
   const sign = cents < 0 ? '−' : '';
+  if (dollars >= 1_000_000_000) return `${sign}$${dollars / 1_000_000_000}B`;
   if (dollars >= 1_000_000) return `${sign}$${dollars / 1_000_000}M`;
   return dollars >= 1_000 ? `${sign}$${dollars / 1_000}k` : `${sign}$${dollars}`;
 }

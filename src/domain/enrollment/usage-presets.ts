@@ -1,5 +1,8 @@
 import {
+  createEmptyUsage,
   NO_ROUTINE_CARE,
+  type HouseholdUsage,
+  type MemberUsage,
   type ExpectedProcedure,
   type RoutineCounts,
   type RoutinePrices,
@@ -43,12 +46,25 @@ export const BIRTH: ExpectedProcedure = {
   count: 1,
 };
 
-export const NEWBORN_CARE: ExpectedProcedure = {
+const NEWBORN_CARE: ExpectedProcedure = {
   label: 'Newborn care',
   category: 'hospital_stay',
   allowedCents: 4_000_00,
   count: 1,
 };
+
+export const BABY: MemberUsage = {
+  ...createEmptyUsage('Baby'),
+  expectedProcedures: [NEWBORN_CARE],
+};
+
+/** A birth is billed to two people. Returns the one whose care is missing, if any. */
+export function findMissingBirthCare({ members }: HouseholdUsage): 'mother' | 'baby' | null {
+  const labels = members.flatMap((member) => member.expectedProcedures.map(({ label }) => label));
+  const hasBirth = labels.includes(BIRTH.label);
+  if (hasBirth === labels.includes(NEWBORN_CARE.label)) return null;
+  return hasBirth ? 'baby' : 'mother';
+}
 
 export const COMMON_PROCEDURES: ExpectedProcedure[] = [
   BIRTH,

@@ -138,12 +138,14 @@ function listHsaSteps(hsa: HsaStatus, today: CalendarDate): YearEndStep[] {
   return steps;
 }
 
-/** Returns the steps in date order. A deadline that has passed stays in the list. */
+/** Returns the steps in date order. A deadline that has passed since `enteredOn` stays listed. */
 export function listYearEndSteps(outlook: YearEndOutlook): YearEndStep[] {
   const { fsa, hsa, today } = outlook;
   return [
     ...(fsa ? listFsaSteps(fsa, today) : []),
     ...listCareSteps(outlook),
     ...(hsa ? listHsaSteps(hsa, today) : []),
-  ].sort((left, right) => left.date.localeCompare(right.date));
+  ]
+    .filter((step) => step.date >= outlook.enteredOn)
+    .sort((left, right) => left.date.localeCompare(right.date));
 }

@@ -34,6 +34,7 @@ export type HsaStatus = {
 
 export type YearEndOutlook = {
   today: CalendarDate;
+  enteredOn: CalendarDate;
   planStatus: PlanStatus;
   planEndDate: CalendarDate;
   resetDate: CalendarDate;
@@ -77,6 +78,7 @@ export function getYearEndOutlook(input: YearEndInput, today: CalendarDate): Yea
   const fsa = input.fsa && getFsaStatus(plan, input.fsa, today);
   return {
     today,
+    enteredOn: input.enteredOn,
     planStatus: getPlanStatus(plan, today),
     planEndDate: endDate,
     resetDate: addCalendarDays(endDate, 1),

@@ -21,13 +21,17 @@ function describeFsa(fsa: FsaStatus): string {
   const carryoverNote = fsa.carryoverCents > 0 ? ` The other ${carryover} carries over.` : '';
   const spendDate = formatDate(fsa.spendDeadline);
   const claimDate = formatDate(fsa.claimDeadline);
+  const isRuleKnown = fsa.rule !== null && !fsa.isCarryoverLimitUnknown;
+  const note = isRuleKnown
+    ? carryoverNote
+    : ' Your plan may allow more time or a carryover, so ask.';
   switch (fsa.phase) {
     case 'spending':
-      return `Use it by ${spendDate}, or you lose it.${carryoverNote}`;
+      return `Use it by ${spendDate}, or you lose it.${note}`;
     case 'claiming':
-      return `New care no longer counts. Claim care you got by ${spendDate}, and file by ${claimDate}.${carryoverNote}`;
+      return `New care no longer counts. Claim care you got by ${spendDate}, and file by ${claimDate}.${note}`;
     case 'closed':
-      return `The filing date, ${claimDate}, has passed.${carryoverNote}`;
+      return `The filing date, ${claimDate}, has passed.${note}`;
   }
 }
 

@@ -2,6 +2,7 @@ import { buildChecklistBlocks } from '@/components/checklist/checklist-section';
 import {
   comparePlans,
   describeRecommendation,
+  listEnrollmentChecks,
   rankOutcomes,
   SCENARIOS,
   type Comparison,
@@ -22,6 +23,11 @@ import {
   EARLY_CASH_NOTE,
   SCENARIO_LABELS,
 } from './wording';
+
+/** The word joiner keeps a minus sign on the line of its amount. */
+function formatCell(cents: number): string {
+  return formatMoneyRounded(cents).replace('−', '−\u2060');
+}
 
 function buildTotalsTable({ outcomes }: Comparison): PrintBlock {
   return {
@@ -47,14 +53,14 @@ function buildTotalsTable({ outcomes }: Comparison): PrintBlock {
         ];
         return [
           isNeverCheapest ? `${plan.name} (never cheapest)` : plan.name,
-          ...amounts.map(formatMoneyRounded),
+          ...amounts.map(formatCell),
         ];
       },
     ),
   };
 }
 
-/** One page. An explanation of other numbers is left out. */
+/** Leaves out an outdated explanation and, to stay on one page, the model's questions. */
 export function buildEnrollmentDocument(run: EnrollmentRun): PrintDocument {
   const { editedInput } = run.state;
   const input = editedInput ?? run.input;
@@ -75,7 +81,10 @@ export function buildEnrollmentDocument(run: EnrollmentRun): PrintDocument {
       buildTotalsTable(comparison),
       { kind: 'note', text: notes.filter(Boolean).join(' ') },
       ...(editedInput ? [] : buildExplanationBlocks(run, 'Why')),
-      ...buildChecklistBlocks(getChecklist(run, comparison)),
+      ...buildChecklistBlocks({
+        ...getChecklist(run, comparison),
+        items: listEnrollmentChecks(comparison),
+      }),
     ],
   };
 }

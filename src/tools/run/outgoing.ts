@@ -1,3 +1,5 @@
+import { isCalendarDate, type CalendarDate } from '@/domain/calendar-date';
+
 /** Text that leaves the phone. `label` heads it in the preview and is not sent. */
 export class OutgoingText {
   constructor(
@@ -8,6 +10,14 @@ export class OutgoingText {
 
 export function markText(label: string, text: string): OutgoingText {
   return new OutgoingText(label, text);
+}
+
+/** A calculated date. The preview lists it with the amounts, and no word of it can be hidden. */
+export class OutgoingDate extends OutgoingText {}
+
+export function markDate(label: string, date: CalendarDate): OutgoingText {
+  if (!isCalendarDate(date)) throw new RangeError(`date of "${label}" must be YYYY-MM-DD`);
+  return new OutgoingDate(label, date);
 }
 
 /**

@@ -1,5 +1,6 @@
 import type { Schemas } from '@/api/types';
 import type { SendPreview } from '@/components/run/send-preview';
+import { formatDate } from '@/domain/calendar-date';
 import { MAX_REQUEST_BYTES, MAX_RUN_CHARACTERS } from '@/domain/limits';
 import { NO_MAXIMUM_CENTS, type PlanDraft } from '@/domain/plan';
 import type { Profile } from '@/domain/profile';
@@ -12,7 +13,7 @@ import {
 import type { ToolId } from '@/domain/tool';
 
 import { describeValue } from './describe-value';
-import { mapLeaves, OutgoingText } from './outgoing';
+import { mapLeaves, OutgoingDate, OutgoingText } from './outgoing';
 import type { RequestDraft } from './types';
 
 export type PreparedRequest = {
@@ -60,7 +61,8 @@ export function prepareRequest<Id extends ToolId>(
   const sources: OutgoingText[] = [];
   const values: string[] = [];
   mapLeaves({ ...draft.inputs, planFields }, (leaf, path) => {
-    if (leaf instanceof OutgoingText) sources.push(leaf);
+    if (leaf instanceof OutgoingDate) values.push(`${leaf.label}: ${formatDate(leaf.text)}`);
+    else if (leaf instanceof OutgoingText) sources.push(leaf);
     else if (leaf !== null && leaf !== undefined) values.push(describeValue(path, leaf));
   });
 
@@ -69,9 +71,10 @@ export function prepareRequest<Id extends ToolId>(
     mergeIdentifiers(draft, privacy),
   );
   let textIndex = 0;
-  const inputs = mapLeaves(draft.inputs, (leaf) =>
-    leaf instanceof OutgoingText ? texts[textIndex++] : leaf,
-  );
+  const inputs = mapLeaves(draft.inputs, (leaf) => {
+    if (leaf instanceof OutgoingDate) return leaf.text;
+    return leaf instanceof OutgoingText ? texts[textIndex++] : leaf;
+  });
   // `Outgoing` guarantees that `inputs` now has the shape that the API declares for `tool`.
   const request = { tool, inputs, planFields } as Schemas['RunRequest'];
 

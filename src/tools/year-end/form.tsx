@@ -91,6 +91,14 @@ export function YearEndForm({
       buildInput={(fields) => (plan ? toRunInput(fields, plan, today) : null)}
       saveRecords={saveBalances}
     >
+      {!plan && (
+        <Notice
+          tone="violet"
+          icon="calendar"
+          title="Don’t lose money at year-end"
+          message="See how much FSA money is at risk, your deadlines, and what care costs before your deductible resets."
+        />
+      )}
       <PlanField control={control} name="planId" isEndedAllowed />
       {plan && (
         <>

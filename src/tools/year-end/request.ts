@@ -1,6 +1,6 @@
 import { getYearEndOutlook } from '@/domain/year-end';
 
-import { markText } from '../run/outgoing';
+import { markDate, markText } from '../run/outgoing';
 import type { RequestDraft } from '../run/types';
 import type { YearEndRunInput } from './types';
 
@@ -10,8 +10,8 @@ export function buildYearEndRequest(input: YearEndRunInput): RequestDraft<'year_
     plan: input.plan,
     inputs: {
       plannedCare: markText('Care you are planning', input.plannedCare),
-      today: markText('Today', outlook.today),
-      planEndDate: markText('Plan year ends', outlook.planEndDate),
+      today: markDate('Today', outlook.today),
+      planEndDate: markDate('Plan year ends', outlook.planEndDate),
       deductibleRemainingCents: outlook.deductibleRemainingCents,
       oopRemainingCents: outlook.oopRemainingCents,
       fsa: fsa && {
@@ -19,13 +19,13 @@ export function buildYearEndRequest(input: YearEndRunInput): RequestDraft<'year_
         phase: fsa.phase,
         expiringCents: fsa.expiringCents,
         carryoverCents: fsa.carryoverCents,
-        spendDeadline: markText('Use the FSA by', fsa.spendDeadline),
-        claimDeadline: markText('File FSA claims by', fsa.claimDeadline),
+        spendDeadline: markDate('Use the FSA by', fsa.spendDeadline),
+        claimDeadline: markDate('File FSA claims by', fsa.claimDeadline),
         isClaimDeadlineAssumed: fsa.isClaimDeadlineAssumed,
       },
       hsa: hsa && {
         taxYear: hsa.taxYear,
-        deadline: markText('Add to the HSA by', hsa.deadline),
+        deadline: markDate('Add to the HSA by', hsa.deadline),
         remainingCents: hsa.remainingCents,
       },
     },

@@ -60,8 +60,8 @@ export function YearEndResult({ run }: { run: YearEndRun }): ReactElement {
       {outlook.planStatus === 'ended' && (
         <Notice
           tone="blue"
-          title={`${input.plan.name} ended ${formatLongDate(outlook.planEndDate)}`}
-          message="Your deductible has started again from $0."
+          title="This plan year has ended"
+          message={`${input.plan.name} ran until ${formatLongDate(outlook.planEndDate)}. Its deductible has reset.`}
         />
       )}
       {steps.length > 0 && (

@@ -4,6 +4,7 @@ import { createEmptyPlan, type PlanDraft } from '../../plan';
 import { listYearEndSteps } from '../checklist';
 import type { FsaInput } from '../fsa';
 import { compareAcrossReset, getYearEndOutlook, type HsaInput } from '../outlook';
+import { findYearEndPlan } from '../plan-selection';
 import { getYearEndReminders } from '../reminders';
 import { summarizeOutlook } from '../summary';
 
@@ -135,6 +136,12 @@ describe('listYearEndSteps', () => {
     expect(pastSuggestions).toEqual([]);
   });
 
+  test('leaves out a deadline that had passed before the balances were entered', () => {
+    expect(listYearEndSteps(getFsaOutlook('2027-01-10')).map((step) => step.id)).toEqual([
+      'file_claims',
+    ]);
+  });
+
   test('suggests no care under a plan that has ended', () => {
     const steps = listYearEndSteps(getFsaOutlook('2027-01-10', { rule: 'grace_period' }));
     expect(steps.map((step) => step.id)).toEqual(['spend_fsa', 'file_claims']);
@@ -144,6 +151,19 @@ describe('listYearEndSteps', () => {
 test('compareAcrossReset prices care with the deductible met and reset', () => {
   const { before, after } = compareAcrossReset(PLAN, 2_000_00);
   expect([before.youOweCents, after.youOweCents]).toEqual([400_00, 1_600_00]);
+});
+
+describe('findYearEndPlan', () => {
+  const endedPlan = { ...PLAN, fsaBalanceCents: 640_00 };
+  const currentPlan = { ...PLAN, year: 2027 };
+
+  test('prefers last year’s plan while its FSA is open', () => {
+    expect(findYearEndPlan([currentPlan, endedPlan], '2027-01-10')).toBe(endedPlan);
+  });
+
+  test('returns the current plan after the filing date', () => {
+    expect(findYearEndPlan([currentPlan, endedPlan], '2027-04-01')).toBe(currentPlan);
+  });
 });
 
 describe('getYearEndReminders', () => {

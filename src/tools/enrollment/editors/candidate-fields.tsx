@@ -116,13 +116,9 @@ export function CandidateFields({ control, context }: Props): ReactElement {
         />
       </FieldRow>
       <Disclosure shouldOpen={Boolean(errors.family ?? errors.copays)}>
-        {(context.isFamily || hasFamilyLimits) && (
-          <>
-            <FamilyFields control={control} hasAmountsMet={false} />
-            <FieldMessage warning={questions.familyDeductible} />
-            <FieldMessage warning={questions.familyOopMax} />
-          </>
-        )}
+        <FamilyFields control={control} hasAmountsMet={false} />
+        <FieldMessage warning={questions.familyDeductible} />
+        <FieldMessage warning={questions.familyOopMax} />
         <CopayFields control={control} />
         <ListCard>
           <SelectField

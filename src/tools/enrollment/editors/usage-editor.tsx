@@ -4,10 +4,10 @@ import { ChipGroup } from '@/components/ui/chips';
 import { Notice } from '@/components/ui/notice';
 import {
   addMember,
+  BABY,
   BIRTH,
-  createEmptyUsage,
+  findMissingBirthCare,
   MAX_MEMBER_COUNT,
-  NEWBORN_CARE,
   sumMemberCare,
   type HouseholdUsage,
   type MemberUsage,
@@ -18,16 +18,6 @@ import { setItem } from '../set-item';
 import { ProcedureList } from './procedure-list';
 import { RoutineCareEditor } from './routine-care-editor';
 
-const BABY: MemberUsage = { ...createEmptyUsage('Baby'), expectedProcedures: [NEWBORN_CARE] };
-
-function isBabyMissing({ members }: HouseholdUsage): boolean {
-  const hasBirth = members.some(({ expectedProcedures }) =>
-    expectedProcedures.some(({ label }) => label === BIRTH.label),
-  );
-  const hasBaby = members.some(({ name }) => name === BABY.name);
-  return hasBirth && !hasBaby && members.length < MAX_MEMBER_COUNT;
-}
-
 type Props = { usage: HouseholdUsage; onChange: (usage: HouseholdUsage) => void };
 
 /** Edits one person's yearly care at a time. */
@@ -36,6 +26,7 @@ export function UsageEditor({ usage, onChange }: Props): ReactElement | null {
   const [memberIndex, setMemberIndex] = useState(0);
   const member = members[memberIndex];
   if (!member) return null;
+  const missingCare = findMissingBirthCare(usage);
 
   const updateMember = (changes: Partial<MemberUsage>): void =>
     onChange({ ...usage, members: setItem(members, memberIndex, { ...member, ...changes }) });
@@ -53,6 +44,18 @@ export function UsageEditor({ usage, onChange }: Props): ReactElement | null {
           onChange={(value) => setMemberIndex(Number(value))}
         />
       )}
+      {missingCare === 'mother' && member.name !== BABY.name && (
+        <Notice
+          tone="blue"
+          title="Who is giving birth?"
+          message={`The birth goes on their bill. We assume ${formatMoneyRounded(BIRTH.allowedCents)}, which you can change below.`}
+          action={{
+            label: `Add the birth for ${member.name}`,
+            onPress: () =>
+              updateMember({ expectedProcedures: [...member.expectedProcedures, BIRTH] }),
+          }}
+        />
+      )}
       <RoutineCareEditor
         counts={member}
         prices={prices}
@@ -63,11 +66,11 @@ export function UsageEditor({ usage, onChange }: Props): ReactElement | null {
         procedures={member.expectedProcedures}
         onChange={(expectedProcedures) => updateMember({ expectedProcedures })}
       />
-      {isBabyMissing(usage) && (
+      {missingCare === 'baby' && members.length < MAX_MEMBER_COUNT && (
         <Notice
           tone="blue"
           title="A baby gets their own bill"
-          message={`We assume ${formatMoneyRounded(NEWBORN_CARE.allowedCents)} of newborn care. Check that your plans have the premiums and limits for a family.`}
+          message="Add them to count newborn care. Your plans then need their family premiums and limits."
           action={{ label: 'Add the baby', onPress: () => onChange(addMember(usage, BABY)) }}
         />
       )}

@@ -25,8 +25,11 @@ import { EMPTY_TAX_VALUES, type TaxValues } from '../editors/tax-fields';
 
 const FIRST_MEMBER_NAME = 'You';
 
+export const STEP_IDS = ['people', 'plans', 'care', 'review'] as const;
+export type StepId = (typeof STEP_IDS)[number];
+
 export type EnrollmentDraft = {
-  stepIndex: number;
+  stepId: StepId;
   startDate: CalendarDate;
   payFrequency: PayFrequency;
   /** Form text, so that a plan read from a scan can be kept while it is incomplete. */
@@ -81,7 +84,7 @@ export function useEnrollmentDraft(billed: BilledUsage): StepProps & { resetDraf
   function createDraft(): EnrollmentDraft {
     const startDate = getDefaultStartDate(today);
     return {
-      stepIndex: 0,
+      stepId: 'people',
       startDate,
       payFrequency: 'biweekly',
       candidates: [],

@@ -13,13 +13,11 @@ import { useConfirmDiscard } from '@/hooks/discard-guard';
 import type { ToolFormProps } from '../../run/types';
 import { candidateSchema } from '../editors/candidate-schema';
 import { CareStep } from './care-step';
-import { useBilledUsage, useEnrollmentDraft, type EnrollmentDraft } from './draft';
+import { STEP_IDS, useBilledUsage, useEnrollmentDraft, type EnrollmentDraft } from './draft';
 import { PeopleStep } from './people-step';
 import { PlansStep } from './plans-step';
 import { ReviewStep } from './review-step';
 import { StepHeader } from './step-header';
-
-const STEP_IDS = ['people', 'plans', 'care', 'review'] as const;
 
 /** Returns what is missing before the plans can be compared. */
 function findCandidateProblem({ candidates }: EnrollmentDraft): string | undefined {
@@ -36,12 +34,15 @@ export function EnrollmentForm({
   const confirmDiscard = useConfirmDiscard();
   const { resetDraft, ...step } = useEnrollmentDraft(billed);
   const { draft, updateDraft } = step;
-  const { stepIndex } = draft;
-  const stepId = STEP_IDS[stepIndex];
+  const { stepId } = draft;
   if (stepId === 'review') return <ReviewStep tool={tool} {...step} />;
 
   async function startOver(): Promise<void> {
     if (await confirmDiscard()) resetDraft();
+  }
+
+  function moveSteps(offset: number): void {
+    updateDraft({ stepId: STEP_IDS[STEP_IDS.indexOf(stepId) + offset] ?? stepId });
   }
 
   const problem = stepId === 'plans' ? findCandidateProblem(draft) : undefined;
@@ -54,26 +55,21 @@ export function EnrollmentForm({
       footer={
         <>
           <Row gap="sm" align="stretch">
-            {stepIndex > 0 && (
-              <Button
-                fill
-                label="Previous"
-                variant="secondary"
-                onPress={() => updateDraft({ stepIndex: stepIndex - 1 })}
-              />
+            {stepId !== 'people' && (
+              <Button fill label="Previous" variant="secondary" onPress={() => moveSteps(-1)} />
             )}
             <Button
               fill
               label="Continue"
               disabled={problem !== undefined}
-              onPress={() => updateDraft({ stepIndex: stepIndex + 1 })}
+              onPress={() => moveSteps(1)}
             />
           </Row>
           {footnote !== undefined && <Caption align="center">{footnote}</Caption>}
         </>
       }
     >
-      <StepHeader stepIndex={stepIndex} />
+      <StepHeader stepId={stepId} />
       {stepId === 'people' && <PeopleStep {...step} />}
       {stepId === 'plans' && <PlansStep {...step} />}
       {stepId === 'care' && <CareStep {...step} billed={billed} />}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ListCard } from '@/components/ui/card';
 import { Chip, ChipGroup } from '@/components/ui/chips';
@@ -6,7 +7,13 @@ import { DateSelect } from '@/components/ui/date-field';
 import { Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
-import { addMember, createEmptyUsage, MAX_MEMBER_COUNT, USAGE_PRESETS } from '@/domain/enrollment';
+import {
+  addMember,
+  BABY,
+  createEmptyUsage,
+  MAX_MEMBER_COUNT,
+  USAGE_PRESETS,
+} from '@/domain/enrollment';
 import { PAY_FREQUENCIES, PAY_FREQUENCY_LABELS, PAYMENTS_PER_YEAR } from '@/domain/plan';
 import { useProfile } from '@/hooks/profile';
 
@@ -54,10 +61,14 @@ export function PeopleStep({ draft, updateDraft }: StepProps): ReactElement {
         )}
       </ListCard>
       {usage.members.length < MAX_MEMBER_COUNT && (
-        <Row wrap gap="sm">
+        <Row wrap gap="sm" style={styles.chips}>
           {[...new Set([...unusedNames, ...GENERIC_NAMES])].map((name) => (
             <Chip key={name} label={`+ ${name}`} onPress={() => addPerson(name)} />
           ))}
+          <Chip
+            label="+ Baby on the way"
+            onPress={() => updateDraft({ usage: addMember(usage, BABY) })}
+          />
         </Row>
       )}
       <Section title="How often you pay premiums">
@@ -80,3 +91,5 @@ export function PeopleStep({ draft, updateDraft }: StepProps): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ chips: { rowGap: 0 } });

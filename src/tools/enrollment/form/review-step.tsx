@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
 import type { WriteContext } from '@/db/database';
 import { deleteEnrollmentDraft, replaceUsage } from '@/db/enrollment';
 import { getYear } from '@/domain/calendar-date';
@@ -30,6 +31,7 @@ export function ReviewStep({ tool, draft, updateDraft }: Props): ReactElement {
   const candidates = draft.candidates.flatMap(
     (values) => candidateSchema.safeParse(values).data ?? [],
   );
+  const sharedNames = candidates.filter(({ family }) => !family).map(({ name }) => name);
   const form = useForm({ resolver: zodResolver(taxSchema), defaultValues: draft.tax });
   const storeTax = useEffectEvent((tax: TaxValues) => updateDraft({ tax: { ...tax } }));
   useEffect(
@@ -46,27 +48,35 @@ export function ReviewStep({ tool, draft, updateDraft }: Props): ReactElement {
       buildInput={({ tax }) => ({ startDate, candidates, usage, tax })}
       saveRecords={saveRecords}
     >
-      <StepHeader stepIndex={draft.stepIndex} />
+      <StepHeader stepId="review" />
       <ListCard>
         <ListRow
           icon="people"
           title="Who is covered"
           subtitle={describeCoverage(draft)}
-          onPress={() => updateDraft({ stepIndex: 0 })}
+          onPress={() => updateDraft({ stepId: 'people' })}
         />
         <ListRow
           icon="shield-checkmark"
           title="Plans"
           subtitle={candidates.map(({ name }) => name).join(', ')}
-          onPress={() => updateDraft({ stepIndex: 1 })}
+          onPress={() => updateDraft({ stepId: 'plans' })}
         />
         <ListRow
           icon="medkit"
           title="Expected care"
           subtitle={`${formatMoneyRounded(sumHouseholdCare(usage))} a year`}
-          onPress={() => updateDraft({ stepIndex: 2 })}
+          onPress={() => updateDraft({ stepId: 'care' })}
         />
       </ListCard>
+      {usage.members.length > 1 && sharedNames.length > 0 && (
+        <Notice
+          tone="blue"
+          title={`No family limits for ${sharedNames.join(' or ')}`}
+          message="We’ll count one deductible and one maximum for the whole household. If they are per person, add the family amounts."
+          action={{ label: 'Check the plans', onPress: () => updateDraft({ stepId: 'plans' }) }}
+        />
+      )}
       <TaxFields control={form.control} />
     </RunForm>
   );

@@ -9,12 +9,16 @@ import type { ColorName } from '@/libs/theme';
 
 import { describeCostParts } from '../wording';
 
-export function CostBreakdown({ cost }: { cost: PlanCost }): ReactElement {
+type Props = { cost: PlanCost; isWorstCase: boolean };
+
+export function CostBreakdown({ cost, isWorstCase }: Props): ReactElement {
+  // The worst case does not tell the two apart.
+  const coinsuranceLabel = isWorstCase ? 'Copays and coinsurance' : 'Coinsurance';
   const parts: { label: string; value: number; color: ColorName }[] = [
     { label: 'Premiums', value: cost.premiumCents, color: 'secondaryText' },
     { label: 'Deductible', value: cost.deductibleCents, color: 'primary' },
     { label: 'Copays', value: cost.copayCents, color: 'blue' },
-    { label: 'Coinsurance', value: cost.coinsuranceCents, color: 'violet' },
+    { label: coinsuranceLabel, value: cost.coinsuranceCents, color: 'violet' },
     { label: 'Employer HSA money', value: -cost.employerHsaCents, color: 'success' },
     { label: 'Tax savings', value: -cost.taxSavingsCents, color: 'success' },
   ];

@@ -19,9 +19,8 @@ import { sizes, spacing, typography, useColors } from '@/libs/theme';
 import { getLineStyle } from '../line-styles';
 import { describeChart, MARKER_LABELS } from '../wording';
 
-const PLOT_HEIGHT = 150;
+const PLOT_HEIGHT = 136;
 const AXIS_WIDTH = 44;
-/** `LineChart` starts its plot this far below its own top edge. */
 const PLOT_TOP = 10;
 const MARKER_RADIUS = 6;
 const MARKER_LABEL_WIDTH = 110;
@@ -35,6 +34,8 @@ function Lines({ chart, comparison, width }: PlotProps): ReactElement {
   const { series, totalTicks, minTotalCents, maxTotalCents } = chart;
   return (
     <LineChart
+      // `LineChart` does not redraw its lines when only `dataSet` changes.
+      key={series.join()}
       disableScroll
       hideDataPoints
       allowFontScaling={false}
@@ -52,8 +53,8 @@ function Lines({ chart, comparison, width }: PlotProps): ReactElement {
       noOfSections={totalTicks.length - 1}
       yAxisLabelTexts={totalTicks.map(formatAxisAmount)}
       yAxisLabelWidth={AXIS_WIDTH}
-      yAxisLabelContainerStyle={styles.axisLabel}
-      yAxisTextStyle={[typography.caption, { color: colors.secondaryText }]}
+      yAxisExtraHeight={PLOT_TOP}
+      yAxisTextStyle={[typography.caption, styles.axisLabel, { color: colors.secondaryText }]}
       yAxisThickness={0}
       xAxisColor={colors.separator}
       xAxisLabelsHeight={0}
@@ -69,15 +70,16 @@ function Marker({ chart, comparison, width, label }: PlotProps & { label: string
   const x = AXIS_WIDTH + width * xFraction;
   const y = PLOT_TOP + PLOT_HEIGHT * (1 - yFraction);
   const totalWidth = AXIS_WIDTH + width + spacing.lg;
-  const labelLeft = Math.min(x - MARKER_LABEL_WIDTH / 2, totalWidth - MARKER_LABEL_WIDTH);
+  const isAtAxis = x - AXIS_WIDTH < MARKER_LABEL_WIDTH / 3;
+  const centeredLeft = Math.min(x - MARKER_LABEL_WIDTH / 2, totalWidth - MARKER_LABEL_WIDTH);
   return (
     <View style={styles.overlay}>
       <Text
         variant="label"
         color="secondaryText"
-        align="center"
+        align={isAtAxis ? 'left' : 'center'}
         maxFontSizeMultiplier={MAX_LABEL_SCALE}
-        style={[styles.markerLabel, { left: labelLeft }]}
+        style={[styles.markerLabel, { left: isAtAxis ? AXIS_WIDTH : centeredLeft }]}
       >
         {label}
       </Text>
@@ -117,6 +119,7 @@ export function CostChart({
   return (
     <Card gap="xxs" accessible role="img" aria-label={describeChart(comparison)}>
       <View
+        testID="cost-plot"
         style={styles.plot}
         onLayout={(event) => setWidth(event.nativeEvent.layout.width - AXIS_WIDTH)}
       >
@@ -144,7 +147,7 @@ const styles = StyleSheet.create({
   plot: { height: PLOT_TOP + PLOT_HEIGHT + spacing.xs, marginTop: spacing.md },
   overlay: { position: 'absolute', pointerEvents: 'none' },
   markerLabel: { position: 'absolute', top: -spacing.lg, width: MARKER_LABEL_WIDTH },
-  axisLabel: { alignItems: 'flex-start' },
+  axisLabel: { width: AXIS_WIDTH },
   careAxis: { gap: 0, marginLeft: AXIS_WIDTH },
   axisEnd: { flex: 1 },
 });

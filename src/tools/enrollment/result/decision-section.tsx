@@ -104,8 +104,8 @@ function PlanChoice({ run, comparison }: Props): ReactElement {
         onPress={choosePlan}
       />
       <Caption align="center">
-        Adds it to your plans from {formatLongDate(getPlanPeriod(plan).startDate)}. It doesn’t
-        enroll you.
+        Saves it with a start date of {formatLongDate(getPlanPeriod(plan).startDate)}.{'\n'}It
+        doesn’t enroll you.
       </Caption>
     </>
   );

@@ -6,6 +6,7 @@ import { ListCard } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Column } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
+import { Caption } from '@/components/ui/text';
 import { rankOutcomes, type Comparison, type Scenario } from '@/domain/enrollment';
 import { formatMoneyRounded } from '@/domain/money';
 
@@ -14,9 +15,12 @@ import { describeCostParts } from '../wording';
 import { CostBreakdown } from './cost-breakdown';
 import { LineSwatch } from './line-swatch';
 
+const NEVER_CHEAPEST_NOTE =
+  'Another plan costs less at every amount of care. Choose this one only for its doctors or drugs.';
+
 type Props = { comparison: Comparison; scenario: Scenario; onEdit: (planIndex: number) => void };
 
-/** The plans from cheapest to dearest in `scenario`. A tap shows a plan's parts. */
+/** The plans from cheapest to most expensive in `scenario`. A tap shows a plan's parts. */
 export function PlanRanking({ comparison, scenario, onEdit }: Props): ReactElement {
   const [openPlanIndex, setOpenPlanIndex] = useState<number | null>(null);
   return (
@@ -25,7 +29,7 @@ export function PlanRanking({ comparison, scenario, onEdit }: Props): ReactEleme
         ({ planIndex, plan, costs, isNeverCheapest }) => {
           const isOpen = planIndex === openPlanIndex;
           return (
-            <Column key={planIndex} gap="xxs">
+            <Column key={planIndex} gap="xs">
               <ListRow
                 leading={<LineSwatch lineStyle={getLineStyle(comparison, planIndex)} />}
                 title={plan.name}
@@ -41,7 +45,10 @@ export function PlanRanking({ comparison, scenario, onEdit }: Props): ReactEleme
                 }
                 onPress={() => setOpenPlanIndex(isOpen ? null : planIndex)}
               />
-              {isOpen && <CostBreakdown cost={costs[scenario]} />}
+              {isOpen && (
+                <CostBreakdown cost={costs[scenario]} isWorstCase={scenario === 'worst'} />
+              )}
+              {isOpen && isNeverCheapest && <Caption>{NEVER_CHEAPEST_NOTE}</Caption>}
               {isOpen && (
                 <TextButton
                   label="Change this plan’s terms"

@@ -26,7 +26,7 @@ export function BreakEvenSection({ comparison }: Props): ReactElement | null {
             key={index}
             leading={<LineSwatch lineStyle={getLineStyle(comparison, outcome.planIndex)} />}
             title={outcome.plan.name}
-            value={`${label} of care`}
+            subtitle={`${label} of care`}
           />
         ))}
       </ListCard>
@@ -36,7 +36,7 @@ export function BreakEvenSection({ comparison }: Props): ReactElement | null {
 
 export function EarlyCashSection({ comparison }: Props): ReactElement {
   const outcomes = rankOutcomes(comparison.outcomes, 'expected');
-  const highestCents = Math.max(1, ...outcomes.map(({ costs }) => costs.worst.careCents));
+  const highestCents = Math.max(1, ...outcomes.map(({ earlyCashCents }) => earlyCashCents));
   return (
     <Section title="Cash you may need early">
       <Card gap="lg">
