@@ -81,11 +81,11 @@ export function attachResult(context: WriteContext, id: string, resultId: string
   deleteResult(context, previous.id);
 }
 
-/** Records the outcome. A full win resolves the bill. */
+/** Records the outcome. A full win resolves the bill; anything less reopens it. */
 export function recordDecision(context: WriteContext, decision: AppealDecision): void {
   const { appeal, ...changes } = decision;
   updateAppeal(context, { id: appeal.id, changes });
-  setBillStatus(context, appeal.billId, changes.outcome === 'won' ? 'resolved' : 'appealing');
+  setBillStatus(context, appeal.billId, changes.outcome === 'won' ? 'resolved' : 'new');
 }
 
 export function clearDecision(context: WriteContext, appeal: Appeal): void {
@@ -110,9 +110,8 @@ export function deleteAppeal(context: WriteContext, appeal: Appeal): void {
   const { id, previousAppealId, billId, resultId } = appeal;
   if (previousAppealId) {
     db.update(calls).set({ appealId: previousAppealId }).where(eq(calls.appealId, id)).run();
-  } else if (billId && getBill(db, billId)?.status === 'appealing') {
-    setBillStatus(context, billId, 'new');
   }
+  if (billId && getBill(db, billId)?.status === 'appealing') setBillStatus(context, billId, 'new');
   if (resultId) deleteResult(context, resultId);
   db.delete(appeals).where(eq(appeals.id, id)).run();
 }

@@ -6,6 +6,7 @@ import {
   getAppealReminders,
   getAppealStatus,
   getNextLevels,
+  isUnsent,
 } from '@/domain/appeals';
 import { formatLongDate } from '@/domain/calendar-date';
 import { useToday } from '@/hooks/clock';
@@ -35,6 +36,10 @@ export function StageNotice({ appeal }: AppealProps): ReactElement | null {
       />
     );
   }
+  if (isUnsent(appeal) && deadline?.basis === 'target') {
+    const message = 'Your plan sets this deadline, so the date above is only a target.';
+    return <Notice title="Check the date in your notice" message={message} />;
+  }
   if (stage === 'late') {
     const isStillLegal = laterLegalDate && laterLegalDate >= today;
     return (
@@ -53,10 +58,6 @@ export function StageNotice({ appeal }: AppealProps): ReactElement | null {
     const message = describeShortDeadline(laterLegalDate);
     return <Notice title="This deadline is shorter than usual" message={message} />;
   }
-  if (stage === 'unsent' && deadline?.basis === 'target') {
-    const message = 'Your plan sets this deadline, so the date above is only a target.';
-    return <Notice title="Check the date in your notice" message={message} />;
-  }
   if (stage === 'overdue') {
     return (
       <Notice
@@ -65,6 +66,13 @@ export function StageNotice({ appeal }: AppealProps): ReactElement | null {
         action={{ label: 'Share follow-up letter', onPress: shareOverdueLetter }}
       />
     );
+  }
+  if (stage === 'won') {
+    const message =
+      appeal.careStatus === 'received'
+        ? 'Watch for a corrected explanation of benefits. If you already paid, ask the provider for a refund.'
+        : 'Give the provider a copy of the approval, and book the care before it expires.';
+    return <Notice tone="success" title="One last step" message={message} />;
   }
   if ((stage === 'lost' || stage === 'partial') && getNextLevels(appeal).length === 0) {
     return (

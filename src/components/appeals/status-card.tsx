@@ -1,6 +1,6 @@
 import { format } from 'date-fns';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ProgressBar } from '@/components/ui/bars';
 import { Card } from '@/components/ui/card';
@@ -86,26 +86,26 @@ export function StatusCard({ appeal }: AppealProps): ReactElement {
 
   return (
     <Card color="summary" style={styles.card}>
-      <Row wrap align="flex-end" justify="space-between" style={styles.figures}>
-        <Column gap="xxs" style={styles.headline}>
-          <Text variant="caption" color="onSummary">
-            {label}
-          </Text>
+      <Column gap="xxs">
+        <Text variant="caption" color="onSummary">
+          {label}
+        </Text>
+        <Row wrap justify="space-between" style={styles.figures}>
           <Text variant="figure" color="onSummary">
             {figure}
           </Text>
-        </Column>
-        {cents !== null && cents > 0 && (
-          <Column gap="xxs" style={styles.amount}>
-            <Text variant="caption" color="onSummary">
-              {isWon ? 'Recovered' : 'At stake'}
-            </Text>
-            <Text variant="amount" color="onSummary">
-              {formatMoney(cents)}
-            </Text>
-          </Column>
-        )}
-      </Row>
+          {cents !== null && cents > 0 && (
+            <View>
+              <Text variant="caption" color="onSummary">
+                {isWon ? 'Recovered' : 'At stake'}
+              </Text>
+              <Text variant="amount" color="onSummary">
+                {formatMoney(cents)}
+              </Text>
+            </View>
+          )}
+        </Row>
+      </Column>
       {status.dueDate !== null && (
         <>
           <ProgressBar
@@ -148,8 +148,6 @@ export function StatusCard({ appeal }: AppealProps): ReactElement {
 const styles = StyleSheet.create({
   card: { padding: spacing.xl, borderRadius: radius.summary },
   figures: { columnGap: spacing.sm, rowGap: spacing.xs },
-  headline: { flexShrink: 1 },
-  amount: { paddingBottom: spacing.xs },
   note: { flexShrink: 1 },
   link: { marginVertical: -spacing.md },
 });

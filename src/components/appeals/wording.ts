@@ -1,17 +1,10 @@
-import {
-  formatDaysLeft,
-  getAppealStatus,
-  getLevelRule,
-  type Appeal,
-  type AppealStatus,
-  type FilingDeadline,
-} from '@/domain/appeals';
-import { formatLongDate, formatShortDate, type CalendarDate } from '@/domain/calendar-date';
+import type { AppealStatus, FilingDeadline } from '@/domain/appeals';
+import { formatLongDate, type CalendarDate } from '@/domain/calendar-date';
 import type { Tone } from '@/libs/theme';
 
 export const STAGE_BADGES: Record<AppealStatus['stage'], { label: string; tone: Tone }> = {
   unsent: { label: 'To send', tone: 'warning' },
-  late: { label: 'Deadline passed', tone: 'danger' },
+  late: { label: 'Not sent', tone: 'danger' },
   automatic: { label: 'In review', tone: 'blue' },
   waiting: { label: 'Sent', tone: 'blue' },
   overdue: { label: 'No reply', tone: 'danger' },
@@ -29,17 +22,4 @@ export const DEADLINE_ORIGINS: Record<FilingDeadline['basis'], string> = {
 
 export function describeShortDeadline(laterLegalDate: CalendarDate): string {
   return `The law should give you until ${formatLongDate(laterLegalDate)}. Send it by the earlier date to be safe.`;
-}
-
-/** Returns one line on where `appeal` stands, for lists. */
-export function describeProgress(appeal: Appeal, today: CalendarDate): string {
-  const status = getAppealStatus(appeal, today);
-  const { label } = getLevelRule(appeal);
-  if (status.dueDate === null) {
-    return appeal.outcomeDate ? `${label} · ${formatShortDate(appeal.outcomeDate, today)}` : label;
-  }
-  const date = formatShortDate(status.dueDate, today);
-  if (status.stage === 'unsent') return `${label} · ${formatDaysLeft(status.daysLeft)}`;
-  if (status.stage === 'late') return `Was due ${date}`;
-  return status.stage === 'waiting' ? `Reply by ${date}` : `Expected by ${date}`;
 }

@@ -1,6 +1,6 @@
 import type { DenialReason } from '../denial-reason';
 
-export type GroupCode = 'CO' | 'PR' | 'OA' | 'PI';
+type GroupCode = 'CO' | 'PR' | 'OA' | 'PI';
 
 /** The group code says who bears an adjustment. */
 export const GROUP_CODE_MEANINGS: Record<GroupCode, string> = {

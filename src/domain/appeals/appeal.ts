@@ -27,7 +27,7 @@ export const CARE_STATUS_LABELS: Record<CareStatus, string> = {
 };
 
 export const PATIENT_RELATIONS = ['self', 'child', 'other'] as const;
-export type PatientRelation = (typeof PATIENT_RELATIONS)[number];
+type PatientRelation = (typeof PATIENT_RELATIONS)[number];
 export const PATIENT_RELATION_LABELS: Record<PatientRelation, string> = {
   self: 'Me',
   child: 'My child',
@@ -35,7 +35,7 @@ export const PATIENT_RELATION_LABELS: Record<PatientRelation, string> = {
 };
 
 export const EMPLOYER_TYPES = ['private', 'government', 'federal', 'church'] as const;
-export type EmployerType = (typeof EMPLOYER_TYPES)[number];
+type EmployerType = (typeof EMPLOYER_TYPES)[number];
 export const EMPLOYER_TYPE_LABELS: Record<EmployerType, string> = {
   private: 'Company or union',
   government: 'State or local government',
@@ -64,7 +64,7 @@ export const APPEAL_OUTCOME_LABELS: Record<AppealOutcome, string> = {
 export const LETTER_SECTIONS = ['opening', 'argument', 'rights', 'requests'] as const;
 export type LetterSection = (typeof LETTER_SECTIONS)[number];
 
-export type ConcernKind = 'law' | 'date' | 'amount' | 'code' | 'source' | 'claim' | 'blank';
+type ConcernKind = 'law' | 'date' | 'amount' | 'code' | 'source' | 'claim' | 'blank';
 
 /** Something that the model wrote and the user did not supply. */
 export type Concern = { kind: ConcernKind; text: string };

@@ -7,7 +7,7 @@ import { PROCESS_AUTHORITIES, type Authority } from './process-authorities';
 export type Citation = Pick<Authority, 'citation' | 'title' | 'explanation'>;
 
 /** Returns the bundled authorities that apply to the coverage, level and reason of `appeal`. */
-export function getAuthorities(appeal: AppealDraft): Authority[] {
+function getAuthorities(appeal: AppealDraft): Authority[] {
   const regime = getRegime(appeal);
   return [...PROCESS_AUTHORITIES, ...BENEFIT_AUTHORITIES].filter(
     ({ regimes, levels, reasons, condition }) =>

@@ -10,9 +10,10 @@ import type { AppealDraft } from './appeal';
 import { getLevelRule, getRegime, URGENT_REPLY_DAYS } from './levels';
 
 export const MAIL_TRANSIT_DAYS = 5;
+const MEDICAID_CONTINUATION_DAYS = 10;
 const MEDICARE_DRUG_REPLY_DAYS = 7;
 
-export type DeadlineInputs = Pick<
+type DeadlineInputs = Pick<
   AppealDraft,
   | 'coverageSource'
   | 'funding'
@@ -62,6 +63,14 @@ export function calculateFilingDeadline(appeal: DeadlineInputs): FilingDeadline 
   if (customDeadline) return { date, basis: 'custom', laterLegalDate };
   if (noticeDate) return { date, basis: 'notice', laterLegalDate };
   return { date, basis: isFilingLegal ? 'law' : 'target', laterLegalDate };
+}
+
+/** Returns the last day to ask that Medicaid services continue (42 CFR 438.420), if that applies. */
+export function calculateContinuationDeadline(
+  appeal: Pick<AppealDraft, 'coverageSource' | 'careStatus' | 'denialDate'>,
+): CalendarDate | null {
+  if (appeal.coverageSource !== 'medicaid' || appeal.careStatus !== 'ending') return null;
+  return addCalendarDays(appeal.denialDate, MEDICAID_CONTINUATION_DAYS);
 }
 
 /** Returns the days that the reviewer has to decide, counted from its receipt of the appeal. */

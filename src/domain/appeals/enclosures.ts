@@ -1,7 +1,7 @@
 import { DENIAL_NOTICE_ENCLOSURE, type AppealDraft, type AppealReason } from './appeal';
 
 /** `label` is printed in the letter; `hint` tells the user where to get the item. */
-export type Enclosure = { label: string; hint: string };
+type Enclosure = { label: string; hint: string };
 
 export const DECISION_ENCLOSURE = 'Copy of the decision on my earlier appeal';
 export const CLINICIAN_LETTER_ENCLOSURE = 'Letter from the treating clinician';

@@ -9,6 +9,7 @@ export * from './letter';
 export { LETTER_SECTION_LABELS, writeSections } from './letter-sections';
 export * from './levels';
 export * from './next-level';
+export { QUESTION_IDS } from './questions';
 export * from './reasons';
 export * from './reminders';
 export * from './screening';

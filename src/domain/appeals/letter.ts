@@ -95,7 +95,7 @@ export function describeClaim({ claimNumber }: AppealDraft): string {
 }
 
 /** Returns the text of each section, with the user's edits applied. */
-export function getLetterSections(appeal: AppealDraft): Record<LetterSection, string> {
+function getLetterSections(appeal: AppealDraft): Record<LetterSection, string> {
   return { ...writeSections(appeal), ...appeal.letterEdits };
 }
 

@@ -18,7 +18,7 @@ export function getRegime({ coverageSource, employerType }: Coverage): Regime {
 
 export const URGENT_REPLY_DAYS = 3;
 
-export type LevelRule = {
+type LevelRule = {
   label: string;
   /** Completes "I request ...". */
   request: string;

@@ -1,4 +1,11 @@
 import type { AppealReason } from './appeal';
+import {
+  CLINICIAN_OPINION,
+  DAILY_IMPACT,
+  PROVIDER_RESPONSE,
+  TREATMENT_HISTORY,
+  type Question,
+} from './questions';
 
 export const REASON_LABELS: Record<AppealReason, string> = {
   medical_necessity: 'Not medically necessary',
@@ -18,65 +25,12 @@ export const REASON_LABELS: Record<AppealReason, string> = {
   other: 'Other or not sure',
 };
 
-export const QUESTION_IDS = [
-  'authorization_history',
-  'clinician_opinion',
-  'daily_impact',
-  'disagreement',
-  'emergency_advice',
-  'enrollment_history',
-  'filing_history',
-  'limit_applied',
-  'network_search',
-  'other_coverage',
-  'plan_wording',
-  'provider_choice',
-  'provider_response',
-  'separate_service',
-  'symptoms',
-  'treatment_history',
-  'visit_purpose',
-] as const;
-
-export type Question = {
-  id: (typeof QUESTION_IDS)[number];
-  label: string;
-  example: string;
-  /** Introduces the answer in the letter when there is no model argument. */
-  leadIn: string;
-};
-
-export type ReasonGuide = {
+type ReasonGuide = {
   /** Completes "The stated reason was that ...". */
   statedReason: string;
   /** The argument without a model. It asserts no medical fact. */
   position: string;
   questions: Question[];
-};
-
-const TREATMENT_HISTORY: Question = {
-  id: 'treatment_history',
-  label: 'What has already been tried?',
-  example: 'Six weeks of physical therapy, with no relief',
-  leadIn: 'What has already been tried',
-};
-const CLINICIAN_OPINION: Question = {
-  id: 'clinician_opinion',
-  label: 'Why does the doctor say it’s needed?',
-  example: 'In your own words, what you were told',
-  leadIn: 'Why it was recommended',
-};
-const DAILY_IMPACT: Question = {
-  id: 'daily_impact',
-  label: 'What happens without it?',
-  example: 'How work, school, sleep or daily life is affected',
-  leadIn: 'The effect of going without it',
-};
-const PROVIDER_RESPONSE: Question = {
-  id: 'provider_response',
-  label: 'What did the billing office tell you?',
-  example: 'They said they would fix the claim and resend it',
-  leadIn: 'What the provider’s billing office told me',
 };
 
 export const REASON_GUIDES: Record<AppealReason, ReasonGuide> = {

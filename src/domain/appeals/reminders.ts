@@ -2,7 +2,11 @@ import { addCalendarDays, toLocalTime } from '../calendar-date';
 import { createDeadlineReminders } from '../deadline-reminders';
 import { REMINDER_HOUR, type Reminder } from '../reminder';
 import { getAppealPath, type Appeal } from './appeal';
-import { calculateFilingDeadline, calculateReplyDeadline } from './deadlines';
+import {
+  calculateContinuationDeadline,
+  calculateFilingDeadline,
+  calculateReplyDeadline,
+} from './deadlines';
 
 function createReminders(appeal: Appeal, now: Date): Reminder[] {
   if (appeal.outcome) return [];
@@ -17,12 +21,17 @@ function createReminders(appeal: Appeal, now: Date): Reminder[] {
     return fireAt > now ? [{ id: `${id}:reply`, fireAt, title, body, path }] : [];
   }
 
-  const deadline = calculateFilingDeadline(appeal)?.date;
-  if (!deadline) return [];
   const body = 'Open Evenbill to finish and send it.';
-  return createDeadlineReminders(
-    { id, deadline, titlePrefix: 'An appeal is due', body, path },
-    now,
+  const notices = [
+    {
+      id: `${id}:continuation`,
+      deadline: calculateContinuationDeadline(appeal),
+      titlePrefix: 'An early appeal step is due',
+    },
+    { id, deadline: calculateFilingDeadline(appeal)?.date, titlePrefix: 'An appeal is due' },
+  ];
+  return notices.flatMap(({ deadline, ...notice }) =>
+    deadline ? createDeadlineReminders({ ...notice, deadline, body, path }, now) : [],
   );
 }
 

@@ -5,7 +5,7 @@ import { extractParagraphs, splitSentences } from './sentences';
 import { findStatedFacts } from './stated-facts';
 
 /** What the user supplied, indexed once so that each streamed chunk is cheap to screen. */
-export type SuppliedFacts = {
+type SuppliedFacts = {
   factKeys: Set<string>;
   lowercaseText: string;
   /** The assertions that nothing in the user's answers supports. */
@@ -16,7 +16,8 @@ const LAW_PATTERNS = [
   /§|\b(?:U\.? ?S\.? ?C|C\.? ?F\.? ?R|ERISA|P?P?ACA|HIPAA|MHPAEA|EMTALA|WHCRA|NYCRR|ILCS|RCW)\b/,
   /\b(?:[A-Z][\w’']+ )+Act\b|\bv\.? [A-Z]|\b(?:Title [IVX]+|(?:[SAH]B|(?:Senate|House) Bill) ?\d)/,
   /\b(?:Insurance|Ins\.|Safety|Admin\w*\.?|Rev\w*\.?|Civil|States) Code\b|\bStat\./,
-  /(?<!-in-)\b(?:laws?|statut\w+|regulations?|(?:il)?legal(?:ly)?|unlawful\w*|obamacare)\b/i,
+  /(?<!-in-)\b(?:laws?|statut\w+|(?:il)?legal(?:ly)?(?! blind| guardian)|unlawful\w*|obamacare)\b/i,
+  /(?<!emotional |sensory |mood |sugar |temperature |self-)\bregulations?\b/i,
   /\b(?:federal|state) (?:rules?|mandates?|requirements?)|\binsurance (?:commissioner|department)/i,
 ];
 const BLANK_PATTERN = /\[[^\]]*\]|\{[^}]*\}|\bX{3,}\b|_{3,}/;

@@ -2,7 +2,7 @@ import { parseAmount } from '../money';
 import type { Concern } from './appeal';
 
 /** A checkable detail in a text. Two spellings of one detail share a key. */
-export type StatedFact = Concern & {
+type StatedFact = Concern & {
   key: string;
   /** Less specific keys that this detail also supports, such as the month of a date. */
   impliedKeys: string[];

@@ -1,4 +1,4 @@
-export type TextSegment<Mark> = { text: string; mark?: Mark };
+type TextSegment<Mark> = { text: string; mark?: Mark };
 
 /** Splits `text` at each whole-word occurrence of a key of `marks`, longest key first. */
 export function splitMarkedText<Mark>(

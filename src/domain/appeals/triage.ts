@@ -1,12 +1,11 @@
-import { addCalendarDays, formatLongDate } from '../calendar-date';
+import { formatDate } from '../calendar-date';
 import { getAdjustmentCode } from './adjustment-codes';
 import { MEDICAL_JUDGMENT_REASONS, type AppealDraft } from './appeal';
+import { calculateContinuationDeadline } from './deadlines';
 import { getRegime, PRIVATE_REGIMES } from './levels';
 import { REASON_STEPS, type TriageStep } from './triage-steps';
 
-const MEDICAID_CONTINUATION_DAYS = 10;
-
-export type TriageInputs = Pick<
+type TriageInputs = Pick<
   AppealDraft,
   | 'coverageSource'
   | 'employerType'
@@ -37,10 +36,10 @@ function getCareSteps(appeal: TriageInputs): TriageStep[] {
       priority: 'urgent',
     });
   }
-  if (careStatus === 'ending' && regime === 'medicaid') {
-    const date = addCalendarDays(appeal.denialDate, MEDICAID_CONTINUATION_DAYS);
+  const continuationDeadline = calculateContinuationDeadline(appeal);
+  if (continuationDeadline) {
     steps.push({
-      title: `To keep the care, ask by ${formatLongDate(date)}`,
+      title: `Ask by ${formatDate(continuationDeadline)} to keep the care going`,
       body: 'You have 10 days from the notice, or until the care stops if that is later. If you lose the appeal, you may owe the cost.',
       priority: 'urgent',
       call: {
@@ -72,7 +71,7 @@ function getCodeSteps({ adjustmentCode }: TriageInputs): TriageStep[] {
       'Will you correct or appeal the claim with the insurer?',
       'Please hold my account and send me a corrected statement.',
     ];
-    const body = `Code ${label} means that the provider has to absorb this amount. Don’t pay it before you call them.`;
+    const body = `Code ${label} assigns this amount to the provider, not to you. Call them before you pay it.`;
     const call = { party: 'the billing office', script };
     return [{ title: 'This is usually not your debt', body, priority: 'first', call }];
   }

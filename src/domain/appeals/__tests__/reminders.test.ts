@@ -37,6 +37,13 @@ describe('getAppealReminders', () => {
     expect(getFireTimes(toLocalTime('2027-02-01'), sent)).toEqual([toLocalTime('2027-04-03', 9)]);
   });
 
+  it('also warns of the ten days to keep Medicaid services', () => {
+    const ending = { coverageSource: 'medicaid', careStatus: 'ending' } as const;
+    expect(getFireTimes(toLocalTime('2027-01-10'), ending)[0]).toEqual(
+      toLocalTime('2027-01-15', 9),
+    );
+  });
+
   it('has none for a decided appeal', () => {
     expect(getFireTimes(toLocalTime('2027-01-10'), { outcome: 'won' })).toEqual([]);
   });

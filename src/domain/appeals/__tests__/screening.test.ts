@@ -22,6 +22,7 @@ describe('screenArgument', () => {
     'This denial violates ERISA.',
     'Ohio law requires this coverage.',
     'Federal rules forbid this denial.',
+    'The applicable regulation requires payment.',
     "I am writing for [Patient's Name].",
   ])('removes "%s" whole', (sentence) => {
     expect(screenText(sentence)).toMatchObject([{ text: sentence, status: 'removed' }]);
@@ -54,6 +55,7 @@ describe('screenArgument', () => {
     'I completed six weeks of physical therapy, and my BMI is ≥ 35.',
     'Your imaging guidelines were not identified.',
     'My mother-in-law drove me, as I may not drive.',
+    'My child is legally blind and struggles with emotional regulation.',
     'The MRI was medically necessary.',
   ])('accepts "%s"', (sentence) => {
     expect(screenText(sentence)).toMatchObject([{ text: sentence, status: 'accepted' }]);

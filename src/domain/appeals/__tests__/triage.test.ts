@@ -55,7 +55,7 @@ describe('getTriageSteps', () => {
 
   it('gives the ten-day date for keeping Medicaid services', () => {
     expect(getFirstStep({ coverageSource: 'medicaid', careStatus: 'ending' })?.title).toContain(
-      'January 18, 2027',
+      'Jan 18, 2027',
     );
   });
 
