@@ -35,7 +35,10 @@ function isJoined(first: Word, previous: Word, word: Word): boolean {
     return previous.wordClass === 'initial' || previous.key === 'st' || previous.key === 'ma';
   }
   // `OKONKWO, ADAEZE`
-  return /^ ?, ?$/.test(word.gap) && word.letterCase === first.letterCase;
+  return (
+    /^ ?, ?$/.test(word.gap) &&
+    (word.letterCase === first.letterCase || word.wordClass === 'initial')
+  );
 }
 
 function hasMatchingCase(first: Word, word: Word): boolean {
@@ -65,7 +68,7 @@ function findCandidateEnd(words: Word[], startIndex: number, cues: Map<number, N
     if (!canBeNameWord(word) && !(cue && isFunctionWordName(word, words[endIndex + 1]))) break;
     if (!isJoined(first, previous, word) || !hasMatchingCase(first, word)) break;
     if (word.gap.includes(',')) {
-      if (hasComma || cue === 'prose') break;
+      if (hasComma || (cue === 'prose' && word.wordClass !== 'initial')) break;
       hasComma = true;
     }
     previous = word;

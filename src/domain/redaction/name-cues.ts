@@ -9,7 +9,7 @@ const NAME_CUES = ['person', 'party', 'subject', 'prose'] as const;
 export type NameCue = (typeof NAME_CUES)[number];
 
 const PERSON_ROLE =
-  'pat[il1]ent|pt|(?:m|rn)e(?:m|rn)ber|subscriber|insured|guarantor|enrollee|beneficiary|claimant|policy ?holder|(?:card|account) ?holder|dependent|employee|customer|client|spouse|parent|guardian|child|responsible party|person';
+  'pat[il1]ent|pt|(?:m|rn)e(?:m|rn)ber|subscriber|insured|guarantor|enrollee|beneficiary|claimant|policy ?holder|(?:card|account) ?holder|dependent|employee|customer|client|spouse|parent|guardian|child|party|person';
 const PARTY_ROLE =
   'provider|physician|doctor|surgeon|therapist|prescriber|clinician|attending|pcp|reviewer|director|representative|rep|agent|contact|manager|payee|signature|signed|attn|attention|cc|by|prepared for|bill to';
 const RELATION =
@@ -47,9 +47,9 @@ const CUE_SOURCES: Record<NameCue, string[]> = {
 
 const CUE_GROUPS = NAME_CUES.map((cue) => `(${CUE_SOURCES[cue].join('|')})`);
 const CUE_PATTERN = new RegExp(`\\b(?=[a-z])(?:${CUE_GROUPS.join('|')})`, 'g');
-/** `Plan name:` and `Drug name:` label things, not people. */
-const THING_PATTERN =
-  /(?:plan|drug|medication|brand|generic|group|test|procedure|service|product|insurance|insurer|company|facility|pharmacy|payer|network) $/;
+/** `Plan name:` and `Drug:` label things, not people. */
+export const THING_LABEL_PATTERN =
+  /(?:plan|drug|medication|brand|generic|group|test|procedure|service|product|insurance|insurer|company|facility|pharmacy|payer|network|description|diagnosis|prescription|rx|employer)$/;
 /** In mixed-case text these capitals mean multiple sclerosis, magnetic resonance, delayed release. */
 const ABBREVIATION_PATTERN = /^(?:MS|MR|DR)\.? ?[A-Z]?[a-z]/;
 
@@ -58,8 +58,8 @@ export function findNameCues(text: string, lowerCaseText: string): Map<number, N
   const cues = new Map<number, NameCue>();
   for (const match of lowerCaseText.matchAll(CUE_PATTERN)) {
     const { 0: cueText, index } = match;
-    const before = lowerCaseText.slice(Math.max(0, index - 12), index);
-    if (cueText.startsWith('na') && THING_PATTERN.test(before)) continue;
+    const before = lowerCaseText.slice(Math.max(0, index - 14), index);
+    if (cueText.startsWith('na') && THING_LABEL_PATTERN.test(before.trimEnd())) continue;
     if (ABBREVIATION_PATTERN.test(text.slice(index, index + 6))) continue;
     const cue = NAME_CUES.find((_cue, groupIndex) => match[groupIndex + 1] !== undefined);
     if (cue) cues.set(index + cueText.length, cue);

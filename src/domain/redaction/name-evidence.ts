@@ -1,5 +1,5 @@
 import { isDistinctive } from './lexicon/classify-word';
-import type { NameCue } from './name-cues';
+import { THING_LABEL_PATTERN, type NameCue } from './name-cues';
 import { AUXILIARY_NAMES, DETERMINERS, isUsedAsName } from './name-words';
 import { isLineStart, isSentenceStart, type Word } from './words';
 
@@ -26,7 +26,7 @@ const ORGANIZATION_PATTERN =
 const EPONYM_PATTERN =
   /^(?:'s)? (?:disease|syndrome|palsy|disorder|lymphoma|sarcoma|esophagus|cyst|fracture|procedure|reflex|monitor|catheter|drain|act|county)\b|^ surgery/;
 const CREDENTIAL_PATTERN =
-  /^(?:,? (?:m\.?d|d\.o|r\.?n|ph\.?d|psy\.?d|pa-c|f?np|aprn|crna|lcsw|lmft|lpc|dds|dmd|dpm|dpt|esq|jr|sr|iii)|, (?:do|pa|pt|od|dc))\b(?! (?:you|i|we|not)\b)/;
+  /^(?:,? (?:m\.?d|d\.o|r\.?n|ph\.?d|psy\.?d|pa-c|f?np|aprn|crna|lcsw|lmft|lpc|dds|dmd|dpm|dpt|pharmd|esq|jr|sr|iii)|, (?:do|pa|pt|od|dc))\b(?! (?:you|i|we|not)\b)/;
 const PERSONAL_DETAIL_PATTERN =
   /^(?:,? \(?(?:dob|d\.o\.b|date of birth|born|age \d|mrn|member id|acct|account (?:n|#))|, you\b|,? \(?my (?:son|daughter|child|wife|husband)|[.,] s?he\b|'s (?:therap|doctor|claim|appointment|visit|school|mother|father|mom|dad|surgery|plan|insurance|bill))/;
 const LABEL_PATTERN = /^ (?:[a-z]+ ){0,2}[a-z]+ ?[:#]|^ \|/;
@@ -92,12 +92,21 @@ function isIntroducedName({ first, fullWords, previous, next }: NameContext): bo
 /** Two or more capitalized words inside a sentence: `services for Perpetua Lindqvist on`. */
 function isProperNounInSentence({ first, fullWords, previous, next }: NameContext): boolean {
   const isInSentence =
-    (first.gap === ' ' && previous?.letterCase === 'lower') ||
+    (/^,? $/.test(first.gap) && previous?.letterCase === 'lower') ||
     (next?.gap === ' ' && next.letterCase === 'lower');
   const longWords = fullWords.filter(
-    ({ key, gap }) => key.length >= MIN_UNLISTED_NAME_LENGTH && gap !== '-' && !gap.includes(','),
+    ({ key, gap }, index) =>
+      key.length >= MIN_UNLISTED_NAME_LENGTH && (index === 0 || !/[-,]/.test(gap)),
   );
   return isInSentence && first.letterCase !== 'lower' && longWords.length > 1;
+}
+
+/** Capitalized words outside the vocabulary, after a label that no cue lists: `Payor of record:`. */
+function isLabelledProperNoun({ first, fullWords, previous }: NameContext): boolean {
+  if (!first.gap.includes(':') || first.letterCase === 'lower') return false;
+  const label = previous?.key ?? '';
+  if (label === 'name' || THING_LABEL_PATTERN.test(label)) return false;
+  return fullWords.every(({ wordClass, gap }) => isDistinctive(wordClass) && gap !== '-');
 }
 
 /** A candidate that fills its line, or its column of the line. */
@@ -118,7 +127,12 @@ function isUnlistedFullName(context: NameContext): boolean {
   if (!hasDistinctiveWord(context)) return false;
   const hasMiddleInitial =
     initialCount > 0 && first.letterCase === 'title' && !LINE_ITEM_END_PATTERN.test(after);
-  return hasMiddleInitial || isProperNounInSentence(context) || isStandaloneName(context);
+  return (
+    hasMiddleInitial ||
+    isLabelledProperNoun(context) ||
+    isProperNounInSentence(context) ||
+    isStandaloneName(context)
+  );
 }
 
 /** Decides from the strongest evidence down. */

@@ -54,27 +54,27 @@ export const GENERAL_WORDS = `
   notice notify nov november np number obtain occur oct october offer office officer official old
   older oldest online open option optional order original outstanding overall overdue owe owed pa
   paid paper paperless parent part partial partner party past pay payable payee pending people
-  percent perform period person personal phd phone pick place point poor portal portion possible
-  potential prefer pregnant prepare present pretty prevent previous primary print prior privacy
-  private problem process product professional program prompt proof provide psyd public purpose
-  put qty qualify quality quantity quarter question quick quote range rate re reach read ready
-  real reason receipt receive recent recommend record reduce ref refer reference refund refuse
-  regards regional regular reject relate relationship remain remark remember remind reminder remit
-  remove repeat replace reply report represent representative request require resident resolve
-  resource respectfully respond response responsible rest result retire return reverse review
-  reviewer right rn room routine rule run said sample saturday save savings saw say scared
-  schedule school second secondary section secure security see seek seem seen select self send
-  senior sent sep separate sept september serious set setting several severe sex share sheet shop
-  show sibling side sign signature simple sincerely single sir sister site six size social sorry
-  source speak special specific spend spent spoke spouse sr standard start state statement status
-  stay step stepdaughter stepson stop struggle stub student subject submit subtotal suffer suggest
-  suite summary sunday supervisor supply support sure surprise switch system table take taken talk
-  tax team teen teenager telephone tell term test text think third thought three thursday time
-  timely title toddler told toll took top total track transfer travel tried trip truly try tuesday
-  turn twin type unable uncle understand unit united university unknown unpaid unsure update upper
-  upset use used usual valid value verify version view visit void wait walk want warning watch way
-  web website wednesday week weekly went whole wife wish woman wonder word work worker worried
-  worry worse write written wrong wrote www year yearly younger youngest zip
+  percent perform period person personal pharmd phd phone pick place point poor portal portion
+  possible potential prefer pregnant prepare present pretty prevent previous primary print prior
+  privacy private problem process product professional program prompt proof provide psyd public
+  purpose put qty qualify quality quantity quarter question quick quote range rate re reach read
+  ready real reason receipt receive recent recommend record reduce ref refer reference refund
+  refuse regards regional regular reject relate relationship remain remark remember remind
+  reminder remit remove repeat replace reply report represent representative request require
+  resident resolve resource respectfully respond response responsible rest result retire return
+  reverse review reviewer right rn room routine rule run said sample saturday save savings saw say
+  scared schedule school second secondary section secure security see seek seem seen select self
+  send senior sent sep separate sept september serious set setting several severe sex share sheet
+  shop show sibling side sign signature simple sincerely single sir sister site six size social
+  sorry source speak special specific spend spent spoke spouse sr standard start state statement
+  status stay step stepdaughter stepson stop struggle stub student subject submit subtotal suffer
+  suggest suite summary sunday supervisor supply support sure surprise switch system table take
+  taken talk tax team teen teenager telephone tell term test text think third thought three
+  thursday time timely title toddler told toll took top total track transfer travel tried trip
+  truly try tuesday turn twin type unable uncle understand unit united university unknown unpaid
+  unsure update upper upset use used usual valid value verify version view visit void wait walk
+  want warning watch way web website wednesday week weekly went whole wife wish woman wonder word
+  work worker worried worry worse write written wrong wrote www year yearly younger youngest zip
 `;
 
 /** Billing terms, and the names of large insurers and pharmacies. */
