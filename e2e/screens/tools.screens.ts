@@ -72,7 +72,7 @@ test('negotiator', async ({ app }) => {
   await captureScreen(app, 'negotiator/result', { isMain: true });
   await app.press('Share PDF');
   await capturePdf(app, 'negotiator/result');
-  await app.press('Open the call view');
+  await app.press('Open the call script');
   await app.press('Next');
   await captureScreen(app, 'negotiator/call', { isMain: true });
   await app.page.goBack();
@@ -87,4 +87,43 @@ test('negotiator', async ({ app }) => {
   await app.select('Insurance', 'I didn’t use insurance');
   await app.runTool();
   await captureScreen(app, 'negotiator/self-pay');
+});
+
+test('EOB read by the model', async ({ app }) => {
+  const line = {
+    description: 'Inpatient stay with heart and lung transplant, including intensive care',
+    billedCents: 10_000_000_00,
+    allowedCents: 8_250_000_00,
+    youOweCents: 6_000_00,
+    isDenied: false,
+  };
+  const done = {
+    tool: 'eob',
+    result: { lines: [line], remarks: [], nextSteps: [] },
+    entitlement: { premium: false, expiresAt: null, runsToday: 1, freeRunsUsed: 1 },
+  };
+  // The mock server invents no amount, so this answer is supplied here.
+  await app.page.route('**/v1/runs', (route) =>
+    route.fulfill({
+      contentType: 'text/event-stream',
+      body: `event: done\ndata: ${JSON.stringify(done)}\n\n`,
+    }),
+  );
+  await app.open('/tools/eob', { samples: ['unreadableEob'] });
+  await captureScreen(app, 'eob/form-unreadable');
+  await app.runTool();
+  await captureScreen(app, 'eob/unverified', { isMain: true });
+});
+
+test('failed runs', async ({ app }) => {
+  await app.open('/tools/negotiator', {
+    samples: ['plan', 'emergencyBill'],
+    scenario: 'provider-failure',
+  });
+  await app.runTool();
+  await captureScreen(app, 'negotiator/failed');
+  await app.navigate('/tools/mental_health');
+  await app.press('Is online therapy covered?');
+  await app.runTool();
+  await captureScreen(app, 'mental-health/failed');
 });

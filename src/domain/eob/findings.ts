@@ -1,5 +1,6 @@
 import { checkBill, type BillFinding } from '../bills';
 import { toLineItemDrafts } from '../documents';
+import { formatMoney } from '../money';
 import type { PlanDraft } from '../plan';
 import type { EobStatement } from './types';
 
@@ -21,6 +22,11 @@ export function checkEob(
   );
   return checkBill(bill, toLineItemDrafts(statement.lines), plan).map((finding) => ({
     ...finding,
+    // On the EOB's own screen, the finding must say that it is about the provider's bill.
+    ...(finding.kind === 'above_eob' && {
+      title: `Your bill asks ${formatMoney(finding.amountCents)} more`,
+      explanation: `The provider is asking for ${formatMoney(askedCents ?? 0)}.`,
+    }),
     lineIndexes: finding.lineIndexes.flatMap((index) => statementIndexes[index] ?? []),
   }));
 }

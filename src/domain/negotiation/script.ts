@@ -45,7 +45,7 @@ function getTargetRequest(context: ScriptContext): string {
     return `If ${target} turns out to be right, is there a discount for paying it promptly?`;
   }
   return eobOwedCents === null
-    ? `By my plan’s terms I should owe no more than ${target}. Please send a new bill once my insurer has decided.`
+    ? `By my records I should owe no more than ${target}. Please send a new bill once my insurer has decided.`
     : `By my records I owe ${target}. Can you confirm that as my full balance?`;
 }
 

@@ -111,6 +111,16 @@ function calculateLocalTarget(
   return target;
 }
 
+/** Adds an issue from the model, leaving a target in whole dollars: an estimate has no cents. */
+function addEstimate(
+  target: NegotiationTarget,
+  issue: Omit<NegotiationIssue, 'origin'>,
+): NegotiationTarget {
+  const { savingsCents } = issue;
+  const oddCents = savingsCents > 0 ? Math.max(0, target.targetCents - savingsCents) % 100 : 0;
+  return addIssue(target, { ...issue, savingsCents: savingsCents + oddCents, origin: 'model' });
+}
+
 /** Keeps one concern per charge, and none for a credit or a line that is already a duplicate. */
 function selectConcerns(
   { lines }: NegotiationCase,
@@ -147,12 +157,11 @@ export function calculateTarget(
     const line = lines[lineIndex];
     if (!line) continue;
     const excessCents = line.billedCents - (fairPriceCents ?? line.billedCents);
-    target = addIssue(target, {
+    target = addEstimate(target, {
       kind: 'line_concern',
       title: getLineName(line),
       detail: reason,
       savingsCents: isPriceNegotiable ? Math.round(excessCents * shareRatio) : 0,
-      origin: 'model',
       lineName: getLineName(line),
     });
   }
@@ -164,11 +173,10 @@ export function calculateTarget(
   );
   const discountCents = calculatePercentage(target.targetCents + concernCents, discountPct);
   if (discountCents <= concernCents) return target;
-  return addIssue(target, {
+  return addEstimate(target, {
     kind: 'self_pay_discount',
     title: 'Self-pay discount',
     detail: `Providers like this one often take about ${discountPct}% off for paying directly.`,
     savingsCents: discountCents - concernCents,
-    origin: 'model',
   });
 }

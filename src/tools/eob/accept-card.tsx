@@ -3,10 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { Select } from '@/components/ui/select-field';
+import { Caption } from '@/components/ui/text';
 import { getBillTitle, type Bill } from '@/domain/bill';
-import { formatDate } from '@/domain/calendar-date';
+import { formatShortDate, type CalendarDate } from '@/domain/calendar-date';
 import { formatCount } from '@/domain/plural';
 import { useAcceptEob, useBillOptions } from '@/hooks/bills';
+import { useToday } from '@/hooks/clock';
 import { useDocument } from '@/hooks/documents';
 import { useUpdateResult } from '@/hooks/results';
 import { showSuccess } from '@/libs/toast';
@@ -17,10 +19,9 @@ import type { EobRun } from './types';
 
 const NEW_BILL = 'new';
 
-function getBillLabel(bill: Bill): string {
-  return [getBillTitle(bill), bill.serviceDate && formatDate(bill.serviceDate)]
-    .filter(Boolean)
-    .join(', ');
+function getBillLabel(bill: Bill, today: CalendarDate): string {
+  const date = bill.serviceDate && formatShortDate(bill.serviceDate, today);
+  return [getBillTitle(bill), date].filter(Boolean).join(' · ');
 }
 
 /** Chooses the bill that receives the lines, and accepts them. */
@@ -33,6 +34,7 @@ export function AcceptCard({
 }): ReactElement {
   const { statement, unverifiedCount } = analysis;
   const { dialogs } = useServices();
+  const today = useToday();
   const bills = useBillOptions();
   const document = useDocument(run.input.documentId);
   const acceptEob = useAcceptEob();
@@ -40,10 +42,12 @@ export function AcceptCard({
   const [chosenId, setChosenId] = useState(run.input.billId ?? document?.billId);
   const bill = bills.find(({ id }) => id === chosenId);
 
+  const omittedCount = statement.lines.filter((line) => line.billedCents === undefined).length;
+
   // A document belongs to one bill, so a linked one cannot start a second.
   const options = [
     ...(document?.billId ? [] : [{ value: NEW_BILL, label: 'A new bill' }]),
-    ...bills.map((option) => ({ value: option.id, label: getBillLabel(option) })),
+    ...bills.map((option) => ({ value: option.id, label: getBillLabel(option, today) })),
   ];
 
   async function confirmUnverifiedAmounts(): Promise<boolean> {
@@ -58,8 +62,8 @@ export function AcceptCard({
 
   async function acceptLines(): Promise<void> {
     if (!(await confirmUnverifiedAmounts())) return;
-    // A bill that has an EOB amount was accepted before, and its claim may already be counted.
-    const isPlanUpdateOffered = !bill || bill.eobOwedCents === null;
+    // Accept sets the EOB amount and ends the status `new`, so a second run makes no second offer.
+    const isPlanUpdateOffered = !bill || bill.status === 'new' || bill.eobOwedCents === null;
     const onSuccess = (billId: string): void => {
       updateResult.mutate({ id: run.id, changes: { billId } });
       run.updateState({ acceptedBillId: billId, isPlanUpdateOffered });
@@ -79,6 +83,9 @@ export function AcceptCard({
           onChange={setChosenId}
         />
       </ListCard>
+      {omittedCount > 0 && (
+        <Caption color="warning">{`${formatCount(omittedCount, 'line')} without a billed amount will be left out.`}</Caption>
+      )}
       <Button
         label="Accept these lines"
         icon="checkmark"

@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { describeDocument } from '@/components/documents/document-row';
 import { openCapture } from '@/components/documents/navigation';
 import { RecordField } from '@/components/records/record-field';
+import { ToolIntro, type Benefit } from '@/components/records/tool-intro';
 import { Notice } from '@/components/ui/notice';
 import { Term } from '@/components/ui/term';
 import { Caption } from '@/components/ui/text';
@@ -24,6 +25,16 @@ import type { ToolFormProps } from '../run/types';
 import type { EobInput } from './types';
 
 const schema = z.object({ documentId: z.string().min(1, 'Add the EOB that you want explained') });
+
+const BENEFITS: Benefit[] = [
+  { icon: 'pie-chart', title: 'What you owe, and why', subtitle: 'Line by line, in plain words' },
+  { icon: 'search', title: 'A check for errors', subtitle: 'Duplicates, denials and wrong math' },
+  {
+    icon: 'receipt',
+    title: 'Its lines on your bill',
+    subtitle: 'To compare with what the provider asks',
+  },
+];
 
 function ReadingNotice({
   parsed,
@@ -111,9 +122,12 @@ export function EobForm({ tool, params }: ToolFormProps<'eob', EobInput>): React
       {document && parsed ? (
         <ReadingNotice parsed={parsed} documentId={document.id} />
       ) : (
-        <Term id="eob">
-          <Caption>It comes from your insurer and says “This is not a bill”</Caption>
-        </Term>
+        <>
+          <Term id="eob">
+            <Caption>It comes from your insurer and says “This is not a bill”</Caption>
+          </Term>
+          <ToolIntro benefits={BENEFITS} />
+        </>
       )}
     </RunForm>
   );

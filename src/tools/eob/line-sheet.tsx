@@ -2,14 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { BottomSheet } from '@/components/ui/bottom-sheet';
-import { Button, TextButton } from '@/components/ui/button';
+import { EditSheet } from '@/components/forms/edit-sheet';
+import { TextButton } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { FieldRow } from '@/components/ui/field';
 import { SwitchField } from '@/components/ui/switch-row';
 import { MoneyField, TextField } from '@/components/ui/text-field';
 import type { EobAmountKey, EobLine } from '@/domain/eob';
-import { DISCARD_CONFIRMATION } from '@/hooks/discard-guard';
 import { useServices } from '@/services/context';
 
 import { applyLineValues, EMPTY_LINE, lineSchema, toLineValues } from './line-form';
@@ -26,15 +25,11 @@ type Props = {
 export function LineSheet({ line, onReplace, onClose }: Props): ReactElement {
   const { dialogs } = useServices();
   const original = line ?? EMPTY_LINE;
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(lineSchema),
     defaultValues: toLineValues(original),
   });
-  const { isDirty } = formState;
-
-  async function closeSheet(): Promise<void> {
-    if (!isDirty || (await dialogs.confirm(DISCARD_CONFIRMATION))) onClose();
-  }
+  const { control } = form;
 
   async function removeLine(): Promise<void> {
     const isConfirmed = await dialogs.confirm({
@@ -54,13 +49,12 @@ export function LineSheet({ line, onReplace, onClose }: Props): ReactElement {
       warning={original.unverifiedKeys.includes(key) ? 'Not found in your document' : undefined}
     />
   );
-  const saveLine = handleSubmit((values) => onReplace([applyLineValues(original, values)]));
   return (
-    <BottomSheet
-      isVisible
+    <EditSheet
       title={line ? 'Edit line' : 'Add a line'}
-      onClose={closeSheet}
-      footer={<Button label="Save line" onPress={saveLine} />}
+      form={form}
+      onSave={(values) => onReplace([applyLineValues(original, values)])}
+      onClose={onClose}
     >
       <FieldRow>
         <TextField control={control} name="description" label="Service" />
@@ -79,6 +73,6 @@ export function LineSheet({ line, onReplace, onClose }: Props): ReactElement {
         <SwitchField control={control} name="isReversal" title="It reverses another line" />
       </ListCard>
       {line && <TextButton label="Remove line" icon="trash" color="danger" onPress={removeLine} />}
-    </BottomSheet>
+    </EditSheet>
   );
 }

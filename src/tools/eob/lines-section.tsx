@@ -35,6 +35,10 @@ export function LinesSection({ run, analysis, isAccepted }: Props): ReactElement
   }
 
   const duplicates = findings.filter(({ kind }) => kind === 'duplicate');
+  // A total mismatch is already a finding, and an edit or a model line may have resolved the rest.
+  const readingWarnings = lines.every(({ source }) => source === 'parser')
+    ? statement.warnings.filter(({ kind }) => kind !== 'total_mismatch')
+    : [];
   const addAction = { label: 'Add a line', onPress: () => setEdited(lines.length) };
   return (
     <Section title="Line by line" action={isEditable ? addAction : undefined}>
@@ -44,6 +48,9 @@ export function LinesSection({ run, analysis, isAccepted }: Props): ReactElement
           message={UNVERIFIED_NOTE}
         />
       )}
+      {readingWarnings.map(({ kind, message }) => (
+        <Notice key={kind} title="Compare with your EOB" message={message} />
+      ))}
       {totals.youOweCents !== statement.youOweCents && (
         <Notice
           title="The lines don’t match what you owe"

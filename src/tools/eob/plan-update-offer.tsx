@@ -62,11 +62,7 @@ export function PlanUpdateOffer({ plan, statement, onAnswered }: Props): ReactEl
         beforeCents={plan.deductibleMetCents}
         afterCents={deductibleMetCents}
       />
-      <AmountChange
-        label="Toward your maximum"
-        beforeCents={plan.oopMetCents}
-        afterCents={oopMetCents}
-      />
+      <AmountChange label="Maximum met" beforeCents={plan.oopMetCents} afterCents={oopMetCents} />
       <Row gap="sm" align="stretch">
         <Button fill label="Skip" variant="secondary" onPress={onAnswered} />
         <Button fill label="Update plan" isLoading={updatePlan.isPending} onPress={applyUpdate} />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
 import { ListCard } from '@/components/ui/card';
@@ -7,7 +7,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { Section } from '@/components/ui/section';
 import { Caption, Text } from '@/components/ui/text';
 import type { ExplainedRemark } from '@/domain/eob';
-import { spacing } from '@/libs/theme';
+import { sizes, spacing } from '@/libs/theme';
 
 import { getRemarkNote, REMARKS_TITLE } from './wording';
 
@@ -24,7 +24,9 @@ export function RemarkList({
           const note = getRemarkNote(remark);
           return (
             <Row key={remark.code} align="flex-start" style={styles.row}>
-              <Badge tone="blue" label={remark.code} />
+              <View style={styles.code}>
+                <Badge tone="blue" label={remark.code} />
+              </View>
               <Column gap="xxs" fill>
                 <Text>{remark.meaning}</Text>
                 {note !== undefined && <Caption>{note}</Caption>}
@@ -37,4 +39,7 @@ export function RemarkList({
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: spacing.md } });
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.md },
+  code: { minWidth: sizes.addButton },
+});

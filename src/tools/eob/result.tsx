@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { FindingNotice } from '@/components/bills/finding-notice';
 import { ChecklistSection } from '@/components/checklist/checklist-section';
-import { openTool } from '@/components/run/tool-listings';
 import { Notice } from '@/components/ui/notice';
 import { SummaryCard, SummaryStats } from '@/components/ui/summary-card';
 import { isUnfinished } from '@/domain/tool';
@@ -12,6 +10,7 @@ import { RunExplanation } from '../run/run-explanation';
 import { AcceptCard } from './accept-card';
 import { AcceptedCard } from './accepted-card';
 import { analyzeEob } from './analysis';
+import { FindingList } from './finding-list';
 import { LinesSection } from './lines-section';
 import { PaymentBreakdown } from './payment-breakdown';
 import { RemarkList } from './remark-list';
@@ -29,28 +28,14 @@ export function EobResult({ run }: { run: EobRun }): ReactElement {
     value: formatAmount(totals[key]),
   }));
   const hasContent = statement.lines.length > 0 || statement.youOweCents !== undefined;
-  const appealAction = {
-    label: 'Appeal this denial',
-    onPress: () => openTool('appeal', { documentId: run.input.documentId }),
-  };
 
   return (
     <>
       <SummaryCard {...getHeadline(statement)}>
         {stats.length > 0 && <SummaryStats stats={stats} />}
       </SummaryCard>
+      <FindingList findings={findings} input={run.input} />
       <PaymentBreakdown statement={statement} />
-      {findings.map((finding, index) => (
-        <FindingNotice
-          key={index}
-          finding={finding}
-          action={
-            finding.kind === 'denied_line' && finding.severity === 'error'
-              ? appealAction
-              : undefined
-          }
-        />
-      ))}
       {analysis.isConsistent && (
         <Notice
           tone="success"

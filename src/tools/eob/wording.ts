@@ -31,7 +31,7 @@ export type PaymentKind = SharePartKind | 'plan' | 'discount';
 const PAYMENT_LABELS: Record<PaymentKind, { title: string; detail: string }> = {
   deductible: { title: 'Your deductible', detail: 'You pay this before your plan does' },
   copay: { title: 'Your copay', detail: 'A flat fee for the visit' },
-  coinsurance: { title: 'Your coinsurance', detail: 'Your percentage of the allowed amount' },
+  coinsurance: { title: 'Your coinsurance', detail: 'Your percentage of the rest' },
   denied: { title: 'Denied by your plan', detail: 'You can appeal this' },
   above_allowed: { title: 'Above the allowed amount', detail: 'Ask whether you owe this' },
   unspecified: { title: 'Your share', detail: 'Deductible, copay or coinsurance' },

@@ -1,17 +1,32 @@
 import { buildChecklistBlocks } from '@/components/checklist/checklist-section';
 import { formatLegalRight } from '@/domain/legal-right';
 import { PARITY_VERDICTS } from '@/domain/mental-health';
-import { BENEFIT_CATEGORY_LABELS } from '@/domain/plan';
-import type { PrintDocument } from '@/libs/print/document';
+import type { PrintBlock, PrintDocument } from '@/libs/print/document';
 
 import { buildExplanationBlocks } from '../run/print-blocks';
 import { analyzeMentalHealth } from './analysis';
 import type { MentalHealthRun } from './types';
-import { CRISIS_MESSAGE, CRISIS_TITLE, listCostRows, PARITY_TITLE } from './wording';
+import {
+  CRISIS_MESSAGE,
+  CRISIS_TITLE,
+  listCostRows,
+  listParityRows,
+  PARITY_TITLE,
+} from './wording';
 
 export function buildMentalHealthDocument(run: MentalHealthRun): PrintDocument {
   const { headline, cost, priceNote, parity, rights, steps, questions } = analyzeMentalHealth(run);
   const verdict = PARITY_VERDICTS[parity.verdict];
+  const costBlocks: PrintBlock[] = [
+    { kind: 'heading', text: 'What therapy costs you' },
+    { kind: 'rows', rows: listCostRows(cost) },
+    { kind: 'note', text: priceNote },
+  ];
+  const parityBlocks: PrintBlock[] = [
+    { kind: 'heading', text: PARITY_TITLE },
+    { kind: 'rows', rows: listParityRows(parity) },
+    { kind: 'notice', title: verdict.title, text: verdict.detail },
+  ];
   return {
     title: run.title,
     subtitle: run.input.plan.name,
@@ -19,22 +34,10 @@ export function buildMentalHealthDocument(run: MentalHealthRun): PrintDocument {
       { kind: 'summary', ...headline },
       { kind: 'notice', title: CRISIS_TITLE, text: CRISIS_MESSAGE },
       ...buildExplanationBlocks(run, 'Your answer'),
-      { kind: 'heading', text: 'What therapy costs you' },
-      { kind: 'rows', rows: listCostRows(cost) },
-      { kind: 'note', text: priceNote },
-      { kind: 'heading', text: PARITY_TITLE },
-      {
-        kind: 'rows',
-        rows: [parity.therapy, ...parity.medical].map(({ category, terms }) => ({
-          label: BENEFIT_CATEGORY_LABELS[category],
-          value: terms,
-        })),
-      },
-      { kind: 'notice', title: verdict.title, text: verdict.detail },
+      { kind: 'columns', columns: [costBlocks, parityBlocks] },
       { kind: 'heading', text: 'Your rights' },
       { kind: 'list', items: rights.map(formatLegalRight) },
-      ...buildChecklistBlocks(steps),
-      ...buildChecklistBlocks(questions),
+      { kind: 'columns', columns: [steps, questions].map(buildChecklistBlocks) },
     ],
   };
 }

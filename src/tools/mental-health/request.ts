@@ -1,20 +1,18 @@
 import { formatLegalRight } from '@/domain/legal-right';
 import { PARITY_VERDICTS } from '@/domain/mental-health';
-import { BENEFIT_CATEGORY_LABELS } from '@/domain/plan';
 
 import { markText } from '../run/outgoing';
 import type { RequestDraft } from '../run/types';
 import { analyzeCoverage } from './analysis';
 import type { MentalHealthInput } from './types';
-import { listCostRows } from './wording';
+import { listCostRows, listParityRows } from './wording';
 
 export function buildMentalHealthRequest(input: MentalHealthInput): RequestDraft<'mental_health'> {
   const { cost, priceNote, parity, rights } = analyzeCoverage(input);
   const calculation = [
     priceNote,
-    ...listCostRows(cost).map(({ label, value }) => `${label}: ${value}`),
-    ...[parity.therapy, ...parity.medical].map(
-      ({ category, terms }) => `${BENEFIT_CATEGORY_LABELS[category]}: ${terms}`,
+    ...[...listCostRows(cost), ...listParityRows(parity)].map(
+      ({ label, value }) => `${label}: ${value}`,
     ),
     PARITY_VERDICTS[parity.verdict].title,
   ];

@@ -1,6 +1,11 @@
 import type { CostShare } from '@/domain/cost-share';
-import { COURSE_VISIT_COUNT, type TherapyCost } from '@/domain/mental-health';
+import {
+  COURSE_VISIT_COUNT,
+  type ParityComparison,
+  type TherapyCost,
+} from '@/domain/mental-health';
 import { formatMoney } from '@/domain/money';
+import { BENEFIT_CATEGORY_LABELS } from '@/domain/plan';
 
 export const CRISIS_TITLE = 'You don’t have to handle this alone';
 export const CRISIS_MESSAGE =
@@ -19,6 +24,16 @@ function describeShare(share: CostShare): string {
     share.coinsuranceCents > 0 && `${share.coinsurancePct}% coinsurance`,
   ];
   return `Your ${parts.filter(Boolean).join(' and ')}`;
+}
+
+export function listParityRows({
+  therapy,
+  medical,
+}: ParityComparison): { label: string; value: string }[] {
+  return [therapy, ...medical].map(({ category, terms }) => ({
+    label: BENEFIT_CATEGORY_LABELS[category],
+    value: terms,
+  }));
 }
 
 export function listCostRows(cost: TherapyCost): CostRow[] {

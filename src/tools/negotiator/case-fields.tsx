@@ -49,7 +49,7 @@ export function CaseFields({ control }: Props): ReactElement {
           options={toOptions(INSURANCE_STATUS_LABELS)}
         />
       </ListCard>
-      <Caption>Filled in from your bill. These decide which protections apply.</Caption>
+      <Caption>Check these two: they decide which laws protect you.</Caption>
       {insuranceStatus === 'self_pay' && (
         <MoneyField
           control={control}

@@ -14,14 +14,16 @@ import {
   SCRIPT_TITLE,
 } from './wording';
 
-function buildStepBlocks({ title, say, pushback }: ScriptStep, index: number): PrintBlock[] {
-  return [
-    { kind: 'notice', title: `${index + 1}. ${title}`, text: say },
-    {
-      kind: 'note',
-      text: pushback.map(({ objection, reply }) => `If they say “${objection}” ${reply}`).join(' '),
-    },
-  ];
+/** What to say is on the left, and the replies to pushback are on the right. */
+function buildStepBlock({ title, say, pushback }: ScriptStep, index: number): PrintBlock {
+  const replies = pushback.map(({ objection, reply }): PrintBlock => ({
+    kind: 'note',
+    text: `If they say “${objection}” → ${reply}`,
+  }));
+  return {
+    kind: 'columns',
+    columns: [[{ kind: 'notice', title: `${index + 1}. ${title}`, text: say }], replies],
+  };
 }
 
 export function buildNegotiatorDocument(run: NegotiatorRun): PrintDocument {
@@ -48,7 +50,7 @@ export function buildNegotiatorDocument(run: NegotiatorRun): PrintDocument {
       },
       ...buildExplanationBlocks(run, COACHING_TITLE),
       { kind: 'heading', text: SCRIPT_TITLE },
-      ...negotiation.steps.flatMap(buildStepBlocks),
+      ...negotiation.steps.map(buildStepBlock),
       { kind: 'heading', text: PROTECTIONS_TITLE },
       { kind: 'list', items: negotiation.protections.map(formatLegalRight) },
     ],

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { getBillTitle, type Bill, type LineItem } from '@/domain/bill';
+import { mergeStatement } from '@/domain/bills';
 import type { ParsedStatement } from '@/domain/documents';
 import {
   BUDGET_KINDS,
@@ -50,17 +51,19 @@ export function toNegotiatorValues({ bill, lines, eob }: BillRecords): Negotiato
 }
 
 export function toNegotiatorInput(
-  { bill, lines, plan }: BillRecords,
+  { bill, lines, eob, plan }: BillRecords,
   { budgetCents, budgetKind, ...values }: NegotiatorOutput,
 ): NegotiatorInput | null {
   if (!bill) return null;
+  // An EOB that was not accepted still shows which lines were denied, repeated or balance-billed.
+  const isEobPending = eob !== null && lines.every((line) => line.planPaidCents === null);
   return {
     ...values,
     provider: getBillTitle(bill),
     serviceDate: bill.serviceDate,
     totalCents: bill.totalCents,
     budget: budgetCents === null ? null : { kind: budgetKind, cents: budgetCents },
-    lines,
+    lines: isEobPending ? mergeStatement({ bill, lines }, eob, 'eob').lines : lines,
     plan,
   };
 }

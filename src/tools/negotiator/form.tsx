@@ -3,7 +3,9 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { openBill, openBillEditor } from '@/components/bills/navigation';
+import { openCapture } from '@/components/documents/navigation';
 import { RecordField, type RecordOption } from '@/components/records/record-field';
+import { ToolIntro, type Benefit } from '@/components/records/tool-intro';
 import { TextButton } from '@/components/ui/button';
 import { getBillTitle, type Bill } from '@/domain/bill';
 import { formatDate } from '@/domain/calendar-date';
@@ -23,6 +25,20 @@ import {
   type BillRecords,
 } from './form-values';
 import type { NegotiatorInput } from './types';
+
+const BENEFITS: Benefit[] = [
+  { icon: 'flag', title: 'A number to aim for', subtitle: 'Worked out from your bill and EOB' },
+  {
+    icon: 'chatbubbles',
+    title: 'A script for the call',
+    subtitle: 'With replies to their objections',
+  },
+  {
+    icon: 'shield-checkmark',
+    title: 'Your rights',
+    subtitle: 'Surprise bills and hospital assistance',
+  },
+];
 
 function useBillRecords(billId: string | null): BillRecords {
   const bill = useBill(billId);
@@ -80,14 +96,18 @@ function BillForm({ tool, billId, onBillChange }: BillFormProps): ReactElement {
           onPress: () => openBillEditor({ after: 'back' }),
         }}
       />
+      {bill === null && <ToolIntro benefits={BENEFITS} />}
       {bill && (
         <>
           <CaseFields control={form.control} />
-          <TextButton
-            label="Review the bill’s lines"
-            icon="list"
-            onPress={() => openBill(bill.id)}
-          />
+          {records.eob === null && bill.eobOwedCents === null && (
+            <TextButton
+              label="Scan this bill’s EOB"
+              icon="scan"
+              onPress={() => openCapture({ kind: 'eob', billId: bill.id, returnsToCaller: true })}
+            />
+          )}
+          <TextButton label="Review the bill" icon="list" onPress={() => openBill(bill.id)} />
         </>
       )}
     </RunForm>

@@ -6,10 +6,10 @@ import { formatMoney } from '@/domain/money';
 import type { NegotiationIssue, NegotiationTarget } from '@/domain/negotiation';
 import type { ColorName } from '@/libs/theme';
 
-function getIssueColor({ kind, origin, savingsCents }: NegotiationIssue): ColorName {
+function getIssueColor({ kind, savingsCents }: NegotiationIssue): ColorName {
   if (savingsCents === 0) return 'track';
-  if (origin === 'model') return kind === 'line_concern' ? 'violet' : 'blue';
-  return kind === 'duplicate' ? 'danger' : 'warning';
+  if (kind === 'duplicate') return 'blue';
+  return kind === 'balance_bill' || kind === 'self_pay_discount' ? 'warning' : 'violet';
 }
 
 function toRow(issue: NegotiationIssue): BreakdownRow {

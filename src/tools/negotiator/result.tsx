@@ -58,7 +58,7 @@ export function NegotiatorResult({ run }: { run: NegotiatorRun }): ReactElement 
       <SummaryCard {...getHeadline(input, negotiation)}>
         {targetCents < input.askedCents && <SummaryStats stats={listStats(input, negotiation)} />}
         <Button
-          label="Open the call view"
+          label="Open the call script"
           icon="call"
           variant="onSummary"
           onPress={() => openStep(0)}

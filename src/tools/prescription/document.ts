@@ -26,21 +26,23 @@ import {
 function buildGroupBlocks(
   group: AlternativeGroup,
   alternatives: readonly ComparedAlternative[],
+  isRecurring: boolean,
 ): PrintBlock[] {
   if (alternatives.length === 0) return [];
-  const rows = alternatives.map((alternative) => ({
-    label: alternative.name,
-    detail: alternative.description,
-    value: alternative.savings
-      ? listSavings(alternative.savings)
-          .map(({ label, value }) => `${label}: ${value}`)
-          .join(' · ')
-      : describeMissingSavings(alternative),
-  }));
+  const savingsLabels = isRecurring ? ['Saves a month', 'Saves a year'] : ['Saves you'];
+  const rows = alternatives.map((alternative) => {
+    const { name, savings } = alternative;
+    const savingsCells = savings
+      ? listSavings(savings).map(({ value }) => value)
+      : savingsLabels.map(() => '—');
+    const title = savings ? name : `${name} (${describeMissingSavings(alternative)})`;
+    return [title, formatRange(alternative), ...savingsCells];
+  });
+  const descriptions = alternatives.map(({ name, description }) => `${name}: ${description}`);
   return [
     { kind: 'heading', text: GROUP_TITLES[group] },
-    { kind: 'note', text: GROUP_NOTES[group] },
-    { kind: 'rows', rows },
+    { kind: 'table', header: ['Option', 'Price a fill', ...savingsLabels], rows },
+    { kind: 'note', text: [...descriptions, GROUP_NOTES[group]].join(' ') },
   ];
 }
 
@@ -72,11 +74,18 @@ export function buildPrescriptionDocument(run: PrescriptionRun): PrintDocument {
         figure: `${headline.figure} ${headline.suffix ?? ''}`.trim(),
       },
       ...ALTERNATIVE_GROUPS.flatMap((group) =>
-        buildGroupBlocks(group, comparison?.groups[group] ?? []),
+        buildGroupBlocks(group, comparison?.groups[group] ?? [], input.refillInterval !== 'once'),
       ),
-      ...buildPharmacyBlocks(comparison?.pharmacyPrices ?? [], output?.pricedProduct),
-      { kind: 'notice', title: CASH_PRICE_TITLE, text: cashPriceNotice },
-      ...buildChecklistBlocks(questions),
+      {
+        kind: 'columns',
+        columns: [
+          buildPharmacyBlocks(comparison?.pharmacyPrices ?? [], output?.pricedProduct),
+          [
+            ...buildChecklistBlocks(questions),
+            { kind: 'notice', title: CASH_PRICE_TITLE, text: cashPriceNotice },
+          ],
+        ],
+      },
       ...buildExplanationBlocks(run),
       { kind: 'note', text: ESTIMATE_NOTE },
     ],

@@ -90,6 +90,12 @@ describe('the target of a self-pay bill', () => {
     expect(prepareNegotiation(createSelfPayCase({ lines }), advice).targetCents).toBe(700_00);
   });
 
+  it('is in whole dollars when it includes an estimate', () => {
+    const bill = createSelfPayCase({ askedCents: 1_371_66 });
+    const advice = createAdvice({ selfPayDiscountPct: 35 });
+    expect(prepareNegotiation(bill, advice).targetCents).toBe(891_00);
+  });
+
   it('counts a line that the model names twice once', () => {
     const advice = createAdvice({ concerns: [concern, concern] });
     expect(prepareNegotiation(createSelfPayCase({ lines }), advice).targetCents).toBe(800_00);
