@@ -1,6 +1,7 @@
 const { version } = require('./package.json');
 
 const BRAND_COLOR = '#0A6B62';
+const FACE_ID_PERMISSION = 'Evenbill uses Face ID to unlock the app.';
 const CAMERA_PERMISSION = 'Evenbill uses the camera to scan your bills and insurance letters.';
 
 /** @type {import('expo/config').ExpoConfig} */
@@ -14,7 +15,11 @@ module.exports = {
   userInterfaceStyle: 'automatic',
   icon: `${__dirname}/assets/icon.png`,
   updates: { enabled: false },
-  ios: { bundleIdentifier: 'app.evenbill' },
+  ios: {
+    bundleIdentifier: 'app.evenbill',
+    // The template allows cleartext on the local network, which only the dev entry needs.
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false } },
+  },
   android: {
     package: 'app.evenbill',
     allowBackup: false,
@@ -26,14 +31,20 @@ module.exports = {
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_IMAGES',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
   plugins: [
     'expo-router',
     'expo-font',
     'expo-sqlite',
-    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
+    `${__dirname}/plugins/with-android-privacy`,
+    `${__dirname}/plugins/with-ios-backup-exclusion`,
+    // Both plugins write the Face ID text, and `false` here would delete it.
+    ['expo-secure-store', { faceIDPermission: FACE_ID_PERMISSION, configureAndroidBackup: false }],
     [
       'expo-camera',
       {
@@ -51,10 +62,14 @@ module.exports = {
         microphonePermission: false,
       },
     ],
-    ['expo-local-authentication', { faceIDPermission: 'Evenbill uses Face ID to unlock the app.' }],
+    ['expo-local-authentication', { faceIDPermission: FACE_ID_PERMISSION }],
     [
       'expo-notifications',
-      { icon: `${__dirname}/assets/notification-icon.png`, color: BRAND_COLOR },
+      {
+        icon: `${__dirname}/assets/notification-icon.png`,
+        color: BRAND_COLOR,
+        enableRemoteNotifications: false,
+      },
     ],
     [
       'expo-splash-screen',
