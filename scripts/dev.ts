@@ -2,11 +2,13 @@
 // Arguments are passed on to `expo start`.
 import { spawn, type ChildProcess } from 'node:child_process';
 
+import { DEV_PORTS } from '../dev/ports';
 import { DJANGO_ENVIRONMENT, EXPO_ENVIRONMENT, findServerPython, runCommand } from './processes';
 
 // Every interface, so that a phone on the same network can connect.
 const UVICORN_ARGUMENTS = [
-  ...['-m', 'uvicorn', 'evenbill.asgi:application', '--host', '0.0.0.0', '--port', '8000'],
+  ...['-m', 'uvicorn', 'evenbill.asgi:application', '--host', '0.0.0.0'],
+  ...['--port', String(DEV_PORTS.server)],
   ...['--reload', '--reload-dir', 'evenbill', '--no-access-log'],
   ...['--timeout-graceful-shutdown', '2'],
 ];

@@ -3,6 +3,7 @@ import type { router } from 'expo-router';
 import type { Services } from '@/services/types';
 
 import type { Fakes } from '../fakes';
+import type { Ports } from '../ports';
 import type { SampleSetName } from '../samples';
 import type { runTarget } from '../server-address';
 
@@ -13,6 +14,7 @@ export type LaunchOptions = {
   /** A local time such as `2027-01-10T10:00`. */
   now?: string;
   scenario?: string;
+  ports?: Ports;
   isDatabaseBroken?: boolean;
 };
 

@@ -60,6 +60,7 @@ export async function createBrowserServices(): Promise<Services> {
     createId: randomUUID,
     api: createDevApiClient({
       host: window.location.hostname,
+      ports: options?.ports,
       fetch: (url, init) => window.fetch(url, init),
       tokenStore,
     }),

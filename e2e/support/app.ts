@@ -20,8 +20,11 @@ export class App {
     const bundle = this.page.waitForResponse(/\.(bundle|js)(\?|$)/, { timeout: 0 });
     await this.page.goto(path);
     const response = await bundle;
-    if (!response.ok())
-      throw new Error(`Bundling failed: ${(await response.text()).slice(0, 600)}`);
+    if (!response.ok()) {
+      // The browser discards the body of a failed script, so it is requested again.
+      const report = await (await this.page.request.get(response.url())).text();
+      throw new Error(`Bundling failed: ${report.slice(0, 600)}`);
+    }
     await this.page.getByRole('heading').first().waitFor({ state: 'attached', timeout: 45_000 });
   }
 

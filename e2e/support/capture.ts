@@ -36,7 +36,11 @@ async function setLargeText(page: Page, isLarge: boolean): Promise<void> {
     });
     for (const { element, fontFamily, size, height } of styles) {
       if (!fontFamily.includes('Inter') || element.closest('[role="tablist"]')) continue;
-      const scale = shouldScale ? (size > 30 ? 1.3 : 2) : 1 / Number(element.dataset.scale ?? 1);
+      const scale = shouldScale
+        ? size > 30 || element.closest('[data-testid="segment"]')
+          ? 1.3
+          : 2
+        : 1 / Number(element.dataset.scale ?? 1);
       element.dataset.scale = String(scale);
       element.style.fontSize = `${size * scale}px`;
       element.style.lineHeight = `${height * scale}px`;

@@ -10,7 +10,7 @@ import { RootStack } from '@/components/app/root-stack';
 import { AppLock } from '@/components/lock/app-lock';
 import { useEntitlementSync } from '@/hooks/entitlement';
 import { useReminderSync, useReminderTaps } from '@/hooks/reminders';
-import { typography } from '@/libs/theme';
+import { typography, useColors } from '@/libs/theme';
 import { RunProvider } from '@/tools/run/run-context';
 
 export const unstable_settings = { anchor: '(tabs)' };
@@ -33,6 +33,7 @@ function BackgroundSync(): null {
 }
 
 export default function RootLayout(): ReactElement {
+  const backgroundColor = useColors().toast;
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
@@ -43,7 +44,10 @@ export default function RootLayout(): ReactElement {
           </AppLock>
         </RunProvider>
         <BackgroundSync />
-        <Toaster position="top-center" toastOptions={{ titleStyle: typography.bodyStrong }} />
+        <Toaster
+          position="top-center"
+          toastOptions={{ style: { backgroundColor }, titleStyle: typography.bodyStrong }}
+        />
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

@@ -1,4 +1,8 @@
-import { addDays, addMonths, differenceInCalendarDays, format, isExists } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { isExists } from 'date-fns/isExists';
 
 /** A date without a time or time zone, as `YYYY-MM-DD`. String order is date order. */
 export type CalendarDate = string;

@@ -52,10 +52,10 @@ export function RootStack(): ReactElement {
           route.name.startsWith('(sheets)') ? { ...screenOptions, ...SHEET_OPTIONS } : screenOptions
         }
       >
-        <Stack.Protected guard={isOnboarded}>
+        <Stack.Protected guard={isOnboarded} redirectTo="onboarding">
           <Stack.Screen name="(tabs)" options={{ headerShown: false, title: 'Evenbill' }} />
         </Stack.Protected>
-        <Stack.Protected guard={!isOnboarded}>
+        <Stack.Protected guard={!isOnboarded} redirectTo="(tabs)">
           <Stack.Screen name="onboarding" options={{ headerShown: false, title: 'Welcome' }} />
         </Stack.Protected>
       </Stack>

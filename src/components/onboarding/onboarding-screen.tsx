@@ -1,9 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Image, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { LockSwitchCard } from '@/components/lock/lock-switch-card';
 import { Button, TextButton } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
@@ -87,6 +89,16 @@ function SetupStep({ onBack }: { onBack: () => void }): ReactElement {
       <Heading title="Make it yours" message="All optional. You can change these in Settings." />
       <RegionFields control={control} />
       <Caption>Used for local price estimates and to point you to your state’s help.</Caption>
+      <LockSwitchCard />
+      <ListCard>
+        <ListRow
+          icon="download"
+          tone="blue"
+          title="Restore from a backup"
+          subtitle="If you used Evenbill on another phone"
+          onPress={() => router.push('/restore')}
+        />
+      </ListCard>
     </ScreenBody>
   );
 }

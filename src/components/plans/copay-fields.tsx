@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
-import { useFieldArray, useWatch } from 'react-hook-form';
+import { Controller, useFieldArray, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
-import { Button, TextButton } from '@/components/ui/button';
-import { ListCard } from '@/components/ui/card';
-import { FieldRow } from '@/components/ui/field';
-import { Column } from '@/components/ui/layout';
+import { Button, IconButton } from '@/components/ui/button';
+import { Column, Row } from '@/components/ui/layout';
+import { CheckRow } from '@/components/ui/list-row';
 import { toOptions } from '@/components/ui/options';
 import { Section } from '@/components/ui/section';
 import { SelectField } from '@/components/ui/select-field';
-import { SwitchField } from '@/components/ui/switch-row';
 import { Caption } from '@/components/ui/text';
 import { MoneyField, TextField } from '@/components/ui/text-field';
 import { BENEFIT_CATEGORIES, BENEFIT_CATEGORY_LABELS } from '@/domain/plan';
@@ -32,30 +31,49 @@ export function CopayFields({ control }: { control: PlanFormControl }): ReactEle
     <Section title="Copays">
       <Caption>A flat fee that replaces coinsurance for one kind of care.</Caption>
       {fields.map(({ id }, index) => (
-        <Column key={id} gap="sm">
-          <FieldRow>
-            <SelectField
-              control={control}
-              name={`copays.${index}.category`}
-              label="Kind of care"
-              options={CATEGORY_OPTIONS}
-            />
-            <MoneyField control={control} name={`copays.${index}.amount`} label="Copay" />
-          </FieldRow>
+        <Column key={id} gap="xs">
+          <Row gap="sm" align="flex-start">
+            <Column style={styles.category}>
+              <SelectField
+                control={control}
+                name={`copays.${index}.category`}
+                label="Kind of care"
+                options={CATEGORY_OPTIONS}
+              />
+            </Column>
+            <Column fill>
+              <MoneyField control={control} name={`copays.${index}.amount`} label="Copay" />
+            </Column>
+          </Row>
           {copays[index]?.category === 'other' && (
             <TextField control={control} name={`copays.${index}.label`} label="What it’s for" />
           )}
-          <ListCard>
-            <SwitchField
-              control={control}
-              name={`copays.${index}.afterDeductible`}
-              title="Deductible applies first"
+          <Row>
+            <Column fill>
+              <Controller
+                control={control}
+                name={`copays.${index}.afterDeductible`}
+                render={({ field }) => (
+                  <CheckRow
+                    title="Deductible applies first"
+                    isChecked={field.value}
+                    onChange={field.onChange}
+                  />
+                )}
+              />
+            </Column>
+            <IconButton
+              label="Remove this copay"
+              icon="trash-outline"
+              color="danger"
+              onPress={() => remove(index)}
             />
-            <TextButton label="Remove this copay" color="danger" onPress={() => remove(index)} />
-          </ListCard>
+          </Row>
         </Column>
       ))}
       <Button label="Add a copay" icon="add" variant="secondary" onPress={addCopay} />
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ category: { flex: 2 } });

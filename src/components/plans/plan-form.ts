@@ -91,9 +91,6 @@ function checkFields(fields: ParsedFields, context: z.RefinementCtx): void {
   const addError = (path: (string | number)[], message: string): void =>
     context.addIssue({ code: 'custom', path, message });
 
-  if (fields.oopMax === null && isPrivateCoverage(fields.coverageSource)) {
-    addError(['oopMax'], 'Enter an amount');
-  }
   if (fields.startDate && getYear(fields.startDate) !== fields.year) {
     addError(['startDate'], `This date isn’t in the plan year you entered, ${fields.year}`);
   }
@@ -155,10 +152,17 @@ export type PlanFormValues = Omit<z.input<typeof fieldsSchema>, 'family' | 'outO
 
 export type PlanFormControl = Control<PlanFormValues, unknown, PlanDraft>;
 
-export const planFormSchema = fieldsSchema.transform((fields, context) => {
-  checkFields(fields, context);
-  return toPlanDraft(fields);
-}) as z.ZodType<PlanDraft, PlanFormValues>;
+export const planFormSchema = fieldsSchema
+  .refine(({ oopMax, coverageSource }) => oopMax !== null || !isPrivateCoverage(coverageSource), {
+    path: ['oopMax'],
+    message: 'Enter an amount',
+    // Reported together with the other required fields, not after they are fixed.
+    when: () => true,
+  })
+  .transform((fields, context) => {
+    checkFields(fields, context);
+    return toPlanDraft(fields);
+  }) as z.ZodType<PlanDraft, PlanFormValues>;
 
 function toLimitTexts(limits: Partial<PlanLimits> | null | undefined): LimitTexts {
   return {

@@ -8,6 +8,9 @@ import type { ChoiceProps } from './options';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
+/** Segments share one line, so their text grows less than other text, as it does in iOS. */
+const MAX_TEXT_SCALE = 1.3;
+
 export function SegmentedControl<Value extends string>({
   label,
   options,
@@ -35,8 +38,16 @@ export function SegmentedControl<Value extends string>({
               onChange(option.value);
             }}
           >
-            <View style={[styles.thumb, isSelected && { backgroundColor: colors.thumb }]}>
-              <Text variant="label" align="center" color={isSelected ? 'text' : 'secondaryText'}>
+            <View
+              testID="segment"
+              style={[styles.thumb, isSelected && { backgroundColor: colors.thumb }]}
+            >
+              <Text
+                variant="label"
+                align="center"
+                maxFontSizeMultiplier={MAX_TEXT_SCALE}
+                color={isSelected ? 'text' : 'secondaryText'}
+              >
                 {option.label}
               </Text>
             </View>
