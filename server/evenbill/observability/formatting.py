@@ -15,8 +15,7 @@ TRUSTED_LOGGER_PREFIXES = (
     "evenbill.",
     "uvicorn.error",
     "psycopg.pool",
-    "celery.apps.",
-    "celery.beat",
+    "celery.",
 )
 
 

@@ -28,12 +28,14 @@ class ChatCompletionsProvider:
             connector=aiohttp.TCPConnector(limit=0),
             cookie_jar=aiohttp.DummyCookieJar(),
         )
+        self._stream_count = 0
 
     async def close(self) -> None:
         await self._session.close()
 
     async def stream_completion(self, messages: Messages) -> AsyncGenerator[str, None]:
         parser = CompletionParser()
+        self._stream_count += 1
         try:
             async with await self._open_stream(messages) as response:
                 async for data in response.content.iter_any():
@@ -43,13 +45,20 @@ class ChatCompletionsProvider:
                     if parser.is_finished:
                         return
                     if content:
-                        await pause_reading(response, settings.DELTA_INTERVAL_SECONDS)
+                        await pause_reading(response, self._calculate_delta_interval())
         except aiohttp.ServerTimeoutError:
             raise ApiError(ErrorCode.PROVIDER_TIMEOUT, "AI_IDLE_TIMEOUT_SECONDS") from None
         except aiohttp.ClientError as error:
             # Only the type is kept: the exception's repr can contain the API key.
             raise ApiError(ErrorCode.PROVIDER_UNAVAILABLE, type(error).__name__) from None
+        finally:
+            self._stream_count -= 1
         raise ApiError(ErrorCode.PROVIDER_UNAVAILABLE, "EOF before a finish reason")
+
+    def _calculate_delta_interval(self) -> float:
+        """A busy worker sends larger deltas less often, which leaves CPU time for new runs."""
+        load_interval = self._stream_count / settings.MAX_DELTAS_PER_SECOND
+        return float(max(settings.DELTA_INTERVAL_SECONDS, load_interval))
 
     async def _open_stream(self, messages: Messages) -> aiohttp.ClientResponse:
         """Return a 200 response, retrying once if the provider asks for a short wait."""

@@ -1,6 +1,8 @@
 import json
 import time
 
+import pytest
+
 from dev.processes import find_free_port
 from evenbill.tools.registry import TOOLS
 from tests.support.client import RunOutcome, build_run_body
@@ -53,8 +55,13 @@ def test_first_text_is_not_delayed_by_coalescing(device, provider, run_body, run
         assert next(response.iter_text()) == 'event: delta\ndata: {"text":"Partial. "}\n\n'
 
 
-def test_later_chunks_are_coalesced(device, provider, run_body, run_result, settings):
-    settings.DELTA_INTERVAL_SECONDS = 0.5
+@pytest.mark.parametrize(
+    ("setting", "value"), [("DELTA_INTERVAL_SECONDS", 0.5), ("MAX_DELTAS_PER_SECOND", 2)]
+)
+def test_later_chunks_are_coalesced(
+    device, provider, run_body, run_result, settings, setting, value
+):
+    setattr(settings, setting, value)
     steps = [encode_chunk("word "), create_delay(0.005)] * 40
     provider.set_steps(*steps, encode_chunk(format_output(run_result, "")), STOP)
 
