@@ -9,7 +9,7 @@ test('chooses among three plans for a year with a birth', async ({ app }) => {
   await addBirthYearPlans(app);
   await app.press('Continue');
   await app.press('None');
-  await app.press('Add the birth for You');
+  await app.press('Add it to my care');
   await app.press('Continue');
   await app.runTool();
 

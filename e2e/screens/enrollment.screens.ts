@@ -32,7 +32,7 @@ test('enrollment form', async ({ app }) => {
   await app.press('Edit prices');
   await captureScreen(app, 'enrollment/prices');
   await app.press('Close');
-  await app.press('Add the birth for You');
+  await app.press('Add it to my care');
   await app.press('Continue');
   await app.press('Count tax savings');
   await app.fill('Your tax rate', '24');

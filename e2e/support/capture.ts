@@ -35,7 +35,8 @@ async function setLargeText(page: Page, isLarge: boolean): Promise<void> {
       return { element, fontFamily, size: parseFloat(fontSize), height: parseFloat(lineHeight) };
     });
     for (const { element, fontFamily, size, height } of styles) {
-      if (!fontFamily.includes('Inter') || element.closest('[role="tablist"]')) continue;
+      if (!fontFamily.includes('Inter') || element.closest('[role="tablist"], [role="img"]'))
+        continue;
       const scale = shouldScale
         ? size > 30 || element.closest('[data-testid="segment"]')
           ? 1.3

@@ -44,9 +44,11 @@ function describeWin(comparison: Comparison): string {
       : `${margin}; ${change.rival.plan.name} wins ${condition}.`;
   }
   const [safest = winner] = rankOutcomes(outcomes, 'worst');
-  return safest === winner
-    ? `${margin}, and still the cheapest with less care or more.`
-    : `${margin}, but ${safest.plan.name} costs less in the worst case.`;
+  if (safest !== winner) return `${margin}, but ${safest.plan.name} costs less in the worst case.`;
+  const rival = outcomes.find((outcome) => outcome !== winner && !outcome.isNeverCheapest);
+  return rival
+    ? `${margin}; ${rival.plan.name} could win with a different mix of care.`
+    : `${margin}, and still the cheapest with less care or more.`;
 }
 
 /** Words the calculated ranking. The model never writes or changes this text. */

@@ -130,8 +130,18 @@ describe('describeRecommendation', () => {
   });
 
   test('says when the winner never changes', () => {
+    const candidates = [
+      createCandidate({ name: 'Basic' }),
+      createCandidate({ name: 'Plus', premiumCents: 500_00 }),
+    ];
+    expect(recommendFor(candidates, 2_000_00).sentence).toBe(
+      '$500 less than Plus, and still the cheapest with less care or more.',
+    );
+  });
+
+  test('names a plan that wins only when the care falls on one person', () => {
     expect(describeRecommendation(comparePlans(BIRTH_YEAR_INPUT)).sentence).toBe(
-      '$840 less than PPO A, and still the cheapest with less care or more.',
+      '$840 less than PPO A; PPO B could win with a different mix of care.',
     );
   });
 

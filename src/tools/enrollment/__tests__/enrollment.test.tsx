@@ -11,7 +11,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { insertDocument } from '@/db/documents';
-import { getLatestUsage } from '@/db/enrollment';
+import { getEnrollmentDraft, getLatestUsage } from '@/db/enrollment';
 import { listPlans } from '@/db/plans';
 
 const FORM_PATH = '/tools/enrollment';
@@ -125,6 +125,10 @@ describe('a run', () => {
       year: 2027,
       usage: { members: [{ visits: 4 }] },
     });
+  });
+
+  test('clears the draft', async () => {
+    expect(getEnrollmentDraft((await openResult()).database)).toBeNull();
   });
 
   test('keeps the candidates out of the user’s plans', async () => {

@@ -14,7 +14,7 @@ import { Caption } from '@/components/ui/text';
 import { MoneyField, PercentField, TextField } from '@/components/ui/text-field';
 import { findTermQuestions, type TermQuestions } from '@/domain/enrollment';
 import { parseAmount } from '@/domain/money';
-import { PAY_FREQUENCY_LABELS, PLAN_TYPE_LABELS } from '@/domain/plan';
+import { COVERAGE_SOURCE_LABELS, PAY_FREQUENCY_LABELS, PLAN_TYPE_LABELS } from '@/domain/plan';
 import { percentSchema } from '@/libs/form-schemas';
 
 export type CandidateContext = { year: number; isFamily: boolean };
@@ -127,6 +127,13 @@ export function CandidateFields({ control, context }: Props): ReactElement {
             label="Plan type"
             variant="row"
             options={toOptions(PLAN_TYPE_LABELS)}
+          />
+          <SelectField
+            control={control}
+            name="coverageSource"
+            label="Offered"
+            variant="row"
+            options={toOptions(COVERAGE_SOURCE_LABELS)}
           />
           <SwitchField control={control} name="isHsaEligible" title="Can have an HSA" />
         </ListCard>

@@ -1,13 +1,17 @@
-import { planFormSchema } from '@/components/plans/plan-form';
-import { NO_MAXIMUM_CENTS } from '@/domain/plan';
+import { z } from 'zod';
+
+import { planFormSchema, type PlanFormValues } from '@/components/plans/plan-form';
+import type { PlanDraft } from '@/domain/plan';
+
+const requiredTermsSchema = z
+  .object({
+    premium: z.string().trim().min(1, 'Enter your premium, or 0'),
+    oopMax: z.string().trim().min(1, 'Enter an amount'),
+  })
+  .transform(() => ({}));
 
 /** A plan can be saved without a premium or a maximum, but cannot be compared without them. */
-export const candidateSchema = planFormSchema
-  .refine((plan) => plan.premiumCents !== null, {
-    path: ['premium'],
-    message: 'Enter your premium, or 0',
-  })
-  .refine((plan) => plan.oopMaxCents !== NO_MAXIMUM_CENTS, {
-    path: ['oopMax'],
-    message: 'Enter an amount',
-  });
+export const candidateSchema: z.ZodType<PlanDraft, PlanFormValues> = z.intersection(
+  planFormSchema,
+  requiredTermsSchema,
+);

@@ -50,7 +50,7 @@ export function UsageEditor({ usage, onChange }: Props): ReactElement | null {
           title="Who is giving birth?"
           message={`The birth goes on their bill. We assume ${formatMoneyRounded(BIRTH.allowedCents)}, which you can change below.`}
           action={{
-            label: `Add the birth for ${member.name}`,
+            label: memberIndex === 0 ? 'Add it to my care' : `Add it for ${member.name}`,
             onPress: () =>
               updateMember({ expectedProcedures: [...member.expectedProcedures, BIRTH] }),
           }}
