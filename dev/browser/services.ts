@@ -70,6 +70,7 @@ export async function createBrowserServices(): Promise<Services> {
     insertSampleSets(services, options.samples);
     localStorage.setItem(SEEDED_KEY, 'true');
   }
+  performance.mark('evenbill:services-ready');
   window.evenbill = { fakes, services, router, runTarget };
   return services;
 }

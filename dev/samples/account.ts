@@ -50,6 +50,7 @@ export const accountSamples = {
       title: 'Consolidated Midwestern Emergency Physicians and Diagnostic Imaging Associates',
     });
   },
+  fiftyListedResults: (context) => insertListedResults(context, 50, 3),
   manyListedResults: (context) => insertListedResults(context, 5000, 3),
   lockEnabled: (context) => updateSettings(context, { lockEnabled: true }),
 } satisfies SampleSets;

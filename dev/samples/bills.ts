@@ -180,8 +180,8 @@ Total  $9,400.00  $4,700.00  $3,280.00  $1,420.00`,
   );
 }
 
-function insertManyBills(context: WriteContext, today: CalendarDate): void {
-  for (let index = 0; index < 5_000; index++) {
+function insertNumberedBills(context: WriteContext, today: CalendarDate, billCount: number): void {
+  for (let index = 0; index < billCount; index++) {
     const totalCents = 100_00 + index * 7;
     const status = BILL_STATUSES[index % BILL_STATUSES.length]!;
     const bill = {
@@ -200,7 +200,8 @@ export const billSamples = {
   bills: insertHouseholdBills,
   duplicateBill: insertDuplicateBill,
   statements: insertStatements,
-  manyBills: insertManyBills,
+  fiftyBills: (context, today) => insertNumberedBills(context, today, 50),
+  manyBills: (context, today) => insertNumberedBills(context, today, 5000),
   extremeBill: (context, today) =>
     void insertSampleBill(
       context,

@@ -26,7 +26,18 @@ const SAMPLE_SETS = {
 export type SampleSetName = keyof typeof SAMPLE_SETS;
 
 /** The sample household of the dev menu. */
-export const HOUSEHOLD: SampleSetName[] = ['onboarded', 'profile', 'plan', 'bills'];
+export const HOUSEHOLD: SampleSetName[] = [
+  'onboarded',
+  'profile',
+  'plan',
+  'bills',
+  'documents',
+  'appeal',
+  'therapyDenial',
+  'emergencyBill',
+  'emergencyEob',
+  'enrollmentDraft',
+];
 
 export function insertSampleSets(
   services: Pick<Services, 'database' | 'clock' | 'createId'>,

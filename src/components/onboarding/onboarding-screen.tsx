@@ -42,7 +42,7 @@ function WelcomeStep({ onAccept }: { onAccept: () => void }): ReactElement {
         </Text>
       </Row>
       <Heading
-        title="Pay what you owe. Not a cent more."
+        title={'Pay what you owe.\nNot a cent more.'}
         message="Understand medical charges, contest denials and lower your costs."
       />
       <ListCard>
