@@ -3,7 +3,7 @@ import { findFirstCapture, type Source } from './text/source';
 import type { ClaimFields } from './types';
 
 const CLAIM_NUMBER_PATTERN =
-  /\b(?:claim|clm)(?: (?:reference|ref|control))?\.? ?(?:number|num|nbr|no|[il1]d|#)?[\s:#.]{0,4}(?!\d{4}-\d\d-\d\d\b)((?=[a-z-]{0,12}\d)[a-z\d][a-z\d-]{3,28}[a-z\d])(?![\w]|[.,]\d)/i;
+  /\b(?:claim|clm)(?: (?:reference|ref|control))?\.? ?(?:number|num|nbr|no|[il1]d|#)?[\s:#.]{0,4}(?!\d{4}-\d\d-\d\d\b)((?=[a-z-]{0,12}\d)[a-z\d][a-z\d-]{3,28}[a-z\d](?: \d{3,8}(?![\w.,/-]| [a-z])){0,3})(?![\w]|[.,]\d)/i;
 const PROVIDER_PATTERN =
   /(?:^|\b(?:care|rendering|servicing|billing|treating|requesting|service) |(?<=\d ))(?:provider|facility|physician|doctor|hospital|pharmacy)(?: name)?:\s?(.{2,120})/im;
 const INSURER_PATTERN =

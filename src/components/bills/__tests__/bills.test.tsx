@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { listRecentBills } from '@/db/bills';
 import { getDocument } from '@/db/documents';
@@ -7,6 +7,7 @@ import type { Bill } from '@/domain/bill';
 import type { SampleSetName } from '@dev/samples';
 import {
   advanceTime,
+  chooseMenuAction,
   createTestServices,
   pressButton,
   renderApp,
@@ -24,9 +25,15 @@ async function openPath(path: string, samples: SampleSetName[] = []) {
   return { services, app: await renderApp(services, path) };
 }
 
+/** Native tabs keep Home mounted, and it lists bills too. */
+function getBillList() {
+  return within(screen.getByTestId('bill-list'));
+}
+
 async function openDuplicateBill() {
   const opened = await openPath('/bills', ['duplicateBill']);
-  await pressButton(/Riverside Hospital/);
+  await fireEvent.press(getBillList().getByRole('button', { name: /Riverside Hospital/ }));
+  await advanceTime();
   return { ...opened, billId: listSavedBills(opened.services)[0]!.id };
 }
 
@@ -56,8 +63,7 @@ describe('Bill Detail', () => {
 
   test('returns to an empty list after deleting the bill', async () => {
     await openDuplicateBill();
-    await pressButton('More actions');
-    await pressMenuAction('Delete bill');
+    await chooseMenuAction('More actions', /Delete bill/);
     expect(screen.getByText('Type in a bill')).toBeOnTheScreen();
   });
 
@@ -66,15 +72,6 @@ describe('Bill Detail', () => {
     expect(screen.getByText('This bill isn’t here')).toBeOnTheScreen();
   });
 });
-
-/** iOS runs a menu's action when its modal reports that it was dismissed. */
-async function pressMenuAction(name: string): Promise<void> {
-  const [modal] = screen.container.queryAll(({ type, props }) => type === 'Modal' && props.visible);
-  const { onDismiss } = modal!.props;
-  await pressButton(name);
-  onDismiss?.();
-  await advanceTime();
-}
 
 describe('line editor', () => {
   test('splits a code that is typed with its modifier', async () => {
@@ -153,9 +150,7 @@ describe('Bills tab', () => {
     await openPath('/bills', ['bills']);
     await fireEvent.press(screen.getByRole('radio', { name: 'Resolved' }));
     await advanceTime();
-    expect(screen.getAllByRole('button', { name: /\$/ })).toEqual([
-      screen.getByRole('button', { name: /Maple Row/ }),
-    ]);
+    expect(getBillList().getByRole('button', { name: /\$/ })).toHaveTextContent(/Maple Row/);
   });
 
   test('says what to try when a search finds nothing', async () => {

@@ -24,7 +24,7 @@ const NUMBERS_BY_WORD: Record<string, number> = {
   'hundred eighty': 180,
 };
 const TERM_PATTERN = new RegExp(
-  String.raw`\b(?:([1-9l][\dol]{0,2})\)?|(hundred (?:and )?(?:twenty|eighty)|forty[- ]five|sixty[- ]five|four|six|twelve|thirty|sixty|ninety))[\s-]?(?:calendar[\s-])?(day|month)s?\b|\b(?:by|before|than|until|deadline(?: is|:)?|due:?)\s(${DATE_SOURCE})`,
+  String.raw`\b(?:([1-9l][\dol]{0,2})\)?|(hundred (?:and )?(?:twenty|eighty)|forty[- ]five|sixty[- ]five|four|six|twelve|thirty|sixty|ninety))[\s-]?(?:calendar[\s-])?(day|month)s?\b|\b(?:by|before|than|until|deadline(?: to appeal)?(?: is)?|due):?\s(${DATE_SOURCE})`,
   'g',
 );
 const APPEAL_PATTERN =

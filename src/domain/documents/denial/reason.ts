@@ -50,7 +50,7 @@ const REASON_PATTERNS: [DenialReason, RegExp][] = [
   ],
   [
     'medical_necessity',
-    /(?:not|n't)\b(?: \w+){0,5} medically (?:necessary|needed|appropriate|indicated)|medical necessity|medically unnecessary|not reasonable and necessary|not meet\b.{0,40}\b(?:criteria|guidelines|medical policy)|criteria (?:\w+ ){0,3}not (?:been )?met/,
+    /(?:not|n't)\b(?: \w+){0,5} medically (?:necessary|needed|appropriate|indicated)|medical necessity|medically unnecessary|not support the need|not reasonable and necessary|not meet\b.{0,40}\b(?:criteria|guidelines|medical policy)|criteria (?:\w+ ){0,3}not (?:been )?met/,
   ],
   [
     'out_of_network',
@@ -59,7 +59,7 @@ const REASON_PATTERNS: [DenialReason, RegExp][] = [
   ['parity', /\bparity\b/],
   [
     'coding',
-    /\bcod(?:e|es|ing)\b.{0,40}\b(?:invalid|incorrect|inconsistent|error|not match|missing)|(?:invalid|incorrect|missing|wrong|incomplete) (?:\w+ ){0,2}(?:code|modifier|information)|lacks information|billing error|bundled|corrected claim/,
+    /\bcod(?:e|es|ing)\b.{0,40}\b(?:invalid|incorrect|inconsistent|error|not match|not support|missing)|(?:invalid|incorrect|missing|wrong|incomplete) (?:\w+ ){0,2}(?:code|modifier|information)|lacks information|billing error|bundled|corrected claim/,
   ],
   [
     'preventive',
@@ -73,7 +73,7 @@ const REASON_LABEL_PATTERN =
   /\b(?:reasons? for (?:the |our |this )?(?:denial|decision|determination)(?: \(.{0,30}\))?:?|(?:denial )?reasons?:|denial reason|rationale:|why\b.{0,50}\?)\s?(.{4,300}(?:\n.{1,300}){0,2})/i;
 /** Appeal rights and definitions name reasons without giving one. */
 const BOILERPLATE_PATTERN =
-  /^if\b|\bif (?:the|your|our|this) (?:\w+ )?(?:denial|decision|determination|claim)|external review|right to|you (?:may|can) (?:request|ask)|\bmeans\b|network status/;
+  /^if\b|\bif (?:the|your|our|this) (?:\w+ )?(?:denial|decision|determination|claim)|external review|right to|you (?:may|can) (?:request|ask)|\bmeans\b|network status|\bnot (?:about|based on|a (?:decision|determination))/;
 const MAX_SEARCH_LENGTH = 12_000;
 const MAX_SENTENCE_LENGTH = 400;
 

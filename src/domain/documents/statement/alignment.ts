@@ -101,6 +101,14 @@ function intersectCells(candidates: Cells[]): Cells {
   );
 }
 
+/** True when the plan paid the whole price, so that the cell of the patient's share may be blank. */
+function isPaidInFull(cells: Cells): boolean {
+  const priceCents = (cells.allowedCents ?? cells.billedCents)?.cents;
+  return (
+    !cells.youOweCents && priceCents !== undefined && cells.planPaidCents?.cents === priceCents
+  );
+}
+
 /** Aligns a row that has blank cells or extra columns. Only the arithmetic can place its amounts. */
 function alignUnequal(roles: Role[], amounts: Amount[]): Cells {
   if (amounts.length > MAX_ROW_AMOUNTS) return {};
@@ -109,8 +117,14 @@ function alignUnequal(roles: Role[], amounts: Amount[]): Cells {
       ? listSubsequences(roles, amounts.length).map((kept) => assignRoles(kept, amounts))
       : listSubsequences(amounts, roles.length).map((kept) => assignRoles(roles, kept));
   const largestCents = Math.max(...amounts.map(({ cents }) => Math.abs(cents)));
+  // The cell that is missing may be the charge itself, when the rest adds up without it.
+  const isChargePossible = (cells: Cells): boolean =>
+    cells.billedCents
+      ? getMagnitude(cells, 'billedCents') === largestCents
+      : amounts.length === roles.length - 1 && amounts.length > 2;
   const balanced = candidates.filter(
-    (cells) => getMagnitude(cells, 'billedCents') === largestCents && scoreCells(cells) === 3,
+    (cells) =>
+      isChargePossible(cells) && isPlausible(cells) && (isBalanced(cells) || isPaidInFull(cells)),
   );
   if (balanced.length > 0 && candidates.length <= MAX_ALIGNMENTS) return intersectCells(balanced);
 
@@ -132,7 +146,10 @@ export function alignAmounts(readings: Role[][], amounts: Amount[]): Cells {
     const longest = (distinct.length > 0 ? distinct : readings).reduce((best, roles) =>
       roles.length > best.length ? roles : best,
     );
-    return alignUnequal(longest, amounts);
+    const cells = Object.entries(alignUnequal(longest, amounts));
+    return Object.fromEntries(
+      cells.map(([role, amount]) => [role, { ...amount, isInferred: true }]),
+    );
   }
   const candidates = fitting.map((roles) => assignRoles(roles, amounts));
   if (candidates.length === 1) return candidates[0]!;

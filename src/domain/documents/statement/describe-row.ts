@@ -16,7 +16,8 @@ export type RowDescription = Pick<
 const MAX_DESCRIPTION_LENGTH = 120;
 const NOISE_PATTERN =
   /\b(?:rev(?:enue)?(?: code)?:? ?\d{3,4}|0\d{3}|\d{6}|cpt|procedure:|service(?: received| \d+)?:|on ?$|hcpcs|cdt|(?:procedure )?code:|description:|(?:date of )?service:|dos:?|date:|(?:amount )?(?:billed|charged?):? ?$|(?:CO|PR|OA|PI)-\d+|(?:paid|denied|approved|processed) ?$)(?!\w)|\*\w{1,4}/gi;
-const UNITS_PATTERN = /\b(?:qty|quantity|units?):? ?(\d{1,3})\b|(?:^|\s)x ?(\d{1,3})[\s@]*$/i;
+const UNITS_PATTERN =
+  /\b(?:qty|quantity|units?):? ?(\d{1,3})\b|(?:^|\s)x ?(\d{1,3})[\s@]*$|\b(\d{1,3}) (?:[a-z]+ )?@\s*$/i;
 
 function cleanDescription(text: string): string {
   return text
@@ -61,7 +62,7 @@ export function describeRow(row: Row, anchorDate: CalendarDate | undefined): Row
     modifier: code?.modifier,
     description: cleanDescription(words),
     serviceDate: ownDate ?? (yearless ? undefined : row.sectionDate),
-    units: units ? Number(units[1] ?? units[2]) || undefined : undefined,
+    units: units ? Number(units[1] ?? units[2] ?? units[3]) || undefined : undefined,
     remarkCodes: findRowRemarkCodes(
       row.text,
       ownCode || dates.length > 0 ? removeDates(row.noteText) : row.noteText,

@@ -44,9 +44,15 @@ function removeRepeats(roles: Role[]): Role[] {
   return roles.filter((role, index) => role !== roles[index - 1]);
 }
 
+/** "Allowed Charges" is two headings when no other heading names the charge. */
+function separateCharges(phrase: string): string {
+  const hasCharge = findRoles(phrase).some(({ role }) => role === 'billedCents');
+  return hasCharge ? phrase : phrase.replace(/ (?=charges?\b)/, '  ');
+}
+
 /** Reads headings in running order. "Copay/Deductible" may head one column or two. */
 function readSequence(text: string): Role[][] {
-  const phrase = splitWords(text.replace(/ ?[/&+] ?/g, ' and ')).join(' ');
+  const phrase = separateCharges(splitWords(text.replace(/ ?[/&+] ?/g, ' and ')).join(' '));
   const matches = findRoles(phrase);
   const merged: Role[] = [];
   matches.forEach(({ role, startIndex }, index) => {

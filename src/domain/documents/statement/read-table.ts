@@ -44,7 +44,7 @@ function addRow(
 function readSeveralRows(state: ReaderState, block: Block): boolean {
   const { header } = state;
   const { amounts, line, lead } = block;
-  const isOneLine = amounts.length === line.amounts.length;
+  const isOneLine = amounts.length === line.amounts.length || line.text.includes('@');
   if (!header || isOneLine || header.readings.some((roles) => roles.length === amounts.length))
     return false;
   const cellRows = alignAmountBlock(header.readings, amounts);

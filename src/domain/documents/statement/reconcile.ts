@@ -31,6 +31,15 @@ function removeMisreadCells(cells: Cells): boolean {
   return roles.length > 0;
 }
 
+/** An empty cell means zero only when its row adds up; otherwise its amount may have been missed. */
+function removeUnconfirmedBlanks(cells: Cells): void {
+  for (const role in cells) {
+    const { isInferred, cents } = cells[role as Role]!;
+    if (isInferred && cents === 0 && (role === 'allowedCents' || !isBalanced(cells)))
+      delete cells[role as Role];
+  }
+}
+
 /** Compares a column with its printed total, and blanks whichever side looks misread. */
 function reconcileColumn(
   cellRows: Cells[],
@@ -43,15 +52,19 @@ function reconcileColumn(
   if (lineSumCents === undefined || lineSumCents === total.cents)
     return { cents: total.cents, isMisread: false };
   const excessCents = lineSumCents - total.cents;
+  // In a ledger every charge is inferred, which is no reason to doubt them all.
+  const isInferenceSuspect =
+    role !== 'billedCents' || cellRows.some((cells) => !cells[role]!.isInferred);
   const suspects = cellRows.filter((cells) => {
     const cell = cells[role]!;
+    if (cell.isInferred && isInferenceSuspect) return true;
     // Any whole-dollar line could have lost the missing cents, so that alone accuses none.
     return (
       (excessCents > 0 || cellRows.length === 1) && isMisreadOf(cell, cell.cents - excessCents)
     );
   });
   for (const cells of suspects) delete cells[role];
-  const isTotalMisread = isMisreadOf(total, lineSumCents);
+  const isTotalMisread = total.isInferred === true || isMisreadOf(total, lineSumCents);
   return {
     cents: isTotalMisread ? undefined : total.cents,
     isMisread: isTotalMisread || suspects.length > 0,
@@ -136,6 +149,7 @@ export function reconcileTotals(cellRows: Cells[], labeledAmounts: LabeledAmount
   const selectPrinted = (role: Role): Amount | undefined =>
     selectTotal(listPrintedTotals(labeledAmounts, role), sumColumn(cellRows, role));
 
+  cellRows.forEach(removeUnconfirmedBlanks);
   const printedBilled = selectPrinted('billedCents');
   const lineSumCents = sumColumn(cellRows, 'billedCents');
   if (printedBilled && lineSumCents !== undefined && lineSumCents !== printedBilled.cents) {

@@ -25,6 +25,11 @@ export function extendPreviousRow(state: ReaderState, lines: ScannedLine[]): voi
   }
 }
 
+/** Outside a table, a row's text is the line above, and one more when that line is only a code. */
+function countUnheadedTextLines(lead: ScannedLine[]): number {
+  return /^(?:cpt(?: code)?:? )?\S+$/i.test(lead[lead.length - 1]?.text ?? '') ? 2 : 1;
+}
+
 /** Returns the text of the row in `block`: from its own line, and from the lines above if needed. */
 export function readRowText(
   state: ReaderState,
@@ -38,7 +43,7 @@ export function readRowText(
   const isOwnedByPreviousRow = state.rows[state.rows.length - 1]?.noteText === lead[0]?.text;
   const above = lead
     .slice(isOwnedByPreviousRow ? 1 : 0)
-    .slice(state.isTableOpen ? -MAX_ROW_TEXT_LINES : -2);
+    .slice(state.isTableOpen ? -MAX_ROW_TEXT_LINES : -countUnheadedTextLines(lead));
   const aboveText = joinText(above);
   const hasWords = /[a-z]{3}/i.test(before);
   if (state.isTableOpen) {

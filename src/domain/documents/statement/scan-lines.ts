@@ -30,7 +30,10 @@ function addBlankCells(text: string, amounts: Amount[]): Amount[] {
     return amounts;
   const blanks = [...text.matchAll(BLANK_CELL_PATTERN)]
     .filter(({ index }) => index > firstEndIndex && !/^\S+ [a-z]{3}/i.test(text.slice(index)))
-    .map((match) => createAmount(0, match.index, match[0].length));
+    .map((match) => ({
+      ...createAmount(0, match.index, match[0].length),
+      isInferred: match[0] !== '0',
+    }));
   return [...amounts, ...blanks].sort((first, second) => first.startIndex - second.startIndex);
 }
 

@@ -37,7 +37,7 @@ function isLedgerEntry({ details }: ServiceRow): boolean {
   return role !== undefined && role !== 'billedCents';
 }
 
-/** Without headings, a column gets the role of the printed total that only its sum equals. */
+/** Without readable headings, a column gets the role of the printed total that only its sum equals. */
 function inferRoles(rows: ServiceRow[], labeledAmounts: LabeledAmount[]): void {
   const columnCount = rows[0]?.amounts.length ?? 0;
   if (columnCount > 1 && rows.every(({ amounts }) => amounts.length === columnCount)) {
@@ -47,7 +47,8 @@ function inferRoles(rows: ServiceRow[], labeledAmounts: LabeledAmount[]): void {
     for (const role of INFERRED_ROLES) {
       const printed = listPrintedTotals(labeledAmounts, role).map(({ amount }) => amount.cents);
       const columns = sums.flatMap((cents, column) => (printed.includes(cents) ? [column] : []));
-      if (columns.length === 1) rows.forEach((row) => (row.cells[role] = row.amounts[columns[0]!]));
+      if (columns.length === 1)
+        rows.forEach((row) => (row.cells[role] ??= row.amounts[columns[0]!]));
     }
   }
   for (const { cells, amounts } of rows) {
@@ -103,9 +104,11 @@ function extractUnlabeledTotals(rows: ServiceRow[], labeledAmounts: LabeledAmoun
 function listCertainRows(rows: ServiceRow[]): ServiceRow[] {
   const hasIdentifiedRow = rows.some(({ details }) => details.isIdentified);
   const hasTable = rows.some(({ header }) => header);
-  return rows.filter(({ header, details, amounts }) => {
-    if (details.isIdentified || details.code) return true;
-    return header ? amounts.length > 1 || !hasIdentifiedRow : amounts.length > 2 && !hasTable;
+  return rows.filter(({ header, details, amounts, cells }) => {
+    if (details.code || (details.isIdentified && (header || details.description))) return true;
+    return header
+      ? (amounts.length > 1 && cells.billedCents !== undefined) || !hasIdentifiedRow
+      : amounts.length > 2 && !hasTable;
   });
 }
 
@@ -135,7 +138,11 @@ export function selectServiceRows(
     .map((row) => Object.assign(row, { details: describeRow(row, anchorDate) }))
     .filter((row) => !isLedgerEntry(row));
   inferRoles(
-    rows.filter((row) => !row.header && !row.cells.billedCents),
+    rows.filter(({ header, cells, amounts }) =>
+      header
+        ? amounts.length > 2 && Object.keys(cells).join() === 'billedCents'
+        : !cells.billedCents,
+    ),
     labeledAmounts,
   );
   rows.forEach(applyExtendedPrice);

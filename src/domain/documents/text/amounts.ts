@@ -7,6 +7,8 @@ export type Amount = {
   endIndex: number;
   /** Without one, a leading 3, 5 or 8 may be a misread dollar sign. */
   hasDollarSign: boolean;
+  /** True when the value, or its column, was deduced rather than printed. */
+  isInferred?: boolean;
 };
 
 const DIGIT = String.raw`[\dOolI]`;

@@ -5,6 +5,9 @@ import { repairWords } from './vocabulary';
 /** Names, numbers and dates are searched for in this many leading characters: about three pages. */
 const FRONT_MATTER_LENGTH = 8_000;
 
+/** In `$3,60064`, the thousands separator shows where the decimal point was. */
+const LOST_POINT_PATTERN = /(\$\d{1,3}(?:,\d{3}){1,2})(\d\d)\b(?![.,]\d)/g;
+
 export type SourceLine = {
   /** Trimmed, with single spaces and no table rules. */
   text: string;
@@ -27,7 +30,8 @@ function normalizeCharacters(text: string): string {
     .replace(/[\u00ad\u200b-\u200f\ufeff]|\*\*/g, '')
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/[‘’`]/g, "'")
-    .replace(/[│┃║¦]/g, '|');
+    .replace(/[│┃║¦]/g, '|')
+    .replace(LOST_POINT_PATTERN, '$1.$2');
 }
 
 /** Normalizes the spelling of `rawText`, so that each parser handles one spelling. */
@@ -35,7 +39,10 @@ export function createSource(rawText: string): Source {
   const lines: SourceLine[] = [];
   for (const layout of normalizeDates(repairWords(normalizeCharacters(rawText))).split('\n')) {
     if (!/[a-z\d]|^\s{0,80}--?\s{0,80}$/i.test(layout)) continue;
-    const text = layout.replace(/[\s|]{2,}|[\t|]|\.{3,}|_{2,}/g, ' ').trim();
+    const hasLeaders = layout.includes('...') || layout.includes('__');
+    const text = (hasLeaders ? layout.replace(/\.{3,}|_{2,}/g, ' ') : layout)
+      .replace(/[\s|]{2,}|[\t|]/g, ' ')
+      .trim();
     lines.push({ text, layout });
   }
   const text = lines.map((line) => line.text).join('\n');

@@ -141,4 +141,19 @@ What is the overall deductible? 51,500 individual
 What is the out-of-pocket limit for this plan? $6,000 individual`,
     expected: { deductibleCents: undefined },
   },
+  {
+    name: 'all questions before all answers',
+    text: `Summary of Benefits and Coverage
+What is the overall deductible?
+What is the out-of-pocket limit for this plan?
+$1,500 individual
+$6,000 individual`,
+    expected: { deductibleCents: undefined, oopMaxCents: undefined },
+  },
+  {
+    name: 'a separate tier for tribal providers',
+    text: `Summary of Benefits and Coverage
+What is the overall deductible? $0 at Indian Health Care Provider (IHCP); or $1,500 individual / $3,000 family`,
+    expected: { deductibleCents: 1500_00 },
+  },
 ];

@@ -328,4 +328,38 @@ Total $80.00`,
 Total charges $355.00`,
     expected: { lines: [VISIT, SWAB], totalBilledCents: 355_00 },
   },
+  {
+    name: 'a stub whose amount is followed by its due date',
+    text: `Patient statement
+Guarantor: Ines Abara   Amount due   Due date
+$1,204.55   04/15/2026
+Total charges   Payments & adjustments   Your balance
+$8,200.00   -$6,995.45   $1,204.55`,
+    expected: { lines: [], totalBilledCents: 8200_00, youOweCents: 1204_55, warnings: [] },
+  },
+  {
+    name: 'a daily rate before the charge',
+    text: `Itemized bill
+Date  Description  Amount
+01/02/2026  Room and board 3 days @ 2,100.00  6,300.00
+Total  6,300.00`,
+    expected: { lines: [{ billedCents: 6300_00, units: 3, description: 'Room and board' }] },
+  },
+  {
+    name: 'each amount on the line below its service',
+    text: `Hospital bill
+Office visit (99213)
+$210.00
+Strep test
+CPT 87880
+$45.00
+Total charges
+$255.00`,
+    expected: {
+      lines: [
+        { ...VISIT, description: 'Office visit' },
+        { ...SWAB, description: 'Strep test' },
+      ],
+    },
+  },
 ];

@@ -179,4 +179,28 @@ N4 - This service needs prior approval and none is on file.`,
       procedureCodes: ['95810'],
     },
   },
+  {
+    name: 'a Medicare notice with its deadline on the next line',
+    text: `Notice of denial
+Date of This Notice September 16, 2026
+The information provided does not support the need for this service.
+We must receive your appeal by:
+January 14, 2027`,
+    expected: {
+      denialDate: '2026-09-16',
+      denialReason: 'medical_necessity',
+      appealDeadline: '2027-01-14',
+    },
+  },
+  {
+    name: 'a reason that the letter rules out',
+    text: `Your claim is denied. This service is not a covered benefit. This decision is not about medical necessity.
+You may appeal this decision within 180 days.`,
+    expected: { denialReason: 'excluded', appealWindowDays: 180 },
+  },
+  {
+    name: 'a form to return before the appeal window ends',
+    text: `Your claim is denied. Return the coordination of benefits form within 45 days or you may appeal within 180 days.`,
+    expected: { denialReason: 'coordination_of_benefits', appealWindowDays: 180 },
+  },
 ];
