@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 import type { ToolOutput } from '@/api/types';
 import type { ToolResult } from '@/db/results';
@@ -24,6 +24,15 @@ export function useToolRun<Id extends ToolId, Input, State extends object>(
   const { id, title, isSaved, status, error, createdAt, hiddenWords } = result;
   const input = result.input as Input;
   const filterText = (text: string): string => tool.filterText?.(text, input) ?? text;
+  // Stable, so that a memoized result view skips the renders that storing the change causes.
+  const updateState = useCallback(
+    (changes: Partial<State>) => {
+      latestState.current = { ...latestState.current, ...changes };
+      setState(latestState.current);
+      updateResult({ id, changes: { state: latestState.current } });
+    },
+    [id, updateResult],
+  );
 
   return {
     id,
@@ -37,11 +46,7 @@ export function useToolRun<Id extends ToolId, Input, State extends object>(
     text: filterText(result.outputText),
     filterText,
     output: result.structured as ToolOutput<Id> | null,
-    updateState(changes) {
-      latestState.current = { ...latestState.current, ...changes };
-      setState(latestState.current);
-      updateResult({ id, changes: { state: latestState.current } });
-    },
+    updateState,
     retry() {
       if (!checkGate()) return;
       const draft = tool.buildRequest(input);
