@@ -417,7 +417,7 @@ components:
         procedure:
           type: string
           minLength: 3
-          maxLength: 300
+          maxLength: 1000
         category:
           enum:
           - primary_care
@@ -1041,7 +1041,7 @@ components:
         procedure:
           type: string
           minLength: 3
-          maxLength: 300
+          maxLength: 1000
         category:
           enum:
           - primary_care

@@ -12,15 +12,15 @@ const STALE_AMOUNTS_DAYS = 30;
 const PROGRAM_RULES: Partial<Record<CoverageSource, Pick<CoverageWarning, 'title' | 'body'>>> = {
   medicare_advantage: {
     title: 'Medicare Advantage has its own rules',
-    body: 'The preventive-care and surprise-bill laws for private plans don’t apply. Medicare’s own rules and your plan’s Evidence of Coverage do. This figure uses only the terms you entered. Medicare: 800-633-4227.',
+    body: 'The preventive-care and surprise-bill laws for private plans don’t apply. Medicare’s own rules and your plan’s Evidence of Coverage do. This figure uses only the terms you entered. For help, call 1-800-MEDICARE.',
   },
   original_medicare: {
     title: 'Medicare has its own rules',
-    body: 'There is no network: ask whether the provider accepts Medicare’s approved amount. Hospital stays have a separate deductible, and a supplement may pay your share. Medicare: 800-633-4227.',
+    body: 'There is no network: ask whether the provider accepts Medicare’s approved amount. Hospital stays have a separate deductible, and a supplement may pay your share. For help, call 1-800-MEDICARE.',
   },
   part_d: {
     title: 'Part D is for prescriptions',
-    body: 'Doctor and hospital care goes through your other Medicare coverage, so check it with that plan. For a drug, the plan’s drug list sets your price. Medicare: 800-633-4227.',
+    body: 'Doctor and hospital care goes through your other Medicare coverage, so check it with that plan. For a drug, the plan’s drug list sets your price. For help, call 1-800-MEDICARE.',
   },
   medicaid: {
     title: 'Medicaid has its own rules',
@@ -61,7 +61,7 @@ function checkPlanDates({ query, plan, planYear }: Scenario): CoverageWarning | 
   };
 }
 
-function checkAmountsMet(scenario: Scenario): CoverageWarning | null {
+export function checkAmountsMet(scenario: Scenario): CoverageWarning | null {
   const { plan, query, planYear } = scenario;
   const { covered, preventive, network } = getServiceTerms(scenario);
   const { oopCents } = getRemainingLimits(getCostShareTerms(plan), network);
@@ -96,7 +96,7 @@ function checkProgramRules({ plan }: Scenario): CoverageWarning | null {
 }
 
 export function getPlanWarnings(scenario: Scenario): (CoverageWarning | null)[] {
-  return [checkPlanDates, checkProgramRules, checkAmountsMet, checkCopayBeforeDeductible].map(
-    (check) => check(scenario),
+  return [checkPlanDates, checkProgramRules, checkCopayBeforeDeductible].map((check) =>
+    check(scenario),
   );
 }

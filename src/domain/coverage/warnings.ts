@@ -1,4 +1,4 @@
-import { getPlanWarnings } from './plan-warnings';
+import { checkAmountsMet, getPlanWarnings } from './plan-warnings';
 import type { Scenario } from './scenario';
 import { getServiceWarnings } from './service-warnings';
 import { getNetworkWarnings } from './network-warnings';
@@ -13,6 +13,8 @@ export function getCoverageWarnings(
     ...getPlanWarnings(scenario),
     ...getNetworkWarnings(scenario),
     ...getServiceWarnings(scenario, priceCents),
+    // Last of its severity, because stale amounts can only overstate the share.
+    checkAmountsMet(scenario),
   ].filter((warning) => warning !== null);
   return WARNING_SEVERITIES.flatMap((severity) =>
     warnings.filter((warning) => warning.severity === severity),

@@ -1,7 +1,6 @@
 import {
   createScenario,
   estimateCoverage,
-  findUnsupportedAmounts,
   formatPlanYear,
   formatShare,
   getCoverageWarnings,
@@ -16,10 +15,8 @@ import {
   type PriceRange,
   type Scenario,
 } from '@/domain/coverage';
-import { formatMoneyShort } from '@/domain/money';
 
-import { describeFacts } from './request';
-import type { CoverageRun } from './types';
+import type { CoverageData } from './types';
 
 export type ComparisonCell = { network: Network; text: string };
 export type ComparisonRow = {
@@ -52,12 +49,12 @@ function describeEstimate(estimate: CoverageEstimate): string {
   return `${formatShare(pricing.share.youOweCents, pricing.price)}${estimate.isLowerBound ? '+' : ''}`;
 }
 
-function getCurrentQuery({ input, state }: CoverageRun): CoverageQuery {
+export function getCurrentQuery({ input, state }: CoverageData): CoverageQuery {
   return { ...input, plan: state.updatedPlan ?? input.plan };
 }
 
 /** Everything that the screen and the PDF show, recalculated from the stored input and state. */
-export function analyzeCoverage(run: CoverageRun): CoverageAnalysis {
+export function analyzeCoverage(run: CoverageData): CoverageAnalysis {
   const query = getCurrentQuery(run);
   const { answers, controls } = run.state;
   const marketRange = run.output?.priceRange ?? null;
@@ -90,27 +87,4 @@ export function analyzeCoverage(run: CoverageRun): CoverageAnalysis {
       ? '+ means at least. Out of network, the bill often runs higher.'
       : null,
   };
-}
-
-/** Returns why the model's text may disagree with the figures shown, or null when it agrees. */
-export function checkExplanation(run: CoverageRun): string | null {
-  const { input, state, text } = run;
-  if (text === '') return null;
-  const sent = describeFacts(input);
-  const { deductibleCents, deductibleMetCents, oopMaxCents, oopMetCents } = sent.plan;
-  const unsupportedCents = findUnsupportedAmounts(
-    text,
-    [input.procedure, sent.rule, ...sent.calculation, ...sent.warnings],
-    [deductibleCents, deductibleMetCents, oopMaxCents, oopMetCents],
-  );
-  if (unsupportedCents.length > 0) {
-    return `The AI wrote ${unsupportedCents.map(formatMoneyShort).join(', ')}, which we didn’t calculate. Go by the figures above.`;
-  }
-  const current = describeFacts(getCurrentQuery(run), state.answers, state.controls);
-  // The first line is the price and the last is the share.
-  const isUnchanged =
-    current.rule === sent.rule &&
-    current.calculation[0] === sent.calculation[0] &&
-    current.calculation.at(-1) === sent.calculation.at(-1);
-  return isUnchanged ? null : 'This was written before your changes. Go by the figures above.';
 }

@@ -13,14 +13,18 @@ import { MoneyField, TextField } from '@/components/ui/text-field';
 import {
   APPROVAL_STATUS_LABELS,
   getCallScript,
+  getPlanYears,
+  getPrimaryLimits,
   NETWORK_LABELS,
   type CallAnswers,
   type Contact,
   type Scenario,
 } from '@/domain/coverage';
+import type { PlanLimits } from '@/domain/plan';
 import { useToday } from '@/hooks/clock';
 
 import { answersSchema, toAnswerValues, type AnswerValues, type ParsedAnswers } from './answers';
+import { DeductibleMetField } from './deductible-met-field';
 
 export const CALL_TITLES: Record<Contact, string> = {
   insurer: 'Call your insurer',
@@ -33,10 +37,14 @@ const CALL_HINTS: Record<Contact, string> = {
 const NETWORK_OPTIONS = toOptions({ ...NETWORK_LABELS, '': 'Not sure' });
 const APPROVAL_OPTIONS = toOptions(APPROVAL_STATUS_LABELS);
 
-type AnswerFieldProps = { lineId: string; control: Control<AnswerValues, unknown, ParsedAnswers> };
+type AnswerFieldProps = {
+  lineId: string;
+  limits: PlanLimits;
+  control: Control<AnswerValues, unknown, ParsedAnswers>;
+};
 
 /** The field for the answer to one line of the script, if that answer is recorded. */
-function AnswerField({ lineId, control }: AnswerFieldProps): ReactElement | null {
+function AnswerField({ lineId, control, limits }: AnswerFieldProps): ReactElement | null {
   switch (lineId) {
     case 'network':
       return (
@@ -59,9 +67,7 @@ function AnswerField({ lineId, control }: AnswerFieldProps): ReactElement | null
         />
       );
     case 'deductible':
-      return (
-        <MoneyField control={control} name="deductibleMetCents" label="Deductible met so far" />
-      );
+      return <DeductibleMetField control={control} name="deductibleMetCents" limits={limits} />;
     case 'allowed_amount':
       return (
         <MoneyField
@@ -127,6 +133,8 @@ export function CallSheet({ scenario, contact, onSave, onClose }: Props): ReactE
     contact,
   );
 
+  const limits = getPrimaryLimits(getPlanYears(scenario.query).current);
+
   function saveAnswers(answers: ParsedAnswers): void {
     if (isDirty) onSave({ ...answers, recordedOn: today });
   }
@@ -139,7 +147,7 @@ export function CallSheet({ scenario, contact, onSave, onClose }: Props): ReactE
           <Card color="primaryTint">
             <Text variant="rowTitle">“{text}”</Text>
           </Card>
-          <AnswerField lineId={id} control={control} />
+          <AnswerField lineId={id} control={control} limits={limits} />
         </Column>
       ))}
     </EditSheet>

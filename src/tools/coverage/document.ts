@@ -9,9 +9,13 @@ import { formatPlanYear, getChecklist, getHeadline, NETWORK_LABELS } from '@/dom
 import type { PrintBlock, PrintDocument } from '@/libs/print/document';
 
 import { buildExplanationBlocks } from '../run/print-blocks';
-import { analyzeCoverage, checkExplanation, type CoverageAnalysis } from './analysis';
+import { analyzeCoverage, type CoverageAnalysis } from './analysis';
 import { listAnswerRows } from './answers';
+import { checkExplanation } from './explanation';
 import type { CoverageRun } from './types';
+
+/** With more warnings, the model's text would push the page past one sheet. */
+const MAX_WARNINGS_WITH_EXPLANATION = 4;
 
 function buildComparisonBlocks({
   comparison,
@@ -86,7 +90,9 @@ export function buildCoverageDocument(run: CoverageRun): PrintDocument {
   ];
   const booking = buildBookingBlocks(analysis, run.state.checkedItemIds);
   // Text that disagrees with the figures is left out, because a reader cannot ask which is right.
-  const explanation = checkExplanation(run) === null ? buildExplanationBlocks(run) : [];
+  const isExplained =
+    checkExplanation(run) === null && warnings.length <= MAX_WARNINGS_WITH_EXPLANATION;
+  const explanation = isExplained ? buildExplanationBlocks(run) : [];
   const columns =
     explanation.length > 0
       ? [

@@ -17,7 +17,6 @@ import { MoneyField } from '@/components/ui/text-field';
 import type { CalendarDate } from '@/domain/calendar-date';
 import { CARE_SETTING_LABELS, CARE_SETTINGS, resolveProcedure } from '@/domain/catalog';
 import { applyAmountsMet, getPrimaryLimits, hasNetwork, NETWORK_LABELS } from '@/domain/coverage';
-import { formatMoneyShort } from '@/domain/money';
 import { findPlanForDate, getPlanStatus } from '@/domain/plan-year';
 import { useToday } from '@/hooks/clock';
 import { useCurrentPlan, usePlans } from '@/hooks/plans';
@@ -25,6 +24,7 @@ import { optionalMoneySchema, procedureSchema, toMoneyText } from '@/libs/form-s
 
 import { RunForm } from '../run/run-form';
 import type { ToolFormProps } from '../run/types';
+import { DeductibleMetField } from './deductible-met-field';
 import type { CoverageInput } from './types';
 
 const schema = z.object({
@@ -129,14 +129,7 @@ export function CoverageForm({
         </ListCard>
         {limits && (
           <FieldRow>
-            <MoneyField
-              control={control}
-              name="deductibleMetCents"
-              label="Deductible met"
-              term="deductible"
-              placeholder={toMoneyText(limits.deductibleMetCents)}
-              hint={`Of ${formatMoneyShort(limits.deductibleCents)}. For this check only.`}
-            />
+            <DeductibleMetField control={control} name="deductibleMetCents" limits={limits} />
             <MoneyField
               control={control}
               name="oopMetCents"

@@ -15,3 +15,6 @@ export type CoverageState = {
 };
 
 export type CoverageRun = ToolRun<'coverage', CoverageInput, CoverageState>;
+
+/** The part of a run that its figures are calculated from. */
+export type CoverageData = Pick<CoverageRun, 'input' | 'state' | 'output'>;

@@ -5,6 +5,7 @@ import {
   EMPTY_CALL_ANSWERS,
   estimateCoverage,
   getCoverageWarnings,
+  hasNetwork,
   selectPrice,
   type CoverageEstimate,
   type CoverageHeadline,
@@ -26,6 +27,7 @@ export type SettingPrice = {
 };
 
 export type PlanShare = {
+  title: string;
   scenario: Scenario;
   estimate: CoverageEstimate;
   warnings: CoverageWarning[];
@@ -70,6 +72,7 @@ export function analyzePrices({ input, state, output }: EstimatorRun): PriceAnal
     marketRange,
     settingPrices,
     planShare: scenario && {
+      title: hasNetwork(scenario.plan) ? 'Your share, in network' : 'Your share',
       scenario,
       estimate: estimateCoverage(scenario, price, marketRange),
       warnings: getCoverageWarnings(scenario, price?.cents ?? null),

@@ -30,10 +30,10 @@ function buildMarketBlocks(
   ];
 }
 
-function buildPlanShareBlocks({ scenario, estimate, warnings }: PlanShare): PrintBlock[] {
+function buildPlanShareBlocks({ title, scenario, estimate, warnings }: PlanShare): PrintBlock[] {
   const { label, figure, caption } = getHeadline(estimate);
   return [
-    { kind: 'heading', text: 'Your share, in network' },
+    { kind: 'heading', text: title },
     {
       kind: 'paragraph',
       text: estimate.pricing ? `${label} ${figure} ${caption}` : `${figure}. ${caption}`,

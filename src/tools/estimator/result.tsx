@@ -93,7 +93,7 @@ function PlanShareSection({ planShare }: { planShare: PlanShare }): ReactElement
   const { scenario, estimate, warnings } = planShare;
   const { label, figure, caption } = getHeadline(estimate);
   return (
-    <Section title="Your share, in network">
+    <Section title={planShare.title}>
       <ListCard>
         <ListRow title={estimate.pricing ? `${label} ${figure}` : figure} subtitle={caption} />
       </ListCard>
