@@ -95,7 +95,10 @@ export async function selectDate(label: string, date: string): Promise<void> {
 }
 
 /** On iOS the action runs when the menu has been dismissed, which Jest's Modal never reports. */
-export async function chooseMenuAction(menuLabel: string, actionName: RegExp): Promise<void> {
+export async function chooseMenuAction(
+  menuLabel: string | RegExp,
+  actionName: RegExp,
+): Promise<void> {
   await pressButton(menuLabel);
   const [menu] = screen.container.queryAll(({ type }) => type === 'Modal');
   const reportDismissal = menu?.props.onDismiss;
