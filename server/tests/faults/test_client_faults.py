@@ -1,24 +1,18 @@
 import time
 
 import pytest
-from django.db import connection, transaction
+from django.db import transaction
 
 from dev.processes import wait_until
 from evenbill.devices.models import Device
 from tests.support.client import DeviceClient, RunOutcome, http_client
 from tests.support.provider import STOP, encode_chunk, format_output
-from tests.support.reservations import count_states
+from tests.support.reservations import count_states, is_query_waiting_for_a_lock
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 # More than the kernel's socket buffers hold, so that the server's writes block.
 LARGE_TEXT_CHUNKS = [encode_chunk("x" * 100_000)] * 80
 LARGE_OUTPUT_SETTINGS = {"AI_MAX_OUTPUT_TOKENS": 2_000_000, "DELTA_INTERVAL_SECONDS": 0}
-
-
-def is_query_waiting_for_a_lock():
-    with connection.cursor() as cursor:
-        cursor.execute("SELECT 1 FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))")
-        return cursor.fetchone() is not None
 
 
 def read_to_end(client_socket):

@@ -4,12 +4,14 @@ import time
 
 import httpx
 import pytest
+from django.db import transaction
 
 from dev.processes import SERVER_DIRECTORY, find_free_port, is_port_open, wait_until
+from evenbill.entitlements.models import Reservation
 from tests.support.client import DeviceClient, RunOutcome
 from tests.support.postgres import run_cluster
 from tests.support.production import build_environment
-from tests.support.reservations import count_states
+from tests.support.reservations import count_states, is_query_waiting_for_a_lock
 
 
 def test_killed_worker_frees_its_run_when_the_lease_expires(
@@ -52,7 +54,12 @@ def test_shutdown_refunds_streams_that_outlast_its_timeout(
     provider.set_paused_result(run_result)
 
     with device.open_run(run_body), device.open_run(run_body), device.open_run(run_body):
-        worker.process.terminate()
+        # The lock slows the refunds, so that the worker has to wait for them.
+        with transaction.atomic():
+            list(Reservation.objects.select_for_update())
+            worker.process.terminate()
+            wait_until(is_query_waiting_for_a_lock)
+            time.sleep(0.5)
         worker.process.wait(30)
 
     assert count_states() == {"failed": 3}

@@ -11,7 +11,8 @@ CRASH_TRIGGER = "crash-trigger"
 
 
 def report_temporary_file(event, arguments):
-    if event == "tempfile.mkstemp":
+    # Watching the directory would miss Django's spool files, which have no name.
+    if event == "open" and str(arguments[0]).startswith(tempfile.gettempdir()):
         print(TEMPORARY_FILE_NOTICE, flush=True)
 
 
