@@ -18,7 +18,7 @@ test('appeal from the notice to external review', async ({ app }) => {
   await app.page.getByRole('link', { name: /\(h\)\(2\)\(iii\)/ }).click();
   await captureScreen(app, 'appeals/citation');
   await app.press('Close');
-  await app.press('About this deadline');
+  await app.press('Why this date?');
   await captureScreen(app, 'appeals/deadline');
   await app.press('Close');
   await app.press('Edit letter');

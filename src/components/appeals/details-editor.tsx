@@ -41,7 +41,12 @@ export function DetailsEditor({ appeal }: AppealProps): ReactElement {
   const saveDetails = useSaveLetterDetails();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(detailsSchema),
-    defaultValues: { ...profile, ...appeal, memberId: appeal.memberId || profile.memberId },
+    defaultValues: {
+      ...profile,
+      ...appeal,
+      name: profile.name || (appeal.patientRelation === 'self' ? appeal.patientName : ''),
+      memberId: appeal.memberId || profile.memberId,
+    },
   });
   const values = useWatch({ control });
   const leaveScreen = useDiscardGuard(formState.isDirty);

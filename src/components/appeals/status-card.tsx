@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -117,11 +117,7 @@ export function StatusCard({ appeal }: AppealProps): ReactElement {
           <Row wrap justify="space-between">
             <ReminderNote appeal={appeal} />
             {isUnsent(appeal) && (
-              <Touchable
-                aria-label="About this deadline"
-                style={styles.link}
-                onPress={() => setIsDeadlineVisible(true)}
-              >
+              <Touchable style={styles.link} onPress={() => setIsDeadlineVisible(true)}>
                 <Text variant="label" color="onSummary">
                   Why this date?
                 </Text>

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
@@ -29,9 +30,18 @@ export function TriageRow({
   const [isOpen, setIsOpen] = useState(false);
   const { title, body, priority, call } = step;
 
+  const isLogPending = useRef(false);
+
+  function openPendingLog(): void {
+    if (isLogPending.current) onLogCall?.();
+    isLogPending.current = false;
+  }
+
   function logCall(): void {
+    isLogPending.current = true;
     setIsOpen(false);
-    onLogCall?.();
+    // iOS cannot present the call editor until this modal has been dismissed.
+    if (Platform.OS !== 'ios') openPendingLog();
   }
 
   return (
@@ -43,7 +53,12 @@ export function TriageRow({
         subtitle={call ? `What to say to ${call.party}` : 'Why this matters'}
         onPress={() => setIsOpen(true)}
       />
-      <BottomSheet title={title} isVisible={isOpen} onClose={() => setIsOpen(false)}>
+      <BottomSheet
+        title={title}
+        isVisible={isOpen}
+        onClose={() => setIsOpen(false)}
+        onDismiss={openPendingLog}
+      >
         <Text>{body}</Text>
         {call && (
           <>

@@ -60,7 +60,7 @@ class InputSerializer(serializers.Serializer[Any]):
     service = TextField(600, required=False)
     amountCents = CentsField(required=False)
     noticeText = TextField(60_000, required=False)
-    answers = AnswerSerializer(many=True, max_length=6)
+    answers = serializers.ListField(child=AnswerSerializer(), max_length=6)
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         if not (attrs.get("noticeText") or attrs.get("service") or attrs["answers"]):
@@ -71,7 +71,7 @@ class InputSerializer(serializers.Serializer[Any]):
 
 
 class OutputSerializer(serializers.Serializer[Any]):
-    suggestedCodes = SuggestedCodeSerializer(many=True, max_length=6)
+    suggestedCodes = serializers.ListField(child=SuggestedCodeSerializer(), max_length=6)
     evidenceTips = TextListField(
         max_items=3,
         max_item_length=200,

@@ -1,5 +1,5 @@
 // Run by time-zones.test.ts in a child process, since a process reads TZ only at startup.
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 import { calculateFilingDeadline } from '../deadlines';
 import { getAppealReminders } from '../reminders';

@@ -75,6 +75,18 @@ describe('starting an appeal', () => {
     expect(getReminderDates(services)).toEqual(['2027-03-27', '2027-04-07']);
   });
 
+  it('keeps what was typed when a notice is added afterwards', async () => {
+    await renderApp(await createTestServices(), '/tools/appeal');
+    await typeText('What was denied?', 'language therapy');
+    await pressButton(/Add the denial letter/);
+    await pressButton(/Type or paste the text/);
+    await typeText('Text of page 1', createTherapyDenialText('2027-01-10'));
+    await pressButton('Save');
+
+    expect(screen.getByLabelText('Claim number')).toHaveDisplayValue('26-551907');
+    expect(screen.getByLabelText('What was denied?')).toHaveDisplayValue('language therapy');
+  });
+
   it('takes the amount from a bill, and marks the bill as appealing', async () => {
     const services = await createTestServices();
     const bill = { ...EMPTY_BILL, provider: 'Northside Imaging', owedCents: 185_000 };
@@ -253,7 +265,7 @@ describe('the letter', () => {
 describe('follow-through', () => {
   it('moves the reminders with an edited deadline', async () => {
     const services = await openAppeal();
-    await pressButton('About this deadline');
+    await pressButton('Why this date?');
     await selectDate('Send by', '2027-03-01');
 
     expect(getReminderDates(services)).toEqual(['2027-02-15', '2027-02-26']);
@@ -328,6 +340,13 @@ describe('follow-through', () => {
     await pressButton('Save');
 
     expect(screen.getByText('Send by May 8, 2027')).toBeOnTheScreen();
+  });
+
+  it('opens the call editor from a call script', async () => {
+    await openAppeal({ reason: 'coding' });
+    await chooseMenuAction(/Ask for a corrected claim/, /Log this call/);
+
+    expect(screen.getByLabelText('Reference number')).toBeOnTheScreen();
   });
 
   it('logs a call with its reference number', async () => {
