@@ -5,7 +5,7 @@ test('a bill and its EOB become one bill that shows the difference', async ({ ap
   await app.setOnline(false);
   await app.navigate('/bill-editor?documentId=bill-document');
   await app.press('Save');
-  await expect(app.getText('Compare with your EOB before you pay')).toBeVisible();
+  await expect(app.getText('Check your EOB before you pay')).toBeVisible();
   await app.navigate('/bill-editor?documentId=eob-document');
   await app.press('Add to that bill');
   await app.press('Save');

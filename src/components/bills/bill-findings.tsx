@@ -28,7 +28,7 @@ function CheckStatus({ bill, hasLines }: { bill: Bill; hasLines: boolean }): Rea
   return (
     <Notice
       tone="blue"
-      title={isEobMissing ? 'Compare with your EOB before you pay' : 'Wait for the provider’s bill'}
+      title={isEobMissing ? 'Check your EOB before you pay' : 'Wait for the provider’s bill'}
       message={
         lineResult +
         (isEobMissing

@@ -14,6 +14,7 @@ export function calculateHighestShare(
   plan: PlanDraft,
   serviceDate: string,
   allowedCents: number,
+  copayCount = 1,
 ): number {
   const isMetBeforeService = plan.amountsMetDate !== null && plan.amountsMetDate < serviceDate;
   const limits = plan.family && !plan.family.isEmbedded ? plan.family : plan;
@@ -25,8 +26,8 @@ export function calculateHighestShare(
     oopMetCents: isMetBeforeService ? limits.oopMetCents : 0,
   };
   const share = calculateCostShare(terms, { allowedCents });
-  // A line does not say which copay applies, so allow the largest one on top.
-  const copayCents = Math.max(0, ...plan.copays.map((copay) => copay.cents));
+  // A line does not say which copay applies, so allow the largest one for each.
+  const copayCents = copayCount * Math.max(0, ...plan.copays.map((copay) => copay.cents));
   return (
     share.youOweCents + Math.min(copayCents, share.planPaysCents, share.oopRemainingAfterCents)
   );
@@ -48,7 +49,7 @@ export function checkPlanTerms(
   // Any excess over the unpaid part of the allowed amount is another check's finding.
   const unpaidCents = allowedCents - (sumLineAmounts(lines, 'planPaidCents') ?? 0);
   const shareCents = Math.min(listedCents, unpaidCents);
-  const highestCents = calculateHighestShare(plan, serviceDate, allowedCents);
+  const highestCents = calculateHighestShare(plan, serviceDate, allowedCents, lines.length);
   const amountCents = shareCents - highestCents;
   if (amountCents <= TOLERANCE_CENTS) return [];
   return [

@@ -173,6 +173,18 @@ describe('plan terms', () => {
     expect(checkBill(BILL, [createEobLine(3000, 1500, 800, 700)], plan)).toEqual([]);
   });
 
+  it('allows a copay on each visit', () => {
+    const copay = {
+      label: 'Therapy',
+      cents: 50_00,
+      category: 'rehabilitation',
+      afterDeductible: false,
+    } as const;
+    const plan = { ...PLAN, deductibleCents: 0, coinsurancePct: 0, copays: [copay] };
+    const visit = createEobLine(200, 120, 70, 50);
+    expect(checkBill(BILL, [visit, { ...visit, serviceDate: '2026-05-11' }], plan)).toEqual([]);
+  });
+
   it('does not apply the terms of another plan year', () => {
     expect(
       checkBill(BILL, [createEobLine(3000, 1500, 500, 1000)], { ...PLAN, year: 2025 }),

@@ -32,8 +32,8 @@ export function readStackedLabels(block: Block): LabeledAmount[] {
   if (!line.isAmountOnly || lead.length < amounts.length) return [];
   const labels: Label[] = [];
   for (const { text } of lead.slice(-amounts.length).reverse()) {
-    const label = hasCode(text) ? undefined : classifyLabel(text);
-    if (!label) return [];
+    const label = classifyLabel(text);
+    if (!label || hasCode(text)) return [];
     labels.unshift(label);
   }
 

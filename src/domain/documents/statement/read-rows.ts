@@ -24,9 +24,9 @@ function splitBlocks(lines: ScannedLine[]): { blocks: Block[]; tail: ScannedLine
     if (line.amounts.length === 0) {
       if (!PERCENT_CELL_PATTERN.test(line.text)) lead.push(line);
     } else if (line.isAmountOnly && lead.length === 0 && last) {
-      last.amounts.push(...line.amounts);
+      for (const amount of line.amounts) last.amounts.push(amount);
     } else {
-      blocks.push({ lead, line, amounts: [...line.amounts] });
+      blocks.push({ lead, line, amounts: line.amounts.slice() });
       lead = [];
     }
   }

@@ -48,7 +48,8 @@ function findIntegerAmounts(text: string): Amount[] {
 
 /** An empty cell between the amounts of a ruled row holds a column's position. */
 function fillEmptyCells({ text, layout }: SourceLine): string {
-  if (!layout.includes('|') || !/\| *\|/.test(layout) || !/\d\.\d\d/.test(layout)) return text;
+  if (layout.length > MAX_LINE_LENGTH || !/\| *\|/.test(layout) || !/\d\.\d\d/.test(layout))
+    return text;
   const cells = layout
     .trim()
     .replace(/^\||\|$/g, '')
@@ -62,34 +63,33 @@ function fillEmptyCells({ text, layout }: SourceLine): string {
     .join(' ');
 }
 
+function listAmounts(text: string, previous: ScannedLine | undefined, isTyped: boolean): Amount[] {
+  if (text.length > MAX_LINE_LENGTH) return [];
+  const amounts = findAmounts(text);
+  if (amounts.length > 0) return addBlankCells(text, amounts);
+  if (text.length <= 3) {
+    const isBlankCell = previous?.isAmountOnly && /^(?:0|--?|n\/a)$/i.test(text);
+    return isBlankCell ? [{ ...createAmount(0, 0, text.length), isInferred: text !== '0' }] : [];
+  }
+  const hasWholeDollars =
+    / \d+$/.test(text.slice(-5)) &&
+    (TOTAL_LABEL_PATTERN.test(text) || (isTyped && TYPED_ROW_PATTERN.test(text)));
+  return hasWholeDollars ? findIntegerAmounts(text) : [];
+}
+
 /** `isTyped` is true for a statement that has a total but no amount with a sign or cents. */
 export function scanLine(line: SourceLine, previous?: ScannedLine, isTyped = false): ScannedLine {
-  const isTooLong = line.text.length > MAX_LINE_LENGTH;
-  const text = isTooLong ? line.text : fillEmptyCells(line);
-  let amounts = isTooLong ? [] : findAmounts(text);
-  if (amounts.length > 0) amounts = addBlankCells(text, amounts);
-  else if (previous?.isAmountOnly && /^(?:0|--?|n\/a)$/i.test(text))
-    amounts = [createAmount(0, 0, text.length)];
-  else if (
-    !isTooLong &&
-    (TOTAL_LABEL_PATTERN.test(text) || (isTyped && TYPED_ROW_PATTERN.test(text)))
-  )
-    amounts = findIntegerAmounts(text);
-
-  const gaps = amounts.map((amount, index) =>
-    text.slice(amounts[index - 1]?.endIndex ?? 0, amount.startIndex),
-  );
-  gaps.push(text.slice(amounts[amounts.length - 1]?.endIndex ?? 0));
-  return {
-    text,
-    layout: line.layout,
-    amounts,
-    gaps,
-    isAmountOnly:
-      amounts.length > 0 &&
-      gaps.every((gap) => gap.length < 2 || !/[a-z]{2}|\d{3}(?!%)/i.test(gap)),
-    isHeading: amounts.length === 0 && isHeadingLine(text),
-  };
+  const text = line.layout.includes('|') ? fillEmptyCells(line) : line.text;
+  const amounts = listAmounts(text, previous, isTyped);
+  const gaps: string[] = [];
+  let isAmountOnly = amounts.length > 0;
+  for (let index = 0; index <= amounts.length; index++) {
+    const gap = text.slice(amounts[index - 1]?.endIndex ?? 0, amounts[index]?.startIndex);
+    gaps.push(gap);
+    isAmountOnly &&= gap.length < 2 || !/[a-z]{2}|\d{3}(?!%)/i.test(gap);
+  }
+  const isHeading = amounts.length === 0 && isHeadingLine(text);
+  return { text, layout: line.layout, amounts, gaps, isAmountOnly, isHeading };
 }
 
 export function scanLines(source: Source): ScannedLine[] {

@@ -23,6 +23,7 @@ const AMOUNT_PATTERN = new RegExp(
   String.raw`(?=[-($Ss\d])(\( ?|(?<![\w-])-)?(?:(\$ ?)([-(])?(${DOLLARS}(?:[.,]${DIGIT}{2}|\. \d\d|\.\d)?|\.\d\d)|(?<![\w.,#$])([Ss])?(?=\d)(${DOLLARS}\.${DIGIT}{2}|\d{1,3}(?:,\d{3}){1,3}))(?!\d|[.,]\d|${UNIT})(\)| ?(?:CR|Cr|cr)\b|-(?!\S))?`,
   'g',
 );
+const PLAIN_AMOUNT_PATTERN = /^\$?\d{1,6}\.\d\d$/;
 const DIAGNOSIS_PATTERN = /diagnos|\bdx\b|\bicd/i;
 
 function parseCents(printed: string): number {
@@ -35,6 +36,12 @@ function parseCents(printed: string): number {
 
 /** Returns the amounts in `text`. Parentheses, a minus sign and `CR` make an amount negative. */
 export function findAmounts(text: string): Amount[] {
+  // With one cell per line, most lines are one clean amount, which needs none of the repairs.
+  if (PLAIN_AMOUNT_PATTERN.test(text)) {
+    const hasDollarSign = text[0] === '$';
+    const cents = Math.round(Number(hasDollarSign ? text.slice(1) : text) * 100);
+    return [{ cents, startIndex: 0, endIndex: text.length, hasDollarSign }];
+  }
   const amounts: Amount[] = [];
   if (!/\$|\d[\dOolI]{0,2}[.,]/.test(text)) return amounts;
   for (let match = AMOUNT_PATTERN.exec(text); match; match = AMOUNT_PATTERN.exec(text)) {
