@@ -1,4 +1,4 @@
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 
 import type { WriteContext } from '@/db/database';
 import { insertResult, updateResult, type ToolResult } from '@/db/results';

@@ -32,7 +32,8 @@ test('saved', async ({ app }) => {
   await app.navigate('/settings');
   await app.press(/Delete all data/);
   await app.getText('Add your insurance plan').waitFor();
-  await app.navigate('/saved');
+  await app.press('Saved');
+  await app.getText('All data deleted').waitFor({ state: 'hidden' });
   await captureScreen(app, 'saved/empty');
 });
 
@@ -85,7 +86,7 @@ test('paywall', async ({ app }) => {
     });
   });
   await app.navigate('/paywall');
-  await app.getText('Your Premium ended').waitFor();
+  await app.getText('Ended Jan 4').waitFor();
   await captureScreen(app, 'paywall/expired');
   await app.page.evaluate(() => (window.evenbill.fakes.billing.product = null));
   await reopenPaywall(app);
@@ -121,7 +122,7 @@ test('backup', async ({ app }) => {
   await app.press('Choose a file');
   await app.fill('Passphrase', 'not the passphrase');
   await app.press('Open the backup');
-  await app.getText('doesn’t open this backup').waitFor();
+  await app.getText('That passphrase isn’t right').waitFor();
   await captureScreen(app, 'restore/wrong-passphrase');
   await app.fill('Passphrase', PASSPHRASE);
   await app.press('Open the backup');
@@ -130,6 +131,7 @@ test('backup', async ({ app }) => {
   await app.page.evaluate(() => (window.evenbill.fakes.backupFiles.sharedBytes = Uint8Array.of(1)));
   await app.press('Restore this backup');
   await app.getText('Your records are restored').waitFor();
+  await app.getText('Your records are restored').waitFor({ state: 'hidden' });
   await app.navigate('/restore');
   await app.press('Choose a file');
   await expect(app.getText('This isn’t an Evenbill backup')).toBeVisible();

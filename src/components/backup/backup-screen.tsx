@@ -20,7 +20,7 @@ import type { ExportedBackup } from '@/services/backup/export-backup';
 import { useServices } from '@/services/context';
 
 import { PassphraseField } from './passphrase-field';
-import { ProgressCard } from './progress-card';
+import { BackupProgressView } from './progress-view';
 import { RecordSummary } from './record-summary';
 
 const TITLE = 'Make a backup';
@@ -57,13 +57,13 @@ function FinishedBackup({ name, onShare }: { name: string; onShare: () => void }
           <ListRow
             icon="download"
             title="Tap Restore from a backup"
-            subtitle="On the welcome screen, or in Settings"
+            subtitle="During setup, or in Settings"
           />
           <ListRow icon="key" title="Choose this file" subtitle="Then enter the same passphrase" />
           <ListRow
             icon="sparkles"
             title="Have Premium? Restore purchases"
-            subtitle="It belongs to your store account, not to the file"
+            subtitle="Premium follows your store account"
           />
         </ListCard>
       </Section>
@@ -99,7 +99,7 @@ export function BackupScreen(): ReactElement {
   if (progress) {
     return (
       <Screen title={TITLE}>
-        <ProgressCard progress={progress} />
+        <BackupProgressView steps={['deriveKey', 'encrypt']} progress={progress} />
       </Screen>
     );
   }

@@ -14,7 +14,7 @@ const MESSAGES: Record<BackupErrorCode | 'other', FailureMessage> = {
     message: 'Update the app, then try again.',
   },
   wrong_passphrase: {
-    title: 'That passphrase doesn’t open this backup',
+    title: 'That passphrase isn’t right',
     message: 'Capital letters and punctuation matter.',
   },
   damaged_file: {

@@ -16,7 +16,7 @@ import { showSuccess } from '@/libs/toast';
 import type { OpenedBackup } from '@/services/backup/open-backup';
 import { useServices } from '@/services/context';
 
-import { ProgressCard } from './progress-card';
+import { BackupProgressView } from './progress-view';
 import { RecordSummary } from './record-summary';
 import { RestoreFailure } from './restore-failure';
 
@@ -51,7 +51,10 @@ export function RestoreReview({ backup }: { backup: OpenedBackup }): ReactElemen
   if (restoreTask.progress) {
     return (
       <Screen title="Restore">
-        <ProgressCard progress={restoreTask.progress} />
+        <BackupProgressView
+          steps={['deriveKey', 'verify', 'restore']}
+          progress={restoreTask.progress}
+        />
       </Screen>
     );
   }
@@ -68,7 +71,7 @@ export function RestoreReview({ backup }: { backup: OpenedBackup }): ReactElemen
       <Notice
         tone="success"
         title="The file is complete"
-        message="Every record and photo in it has been checked."
+        message="Every record and photo was checked."
       />
       {currentCount > 0 && (
         <Notice

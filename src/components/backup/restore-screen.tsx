@@ -5,14 +5,15 @@ import { z } from 'zod';
 
 import { Button, TextButton } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
-import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
+import { SummaryCard } from '@/components/ui/summary-card';
 import { useOpenBackup, usePickBackup, type PickedBackup } from '@/hooks/backup';
 import { playFailureHaptic } from '@/libs/haptics';
 
 import { PassphraseField } from './passphrase-field';
-import { ProgressCard } from './progress-card';
+import { BackupProgressView } from './progress-view';
 import { RestoreFailure } from './restore-failure';
 import { RestoreReview } from './restore-review';
 
@@ -36,7 +37,7 @@ function UnlockBackup({ file, onChangeFile }: UnlockProps): ReactElement {
   if (openTask.progress) {
     return (
       <Screen title="Restore">
-        <ProgressCard progress={openTask.progress} />
+        <BackupProgressView steps={['deriveKey', 'verify']} progress={openTask.progress} />
       </Screen>
     );
   }
@@ -74,13 +75,25 @@ export function RestoreScreen(): ReactElement {
       title="Restore"
       footer={<Button label="Choose a file" isLoading={picker.isPending} onPress={pickFile} />}
     >
-      <EmptyState
-        icon="download"
-        tone="violet"
-        title="Bring your records here"
-        message="Choose the backup you made in Evenbill’s Settings. You’ll see what’s in it before anything changes."
+      <SummaryCard
+        figure="Bring your records here"
+        caption="Choose an Evenbill backup. You’ll see what’s in it before anything changes."
       />
       <RestoreFailure error={picker.error} />
+      <Section title="No backup yet?">
+        <ListCard>
+          <ListRow
+            icon="phone-portrait"
+            title="Open Evenbill on your old phone"
+            subtitle="In Settings, tap Make a backup"
+          />
+          <ListRow
+            icon="share"
+            title="Send the file to this phone"
+            subtitle="By cloud drive, AirDrop or Quick Share"
+          />
+        </ListCard>
+      </Section>
     </Screen>
   );
 }

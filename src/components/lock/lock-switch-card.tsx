@@ -14,7 +14,7 @@ export function LockRow(): ReactElement {
         icon="lock-open"
         tone="neutral"
         title="App lock"
-        subtitle="To use it, set a passcode in your phone’s settings"
+        subtitle="Set a passcode on this phone to use it"
       />
     );
   }

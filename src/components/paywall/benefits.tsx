@@ -9,25 +9,25 @@ export function Benefits(): ReactElement {
       <ListRow
         icon="document-text"
         title="Contest a denial"
-        subtitle="An appeal letter built on your notice and your rights"
+        subtitle="An appeal letter that cites your rights"
       />
       <ListRow
         icon="call"
         tone="blue"
         title="Lower a bill"
-        subtitle="Your EOB explained, and a script for the call"
+        subtitle="Your EOB explained, and a call script"
       />
       <ListRow
         icon="pricetag"
         tone="blue"
         title="Know the cost first"
-        subtitle="Coverage, fair prices, drug savings and mental health care"
+        subtitle="For procedures, drugs and therapy"
       />
       <ListRow
         icon="calendar"
         tone="violet"
         title="Plan your year"
-        subtitle="Pick a plan, and use your FSA before it expires"
+        subtitle="Pick a plan, and use your FSA in time"
       />
     </ListCard>
   );

@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { Button, TextButton } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';
 import { SheetScreen } from '@/components/ui/sheet-screen';
-import { SummaryCard } from '@/components/ui/summary-card';
 import { Caption } from '@/components/ui/text';
-import { DAILY_RUN_LIMIT, FREE_RUN_LIMIT } from '@/domain/entitlement';
+import { DAILY_RUN_LIMIT } from '@/domain/entitlement';
 import { formatCount } from '@/domain/plural';
 import { useProduct, type PurchaseAction, type usePurchase } from '@/hooks/billing';
 import { useAllowance, useEntitlement, useHasPendingPurchase } from '@/hooks/entitlement';
@@ -14,23 +13,22 @@ import type { Product } from '@/services/account';
 
 import { Benefits } from './benefits';
 import { PaywallNotice, type PaywallNoticeName } from './paywall-notice';
+import { PremiumCard } from './premium-card';
 import { formatExpiry } from './subscription';
 
 function describeStatus(expiresAt: string | null, freeRunsLeft: number): string {
-  if (expiresAt) return `Your Premium ended on ${formatExpiry(expiresAt)}`;
-  if (freeRunsLeft === 0) return `You’ve used your ${FREE_RUN_LIMIT} free runs`;
-  return `${formatCount(freeRunsLeft, 'free run')} left`;
+  if (expiresAt) return `Ended ${formatExpiry(expiresAt)}`;
+  return `${freeRunsLeft === 0 ? 'No free runs' : formatCount(freeRunsLeft, 'free run')} left`;
 }
 
 function OfferCard({ product }: { product: Product | null }): ReactElement {
   const { freeRunsLeft } = useAllowance();
   const { expiresAt } = useEntitlement();
   return (
-    <SummaryCard
-      label={describeStatus(expiresAt, freeRunsLeft)}
-      figure={product ? product.price : 'Evenbill Premium'}
+    <PremiumCard
+      status={describeStatus(expiresAt, freeRunsLeft)}
+      figure={product?.price ?? 'Nine tools'}
       suffix={product ? `a ${product.period}` : undefined}
-      caption={`All nine AI tools, with up to ${DAILY_RUN_LIMIT} runs a day.`}
     />
   );
 }
@@ -96,7 +94,7 @@ export function Offer({ purchase, onAction }: Props): ReactElement {
 
   return (
     <SheetScreen title="Premium" cancelLabel="Not now" footer={footer}>
-      <OfferCard product={product} />
+      <OfferCard product={hasPendingPurchase ? null : product} />
       {noticeName && <PaywallNotice name={noticeName} />}
       <Benefits />
       <Caption>

@@ -3,8 +3,6 @@ import { useEffect, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { SheetScreen } from '@/components/ui/sheet-screen';
-import { SummaryCard } from '@/components/ui/summary-card';
-import { DAILY_RUN_LIMIT } from '@/domain/entitlement';
 import { usePurchase, type PurchaseAction, type PurchaseOutcome } from '@/hooks/billing';
 import { ENTITLEMENT_SYNC_KEY, useAllowance, useEntitlement } from '@/hooks/entitlement';
 import { useSharing } from '@/hooks/sharing';
@@ -14,6 +12,7 @@ import { showSuccess } from '@/libs/toast';
 
 import { Benefits } from './benefits';
 import { Offer } from './offer';
+import { PremiumCard } from './premium-card';
 import { formatExpiry, MANAGE_SUBSCRIPTION_URL } from './subscription';
 
 function ActiveSubscription(): ReactElement {
@@ -25,10 +24,9 @@ function ActiveSubscription(): ReactElement {
       cancelLabel="Close"
       footer={<Button label="Continue" onPress={closeScreen} />}
     >
-      <SummaryCard
-        label={expiresAt ? `Paid through ${formatExpiry(expiresAt)}` : undefined}
+      <PremiumCard
+        status={expiresAt ? `Paid through ${formatExpiry(expiresAt)}` : 'Active'}
         figure="You have Premium"
-        caption={`All nine AI tools, with up to ${DAILY_RUN_LIMIT} runs a day.`}
       />
       <Benefits />
       <Button

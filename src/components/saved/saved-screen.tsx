@@ -37,7 +37,7 @@ function getToolOptions(tools: readonly ToolId[]): Option<ToolFilter>[] {
 }
 
 export function SavedScreen(): ReactElement {
-  const [listName, setListName] = useState<ListName>('saved');
+  const [chosenList, setChosenList] = useState<ListName | null>(null);
   const [chosenTool, setChosenTool] = useState<ToolFilter>('all');
   const [searchText, setSearchText] = useState('');
   const { openMenu, menu } = useResultMenu();
@@ -45,6 +45,8 @@ export function SavedScreen(): ReactElement {
   const counts = useResultCounts();
   const search = useDebouncedValue(searchText, SEARCH_DELAY_MS).trim();
 
+  const hasOnlyRecent = counts.length > 0 && counts.every((count) => !count.isSaved);
+  const listName = chosenList ?? (hasOnlyRecent ? 'recent' : 'saved');
   const isSaved = listName === 'saved';
   const tools = TOOL_IDS.filter((id) =>
     counts.some((count) => count.tool === id && count.isSaved === isSaved),
@@ -59,7 +61,7 @@ export function SavedScreen(): ReactElement {
         label="List"
         options={LIST_OPTIONS}
         value={listName}
-        onChange={setListName}
+        onChange={setChosenList}
       />
       <SearchInput label="Search results" value={searchText} onChange={setSearchText} />
       {tools.length > 0 && (
@@ -92,7 +94,7 @@ export function SavedScreen(): ReactElement {
             isSaved={isSaved}
             isFiltered={tools.length > 0}
             hasOtherResults={counts.some((count) => count.isSaved !== isSaved)}
-            onShowOtherList={() => setListName(isSaved ? 'recent' : 'saved')}
+            onShowOtherList={() => setChosenList(isSaved ? 'recent' : 'saved')}
           />
         }
         renderItem={({ item }) => <ResultCard result={item} today={today} onOpenMenu={openMenu} />}

@@ -72,8 +72,8 @@ export function PrivacyScreen(): ReactElement {
   return (
     <Screen title="Privacy">
       <SummaryCard
-        figure="Your records stay on this phone"
-        caption="Text leaves it only when you run a tool, and you see that text first."
+        figure="Your records stay here"
+        caption="Text leaves this phone only when you run a tool, and you see that text first."
       />
       {SECTIONS.map(({ title, tone, facts }) => (
         <Section key={title} title={title}>
