@@ -4,7 +4,12 @@ import { EMPTY_BILL } from '@/domain/bill';
 import { parseStatement, toLineItemDrafts } from '@/domain/documents';
 
 import { insertSampleDocument } from './documents';
-import { createDeniedEobText, createEmergencyBillText, createEmergencyEobText } from './tool-texts';
+import {
+  createDeniedEobText,
+  createEmergencyBillText,
+  createEmergencyEobText,
+  UNREADABLE_EOB,
+} from './tool-texts';
 import type { SampleSets } from './types';
 
 function insertBillFromText(context: WriteContext, provider: string, text: string): string {
@@ -42,5 +47,11 @@ export const toolSamples = {
       kind: 'eob',
       title: 'Portage Heart Clinic',
       ocrText: createDeniedEobText(today),
+    }),
+  unreadableEob: (context, today) =>
+    void insertSampleDocument(context, today, {
+      kind: 'eob',
+      title: 'Hospital stay',
+      ocrText: UNREADABLE_EOB,
     }),
 } satisfies SampleSets;

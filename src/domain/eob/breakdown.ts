@@ -61,10 +61,16 @@ export function splitPatientShare(statement: EobStatement): SharePart[] {
   });
 }
 
-/** Returns the part of the charge that nobody pays; undefined unless all totals are known. */
+/** Returns the part of the charge that nobody pays; undefined when the totals do not determine it. */
 export function calculateDiscount(statement: EobStatement): number | undefined {
-  const { billedCents, planPaidCents } = getEobTotals(statement);
+  const { billedCents, allowedCents, planPaidCents } = getEobTotals(statement);
   const { youOweCents } = statement;
+  const isExcessPassedOn = statement.lines.some(
+    (line) => line.isDenied || getAboveAllowedCents(line) > 0,
+  );
+  if (billedCents !== undefined && allowedCents !== undefined && !isExcessPassedOn) {
+    return Math.max(0, billedCents - allowedCents);
+  }
   if (billedCents === undefined || planPaidCents === undefined || youOweCents === undefined) {
     return undefined;
   }

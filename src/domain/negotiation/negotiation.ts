@@ -1,3 +1,4 @@
+import { removeUnlistedCitations } from '../model-text';
 import { findPrintedAmounts } from '../printed-amounts';
 import { findProtections, type Protection } from './protections';
 import { buildScript } from './script';
@@ -6,14 +7,12 @@ import type { NegotiationAdvice, NegotiationCase, NegotiationTarget, ScriptStep 
 
 export type Negotiation = NegotiationTarget & { protections: Protection[]; steps: ScriptStep[] };
 
-const CITATION_PATTERN = /§|\bU\.?S\.?C\b|\bC\.?F\.?R\b/;
-
 /** A reply is read aloud, so it may hold no citation and no amount that the script lacks. */
 function isSupportedByScript(reply: string, scriptAmounts: ReadonlySet<number>): boolean {
   const hasUnknownAmount = [...findPrintedAmounts(reply)].some(
     (cents) => !scriptAmounts.has(cents),
   );
-  return !hasUnknownAmount && !CITATION_PATTERN.test(reply);
+  return !hasUnknownAmount && removeUnlistedCitations(reply) === reply.trim();
 }
 
 function addModelPushback(steps: ScriptStep[], advice: NegotiationAdvice): ScriptStep[] {

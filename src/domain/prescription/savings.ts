@@ -8,6 +8,8 @@ import type {
   Savings,
 } from './types';
 
+/** Estimates are shown in whole dollars. */
+const MIN_SAVINGS_CENTS = 100;
 const MONTHS_PER_YEAR = 12;
 const FILLS_PER_YEAR: Record<RefillInterval, number | null> = { 30: 12, 60: 6, 90: 4, once: null };
 
@@ -49,14 +51,14 @@ function subtractRange(currentCents: number, price: AmountRange): AmountRange {
   };
 }
 
-/** Returns the savings of paying `price` per fill; null when even its low end saves nothing. */
+/** Returns the savings of paying `price` per fill; null when even its low end saves under $1. */
 export function calculateSavings(
   prescription: Prescription,
   coverage: DrugCoverage | null,
   price: AmountRange,
 ): Savings | null {
   const perFill = subtractRange(prescription.pricePaidCents, price);
-  if (perFill.highCents === 0) return null;
+  if (perFill.highCents < MIN_SAVINGS_CENTS) return null;
 
   const { recurring } = calculateCurrentCost(prescription, coverage);
   const fillCount = FILLS_PER_YEAR[prescription.refillInterval];
@@ -66,7 +68,7 @@ export function calculateSavings(
     lowCents: price.lowCents * fillCount,
     highCents: price.highCents * fillCount,
   });
-  if (yearly.highCents === 0) return null;
+  if (yearly.highCents < MIN_SAVINGS_CENTS) return null;
   const monthly = { lowCents: toMonthly(yearly.lowCents), highCents: toMonthly(yearly.highCents) };
   return { perFill, recurring: { monthly, yearly } };
 }

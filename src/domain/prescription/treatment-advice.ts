@@ -1,3 +1,5 @@
+import { removeSentences } from '../model-text';
+
 const CHANGE_VERB =
   /(?:stop|quit|discontinue|skip|pause|split|halve|cut|double|reduce|lower|increase|switch|swap|replace|change|take|start|try)/
     .source;
@@ -14,14 +16,11 @@ const ADVICE_PATTERN = new RegExp(
   `${DIRECTIVE}(?:${CHANGE_VERB}${VERB_SUFFIX}\\b.{0,60}\\b${TREATMENT_OBJECT}\\b|(?:switch|stop|discontinue)${VERB_SUFFIX}\\b(?!.{0,40}\\b(?:pharmac|mail|90-day|by\\b)))`,
   'i',
 );
-const SENTENCE_PATTERN = /(?:[^.!?\n]|[.!?](?=\S))+[.!?]*[ \t]*/g;
 
 /**
  * Removes each sentence of model text that tells the user to change or stop a drug. The prompt
  * forbids such advice; this filter covers a model that gives it anyway.
  */
 export function removeTreatmentAdvice(text: string): string {
-  return text
-    .replace(SENTENCE_PATTERN, (sentence) => (ADVICE_PATTERN.test(sentence) ? '' : sentence))
-    .trim();
+  return removeSentences(text, (sentence) => ADVICE_PATTERN.test(sentence));
 }

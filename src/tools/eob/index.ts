@@ -1,3 +1,5 @@
+import { removeUnlistedCitations } from '@/domain/model-text';
+
 import { defineTool } from '../run/define-tool';
 import { buildEobDocument } from './document';
 import { EobForm } from './form';
@@ -16,6 +18,7 @@ export const eobTool = defineTool<'eob', EobInput, EobState>({
     checkedSteps: [],
   }),
   buildRequest: buildEobRequest,
+  filterText: (text) => removeUnlistedCitations(text),
   Form: EobForm,
   Result: EobResult,
   buildDocument: buildEobDocument,

@@ -28,7 +28,7 @@ const TERMS: Partial<Record<PaymentKind, TermId>> = {
 
 export function PaymentBreakdown({ statement }: { statement: EobStatement }): ReactElement | null {
   const rows = listPaymentRows(statement);
-  if (rows.length === 0) return null;
+  if (rows.every(({ kind }) => kind === 'unspecified')) return null;
   return (
     <AmountBreakdown
       rows={rows.map((row) => ({ ...row, color: COLORS[row.kind], term: TERMS[row.kind] }))}

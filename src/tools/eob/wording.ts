@@ -69,7 +69,7 @@ export function getHeadline(statement: EobStatement): {
     return { label: 'What you owe', figure: 'Not found yet', caption: 'We couldn’t read a total.' };
   }
   return {
-    label: 'Your EOB says you owe',
+    label: youOweOrigin === 'unverified' ? 'You may owe' : 'Your EOB says you owe',
     figure: formatMoney(youOweCents),
     caption: ORIGIN_LABELS[youOweOrigin],
   };

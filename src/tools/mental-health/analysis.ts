@@ -14,16 +14,19 @@ import { formatMoney, formatMoneyShort } from '@/domain/money';
 
 import type { MentalHealthInput, MentalHealthRun } from './types';
 
-type Coverage = {
+export type TherapyTerms = {
   visitCents: number;
   priceNote: string;
   cost: TherapyCost;
   parity: ParityComparison;
-  rights: readonly LegalRight[];
 };
 
-/** Derives the part of the result that needs no model. */
-export function analyzeCoverage({ plan, visitCents: enteredCents }: MentalHealthInput): Coverage {
+/** Returns null for a Part D plan, whose terms apply to drugs only. */
+export function analyzeTherapy({
+  plan,
+  visitCents: enteredCents,
+}: MentalHealthInput): TherapyTerms | null {
+  if (plan.coverageSource === 'part_d') return null;
   const visitCents = enteredCents ?? DEFAULT_VISIT_CENTS;
   const origin = enteredCents === null ? 'an assumed' : 'your price of';
   return {
@@ -31,12 +34,30 @@ export function analyzeCoverage({ plan, visitCents: enteredCents }: MentalHealth
     priceNote: `Calculated from your plan at ${origin} ${formatMoneyShort(visitCents)} a visit`,
     cost: calculateTherapyCost(plan, visitCents),
     parity: compareParity(plan, visitCents),
-    rights: getMentalHealthRights(plan.coverageSource),
   };
 }
 
-type Analysis = Coverage & {
-  headline: { label: string; figure: string; caption: string };
+type Headline = { label: string; figure: string; caption: string };
+
+function getCostHeadline(therapy: TherapyTerms | null): Headline {
+  if (therapy === null) {
+    return {
+      label: 'Your plan is Part D',
+      figure: 'It covers medicine only',
+      caption: 'Choose your medical plan to see what therapy costs',
+    };
+  }
+  return {
+    label: 'A therapy visit costs you about',
+    figure: formatMoney(therapy.cost.nextVisit.youOweCents),
+    caption: therapy.priceNote,
+  };
+}
+
+type Analysis = {
+  headline: Headline;
+  therapy: TherapyTerms | null;
+  rights: readonly LegalRight[];
   isCrisis: boolean;
   steps: Checklist;
   questions: Checklist;
@@ -44,17 +65,13 @@ type Analysis = Coverage & {
 
 /** Derives what the screen and the PDF show. */
 export function analyzeMentalHealth({ input, output, state }: MentalHealthRun): Analysis {
-  const coverage = analyzeCoverage(input);
-  const costHeadline = {
-    label: 'A therapy visit costs you about',
-    figure: formatMoney(coverage.cost.nextVisit.youOweCents),
-    caption: coverage.priceNote,
-  };
+  const therapy = analyzeTherapy(input);
   return {
-    ...coverage,
     headline: output
       ? { label: input.question, figure: output.shortAnswer, caption: 'Short answer by AI' }
-      : costHeadline,
+      : getCostHeadline(therapy),
+    therapy,
+    rights: getMentalHealthRights(input.plan.coverageSource),
     isCrisis: containsCrisisLanguage(input.question) || output?.isCrisis === true,
     steps: {
       title: 'Steps to get care',

@@ -4,7 +4,7 @@ import { PARITY_VERDICTS } from '@/domain/mental-health';
 import type { PrintBlock, PrintDocument } from '@/libs/print/document';
 
 import { buildExplanationBlocks } from '../run/print-blocks';
-import { analyzeMentalHealth } from './analysis';
+import { analyzeMentalHealth, type TherapyTerms } from './analysis';
 import type { MentalHealthRun } from './types';
 import {
   CRISIS_MESSAGE,
@@ -14,8 +14,7 @@ import {
   PARITY_TITLE,
 } from './wording';
 
-export function buildMentalHealthDocument(run: MentalHealthRun): PrintDocument {
-  const { headline, cost, priceNote, parity, rights, steps, questions } = analyzeMentalHealth(run);
+function buildTherapyBlock({ cost, priceNote, parity }: TherapyTerms): PrintBlock {
   const verdict = PARITY_VERDICTS[parity.verdict];
   const costBlocks: PrintBlock[] = [
     { kind: 'heading', text: 'What therapy costs you' },
@@ -27,6 +26,11 @@ export function buildMentalHealthDocument(run: MentalHealthRun): PrintDocument {
     { kind: 'rows', rows: listParityRows(parity) },
     { kind: 'notice', title: verdict.title, text: verdict.detail },
   ];
+  return { kind: 'columns', columns: [costBlocks, parityBlocks] };
+}
+
+export function buildMentalHealthDocument(run: MentalHealthRun): PrintDocument {
+  const { headline, therapy, rights, steps, questions } = analyzeMentalHealth(run);
   return {
     title: run.title,
     subtitle: run.input.plan.name,
@@ -34,9 +38,9 @@ export function buildMentalHealthDocument(run: MentalHealthRun): PrintDocument {
       { kind: 'summary', ...headline },
       { kind: 'notice', title: CRISIS_TITLE, text: CRISIS_MESSAGE },
       ...buildExplanationBlocks(run, 'Your answer'),
-      { kind: 'columns', columns: [costBlocks, parityBlocks] },
+      ...(therapy ? [buildTherapyBlock(therapy)] : []),
       { kind: 'heading', text: 'Your rights' },
-      { kind: 'list', items: rights.map(formatLegalRight) },
+      ...rights.map((right): PrintBlock => ({ kind: 'note', text: formatLegalRight(right) })),
       { kind: 'columns', columns: [steps, questions].map(buildChecklistBlocks) },
     ],
   };

@@ -1,3 +1,6 @@
+import { getMentalHealthRights } from '@/domain/mental-health';
+import { removeUnlistedCitations } from '@/domain/model-text';
+
 import { defineTool } from '../run/define-tool';
 import { CrisisLine } from './crisis-line';
 import { buildMentalHealthDocument } from './document';
@@ -12,6 +15,8 @@ export const mentalHealthTool = defineTool<'mental_health', MentalHealthInput, M
   getTitle: () => 'Mental health coverage',
   createState: () => ({ checkedSteps: [], checkedQuestions: [] }),
   buildRequest: buildMentalHealthRequest,
+  filterText: (text, { plan }) =>
+    removeUnlistedCitations(text, getMentalHealthRights(plan.coverageSource)),
   Form: MentalHealthForm,
   Result: MentalHealthResult,
   ResultFooter: CrisisLine,

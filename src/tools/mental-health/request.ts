@@ -1,21 +1,25 @@
 import { formatLegalRight } from '@/domain/legal-right';
-import { PARITY_VERDICTS } from '@/domain/mental-health';
+import { getMentalHealthRights, PARITY_VERDICTS } from '@/domain/mental-health';
 
 import { markText } from '../run/outgoing';
 import type { RequestDraft } from '../run/types';
-import { analyzeCoverage } from './analysis';
+import { analyzeTherapy, type TherapyTerms } from './analysis';
 import type { MentalHealthInput } from './types';
 import { listCostRows, listParityRows } from './wording';
 
-export function buildMentalHealthRequest(input: MentalHealthInput): RequestDraft<'mental_health'> {
-  const { cost, priceNote, parity, rights } = analyzeCoverage(input);
-  const calculation = [
+function describeTherapy({ cost, priceNote, parity }: TherapyTerms): string[] {
+  const rows = [...listCostRows(cost), ...listParityRows(parity)];
+  return [
     priceNote,
-    ...[...listCostRows(cost), ...listParityRows(parity)].map(
-      ({ label, value }) => `${label}: ${value}`,
-    ),
+    ...rows.map(({ label, value }) => `${label}: ${value}`),
     PARITY_VERDICTS[parity.verdict].title,
   ];
+}
+
+export function buildMentalHealthRequest(input: MentalHealthInput): RequestDraft<'mental_health'> {
+  const therapy = analyzeTherapy(input);
+  const calculation = therapy ? describeTherapy(therapy) : [];
+  const rights = getMentalHealthRights(input.plan.coverageSource);
   return {
     inputs: {
       question: markText('Your question', input.question),

@@ -10,26 +10,23 @@ import { COURSE_VISIT_COUNT } from '@/domain/mental-health';
 import { formatMoney } from '@/domain/money';
 
 import { RunExplanation } from '../run/run-explanation';
-import { analyzeMentalHealth } from './analysis';
+import { analyzeMentalHealth, type TherapyTerms } from './analysis';
 import { ParityCard } from './parity-card';
 import { TherapyCostCard } from './therapy-cost-card';
 import type { MentalHealthRun } from './types';
 import { CRISIS_MESSAGE, CRISIS_TITLE, PARITY_TITLE } from './wording';
 
-export function MentalHealthResult({ run }: { run: MentalHealthRun }): ReactElement {
-  const { headline, isCrisis, cost, visitCents, priceNote, parity, rights, steps, questions } =
-    analyzeMentalHealth(run);
+function CostStats({ cost }: Pick<TherapyTerms, 'cost'>): ReactElement {
   const stats = [
     { label: 'A therapy visit', value: formatMoney(cost.nextVisit.youOweCents) },
     { label: `${COURSE_VISIT_COUNT} visits`, value: formatMoney(cost.courseCents) },
   ];
+  return <SummaryStats stats={stats} />;
+}
+
+function TherapySections({ cost, visitCents, priceNote, parity }: TherapyTerms): ReactElement {
   return (
     <>
-      {isCrisis && (
-        <Notice tone="violet" icon="heart" title={CRISIS_TITLE} message={CRISIS_MESSAGE} />
-      )}
-      <SummaryCard {...headline}>{run.output && <SummaryStats stats={stats} />}</SummaryCard>
-      <RunExplanation run={run} title="Your answer" />
       <Section title="What therapy costs you">
         <TherapyCostCard cost={cost} visitCents={visitCents} />
         <Caption>{priceNote}</Caption>
@@ -37,6 +34,22 @@ export function MentalHealthResult({ run }: { run: MentalHealthRun }): ReactElem
       <Section title={PARITY_TITLE}>
         <ParityCard parity={parity} />
       </Section>
+    </>
+  );
+}
+
+export function MentalHealthResult({ run }: { run: MentalHealthRun }): ReactElement {
+  const { headline, isCrisis, therapy, rights, steps, questions } = analyzeMentalHealth(run);
+  return (
+    <>
+      {isCrisis && (
+        <Notice tone="violet" icon="heart" title={CRISIS_TITLE} message={CRISIS_MESSAGE} />
+      )}
+      <SummaryCard {...headline}>
+        {run.output && therapy && <CostStats cost={therapy.cost} />}
+      </SummaryCard>
+      <RunExplanation run={run} title="Your answer" />
+      {therapy && <TherapySections {...therapy} />}
       <Section title="Your rights">
         <RightsList rights={rights} />
       </Section>

@@ -7,6 +7,7 @@ import { openCapture } from '@/components/documents/navigation';
 import { RecordField, type RecordOption } from '@/components/records/record-field';
 import { ToolIntro, type Benefit } from '@/components/records/tool-intro';
 import { TextButton } from '@/components/ui/button';
+import { Row } from '@/components/ui/layout';
 import { getBillTitle, type Bill } from '@/domain/bill';
 import { formatDate } from '@/domain/calendar-date';
 import { parseStatement } from '@/domain/documents';
@@ -100,14 +101,16 @@ function BillForm({ tool, billId, onBillChange }: BillFormProps): ReactElement {
       {bill && (
         <>
           <CaseFields control={form.control} />
-          {records.eob === null && bill.eobOwedCents === null && (
-            <TextButton
-              label="Scan this bill’s EOB"
-              icon="scan"
-              onPress={() => openCapture({ kind: 'eob', billId: bill.id, returnsToCaller: true })}
-            />
-          )}
-          <TextButton label="Review the bill" icon="list" onPress={() => openBill(bill.id)} />
+          <Row wrap justify="space-between" gap="xs">
+            {records.eob === null && bill.eobOwedCents === null && (
+              <TextButton
+                label="Scan its EOB"
+                icon="scan"
+                onPress={() => openCapture({ kind: 'eob', billId: bill.id, returnsToCaller: true })}
+              />
+            )}
+            <TextButton label="Review the bill" icon="list" onPress={() => openBill(bill.id)} />
+          </Row>
         </>
       )}
     </RunForm>

@@ -1,4 +1,5 @@
 import { getSignedCents } from '@/domain/bills';
+import { removeUnlistedCitations } from '@/domain/model-text';
 import { prepareNegotiation } from '@/domain/negotiation';
 
 import { markText } from '../run/outgoing';
@@ -48,4 +49,5 @@ export const negotiatorLogic: ToolLogic<'negotiator', NegotiatorInput, Negotiato
   getBillId: ({ billId }) => billId,
   createState: () => ({}),
   buildRequest,
+  filterText: (text) => removeUnlistedCitations(text),
 };

@@ -79,14 +79,13 @@ export function buildPrescriptionDocument(run: PrescriptionRun): PrintDocument {
       {
         kind: 'columns',
         columns: [
-          buildPharmacyBlocks(comparison?.pharmacyPrices ?? [], output?.pricedProduct),
           [
-            ...buildChecklistBlocks(questions),
+            ...buildPharmacyBlocks(comparison?.pharmacyPrices ?? [], output?.pricedProduct),
             { kind: 'notice', title: CASH_PRICE_TITLE, text: cashPriceNotice },
           ],
+          [...buildChecklistBlocks(questions), ...buildExplanationBlocks(run)],
         ],
       },
-      ...buildExplanationBlocks(run),
       { kind: 'note', text: ESTIMATE_NOTE },
     ],
   };

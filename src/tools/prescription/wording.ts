@@ -88,12 +88,14 @@ function describeCurrentCost({ perFillCents, recurring }: CurrentCost): Headline
   };
 }
 
-/** Returns the best saving, or the current cost while no estimate is available. */
+/** Returns the best saving, or the current cost without an estimate for the same drug. */
 export function getHeadline(
   cost: CurrentCost,
   comparison: PrescriptionComparison | null,
 ): Headline {
-  if (comparison === null) return describeCurrentCost(cost);
+  if (!comparison || comparison.groups.same_drug.length + comparison.pharmacyPrices.length === 0) {
+    return describeCurrentCost(cost);
+  }
   if (comparison.bestOption === null) {
     return {
       label: `At ${formatMoney(cost.perFillCents)} a fill`,

@@ -67,6 +67,11 @@ describe('calculateDiscount', () => {
   it('is the charge that neither the plan nor the patient pays', () => {
     expect(calculateDiscount(STATEMENT)).toBe(184_32);
   });
+
+  it('is billed minus allowed on an EOB whose total does not add up', () => {
+    const line = createLine({ billedCents: 580_00, allowedCents: 400_00, planPaidCents: 320_00 });
+    expect(calculateDiscount(createStatement({ lines: [line], youOweCents: 180_00 }))).toBe(180_00);
+  });
 });
 
 describe('getAmountsMetIncrement', () => {

@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { insertPlan } from '@/db/plans';
+import { createSamplePlan } from '@dev/samples/plans';
 import {
   createTestServices,
   pressButton,
@@ -62,6 +64,21 @@ test('removes a household name from the question', async () => {
 test('shows the rights of the plan’s coverage source', async () => {
   await askQuestion(await createServices());
   expect(screen.getByText('Equal terms with medical care')).toBeOnTheScreen();
+});
+
+test('calculates no therapy cost from a Part D plan', async () => {
+  const services = await createTestServices();
+  insertPlan(services.context, createSamplePlan('2027-01-01', { coverageSource: 'part_d' }));
+  await askQuestion(services);
+  expect(screen.getByText('Part D covers medicine, not therapy')).toBeOnTheScreen();
+  expect(screen.queryByText('What therapy costs you')).toBeNull();
+});
+
+test('shows no law that only the model cites', async () => {
+  const services = await createServices();
+  services.api.answer = { text: 'Ask your plan first. It must pay under 42 U.S.C. § 9999.' };
+  await askQuestion(services);
+  expect(screen.getByText('Ask your plan first.')).toBeOnTheScreen();
 });
 
 test('keeps the visit cost and the 988 line, and offers Retry, after invalid output', async () => {
