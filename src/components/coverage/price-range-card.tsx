@@ -39,15 +39,15 @@ export function PriceRangeCard({ range, shareRange, quoteCents }: Props): ReactE
       <Column gap="sm">
         {POINTS.map(({ key, label }) => (
           <Row key={key} accessible wrap align="baseline" style={styles.point}>
-            <Text variant="rowTitle" style={styles.label}>
+            <Text variant="rowTitle" style={shareRange ? styles.label : styles.fill}>
               {label}
+            </Text>
+            <Text variant="amount" style={shareRange && styles.fill}>
+              {formatMoneyRounded(range[key])}
             </Text>
             {shareRange && (
               <Caption color="primary">You pay {formatMoneyRounded(shareRange[key])}</Caption>
             )}
-            <Text variant="amount" align="right" style={styles.price}>
-              {formatMoneyRounded(range[key])}
-            </Text>
           </Row>
         ))}
       </Column>
@@ -57,6 +57,6 @@ export function PriceRangeCard({ range, shareRange, quoteCents }: Props): ReactE
 
 const styles = StyleSheet.create({
   point: { rowGap: 0 },
-  label: { flexGrow: 1 },
-  price: { minWidth: '24%' },
+  label: { minWidth: '24%' },
+  fill: { flexGrow: 1 },
 });

@@ -61,10 +61,12 @@ export function ShareBreakdown({
   const steps = listShareSteps(scenario, share);
   return (
     <Card>
-      <StackedBar
-        label={`You pay ${formatMoney(share.youOweCents)} and your plan pays ${formatMoney(share.planPaysCents)}`}
-        segments={steps.map(({ kind, cents }) => ({ value: cents, color: STEP_COLORS[kind] }))}
-      />
+      {share.youOweCents > 0 && (
+        <StackedBar
+          label={`You pay ${formatMoney(share.youOweCents)} and your plan pays ${formatMoney(share.planPaysCents)}`}
+          segments={steps.map(({ kind, cents }) => ({ value: cents, color: STEP_COLORS[kind] }))}
+        />
+      )}
       {steps.map((step) => (
         <StepRow key={step.kind} step={step} />
       ))}

@@ -11,7 +11,7 @@ import { hasNetwork, isUnplanned, type Scenario } from './scenario';
 
 export type Contact = 'insurer' | 'provider';
 
-export type ChecklistItem = {
+type ChecklistItem = {
   /** Stored with the user's ticks: never rename one. */
   id: string;
   question: string;

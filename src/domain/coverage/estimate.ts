@@ -5,7 +5,7 @@ import { describeRule, type CoverageRule } from './rule';
 import { calculateScenarioShare, isLowerBound, type Scenario } from './scenario';
 
 /** Where a price came from. `adjusted` is the result's price control. */
-export type PriceOrigin = 'adjusted' | 'call' | 'quote' | 'ai_estimate';
+type PriceOrigin = 'adjusted' | 'call' | 'quote' | 'ai_estimate';
 export type Price = { cents: number; origin: PriceOrigin };
 
 export type CoverageEstimate = {

@@ -28,7 +28,7 @@ export function applyAmountsMet(
 }
 
 /** Returns `plan`, or its renewal with the amounts met at zero when it ends before `date`. */
-export function getPlanOnDate(plan: PlanDraft, date: CalendarDate): PlanDraft {
+function getPlanOnDate(plan: PlanDraft, date: CalendarDate): PlanDraft {
   return getPlanStatus(plan, date) === 'ended' ? createRenewedPlan(plan, date) : plan;
 }
 

@@ -26,7 +26,7 @@ export const APPROVAL_STATUSES = [
   'denied',
   'excluded',
 ] as const;
-export type ApprovalStatus = (typeof APPROVAL_STATUSES)[number];
+type ApprovalStatus = (typeof APPROVAL_STATUSES)[number];
 export const APPROVAL_STATUS_LABELS: Record<ApprovalStatus, string> = {
   unknown: 'Haven’t asked',
   not_required: 'No approval needed',

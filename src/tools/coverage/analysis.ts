@@ -18,8 +18,8 @@ import {
 
 import type { CoverageData } from './types';
 
-export type ComparisonCell = { network: Network; text: string };
-export type ComparisonRow = {
+type ComparisonCell = { network: Network; text: string };
+type ComparisonRow = {
   planYear: PlanYearChoice;
   label: string;
   yearLabel: string;

@@ -36,9 +36,12 @@ const NETWORK_OPTIONS = toOptions(NETWORK_LABELS);
 function AnswerCard({ analysis }: { analysis: CoverageAnalysis }): ReactElement {
   const { estimate, scenario } = analysis;
   const { pricing, shareRange, rule, isLowerBound } = estimate;
+  const headline = getHeadline(estimate);
   return (
     <SummaryCard
-      {...getHeadline(estimate)}
+      {...headline}
+      // The rule takes two lines, and reads best broken at its comma.
+      figure={headline.figure.replace(', ', ',\n')}
       accessory={
         scenario.planYear === 'next' ? (
           <Badge tone="onSummary" label={`In ${formatPlanYear(scenario.plan)}`} />

@@ -17,7 +17,7 @@ import { markText } from '../run/outgoing';
 import type { RequestDraft } from '../run/types';
 
 /** What the model is told to explain. */
-export type CalculatedFacts = {
+type CalculatedFacts = {
   plan: PlanDraft;
   rule: string;
   calculation: string[];

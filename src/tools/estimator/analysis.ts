@@ -33,7 +33,7 @@ export type PlanShare = {
   warnings: CoverageWarning[];
 };
 
-export type PriceAnalysis = {
+type PriceAnalysis = {
   marketRange: PriceRange | null;
   /** Cheapest first. */
   settingPrices: SettingPrice[];

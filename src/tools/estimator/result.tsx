@@ -80,7 +80,7 @@ function MarketPrice({ run, range, shareRange }: MarketPriceProps): ReactElement
       <PriceRangeCard range={range} shareRange={shareRange} quoteCents={quoteCents} />
       <PriceInput
         label="Your quote"
-        placeholder="Add one to compare it"
+        hint={quoteCents === null ? 'Add one to see where it falls.' : undefined}
         initialCents={quoteCents}
         onChange={(cents) => run.updateState({ quoteCents: cents })}
       />
