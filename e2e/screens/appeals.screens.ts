@@ -53,7 +53,7 @@ test('appeal from the notice to external review', async ({ app }) => {
   await capturePdf(app, 'appeals/external-review');
 });
 
-test('appeal stages', async ({ app }) => {
+test('appeal stages before sending', async ({ app }) => {
   await app.open('/', { samples: ['profile', 'plan', 'appeal', 'appealStages'] });
   await captureScreen(app, 'appeals/home');
   await app.navigate('/bills');
@@ -71,6 +71,10 @@ test('appeal stages', async ({ app }) => {
   await app.press('Close');
   await openFromList(app, 'Home nursing');
   await captureScreen(app, 'appeals/care-ending');
+});
+
+test('appeal stages after sending', async ({ app }) => {
+  await app.open('/', { samples: ['profile', 'appealStages'] });
   await openFromList(app, 'Emergency visit');
   await captureScreen(app, 'appeals/overdue');
   await app.press('Share follow-up letter');
