@@ -11,6 +11,11 @@ const SETTLE_MS = 300;
 
 async function saveImage(page: Page, name: string): Promise<void> {
   await page.waitForTimeout(SETTLE_MS);
+  // A color scheme or size change takes one frame to arrive and one to render.
+  await page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2000 }));
+  });
   await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.png`, animations: 'disabled' });
 }
 
@@ -55,9 +60,9 @@ async function setLargeText(page: Page, isLarge: boolean): Promise<void> {
 
 async function checkAccessibility(page: Page, name: string): Promise<void> {
   const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
     // These two concern an HTML page and a hardware keyboard, not a phone app.
     .disableRules(['document-title', 'scrollable-region-focusable'])
-    .options({ resultTypes: ['violations'] })
     .analyze();
   const serious = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

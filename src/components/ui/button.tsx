@@ -61,13 +61,14 @@ export function TextButton({
   disabled,
   accessibilityLabel = label,
   color = 'primary',
-}: ActionProps & { color?: ColorName }): ReactElement {
+  isTrailing,
+}: ActionProps & { color?: ColorName; isTrailing?: boolean }): ReactElement {
   return (
     <Touchable
       aria-label={accessibilityLabel}
       disabled={disabled}
       onPress={() => onPress()}
-      style={styles.textButton}
+      style={[styles.textButton, isTrailing && styles.trailing]}
     >
       {icon && <Icon name={icon} color={color} size="smallIcon" />}
       <Text variant="bodyStrong" color={color}>
@@ -115,5 +116,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-start',
     gap: spacing.xs,
   },
+  trailing: { justifyContent: 'flex-end' },
   iconButton: { alignItems: 'center' },
 });

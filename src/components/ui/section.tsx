@@ -16,7 +16,7 @@ export function Section({ title, action, children }: Props): ReactElement {
         <Text variant="section" role="heading">
           {title}
         </Text>
-        {action && <TextButton {...action} />}
+        {action && <TextButton {...action} isTrailing />}
       </Row>
       {children}
     </Column>

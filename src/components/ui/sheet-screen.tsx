@@ -45,7 +45,9 @@ export function SheetScreen({
           {title}
         </Text>
         <Row justify="flex-end" style={styles.side}>
-          {onSave && <TextButton label={saveLabel} disabled={isSaving} onPress={onSave} />}
+          {onSave && (
+            <TextButton isTrailing label={saveLabel} disabled={isSaving} onPress={onSave} />
+          )}
         </Row>
       </Row>
       <ScreenBody {...body} />
