@@ -17,6 +17,18 @@ const AMBIGUOUS_STREET_TYPES = new Set(
     ' ',
   ),
 );
+/** These come before the street's name: `1200 Avenue K`, `88 Camino Real`. */
+const LEADING_STREET_TYPES = new Set(
+  'avenida avenue ave calle camino paseo highway hwy'.split(' '),
+);
+const ALL_STREET_TYPES = new Set([
+  ...STREET_TYPES,
+  ...AMBIGUOUS_STREET_TYPES,
+  ...LEADING_STREET_TYPES,
+]);
+/** These start the line above a city in place of a house number. */
+const DELIVERY_WORDS = new Set('bldg cmr lot one psc rr space spc trlr unit urb'.split(' '));
+const LEADING_STREET_NAME_PATTERN = / (?:(?:del?|las?|los) ){0,2}[a-z\d]+/y;
 const STREET_SUFFIX_PATTERN =
   /(?:\.? (?:[ns][ew]|[nsew]|north|south|east|west)\b)?(?:\.?,?[ \n](?:(?:apt|apartment|unit|suite|ste|lot|bldg|floor|fl)\b\.? ?#? ?|# ?)(?:[a-z]?-?\d{1,5}-?[a-z]?|[a-z])\b)?/y;
 const BOX_PATTERN =
@@ -24,7 +36,9 @@ const BOX_PATTERN =
 const APARTMENT_PATTERN = /\b(?:apt|apartment)\.? ?#?[a-z]?\d{1,5}[a-z]?\b/g;
 const LABELLED_STREET_PATTERN =
   /\b(?:address|addr|street|live at|lives at)(?: is)?[ :\n]{1,3}(\d{1,6}[a-z]? [a-z][^\n,.:$]{2,40}?)(?=[\n,.]|$| [a-z]+:| and )/g;
-const LABELLED_ZIP_PATTERN = /\b(?:zip|postal)(?: ?code)?(?: is)?[ :\n]{1,3}(\d{5}(?:-\d{4})?)\b/g;
+/** `5-DIGIT` and `AADC` are in the presort line above a mailing address. */
+const LABELLED_ZIP_PATTERN =
+  /\b(?:(?:zip|postal)(?: ?code)?(?: is)?|5-digit|aadc)[ :\n]{1,3}(\d{5}(?:-\d{4})?)\b/g;
 const CITY_AND_STATE_PATTERN =
   /^\.?(?:,| in) [a-z .'-]{3,24}, (?:(?:new|north|south|west|rhode) )?([a-z]+)(?=[.,\n]|$)/;
 const MAX_LOCALITY_LENGTH = 50;
@@ -48,7 +62,7 @@ const ZIP_EXTENSION_PATTERN = /^ ?- ?\d{4}\b/;
 const ADDRESS_GAP_PATTERN = /^\.?,? ?$|^-$|^'$/;
 
 function isHouseNumber({ key, gap }: Word): boolean {
-  return /^[nsew]?\d{1,6}[a-z]?$/.test(key) && !/[$/.,]$/.test(gap);
+  return /^(?:[nsew]\d{1,4})?[nsew]?\d{1,6}[a-z]?$/.test(key) && !/[$/.,]$/.test(gap);
 }
 
 /** Returns the index of the house number before the street type at `typeIndex`, or -1. */
@@ -69,11 +83,20 @@ function findHouseNumberIndex(words: Word[], typeIndex: number, isTypeCertain: b
   return -1;
 }
 
+function findTypeFirstStreet(text: string, type: Word, previous: Word | undefined): Span[] {
+  if (!LEADING_STREET_TYPES.has(type.key) || type.gap !== ' ') return [];
+  if (!previous || !isHouseNumber(previous)) return [];
+  LEADING_STREET_NAME_PATTERN.lastIndex = type.end;
+  const name = LEADING_STREET_NAME_PATTERN.exec(text)?.[0];
+  return name ? [{ start: previous.start, end: type.end + name.length, kind: 'ADDRESS' }] : [];
+}
+
 function findStreets(text: string, words: Word[]): Span[] {
   const spans: Span[] = [];
   words.forEach((word, index) => {
+    if (!ALL_STREET_TYPES.has(word.key)) return;
+    spans.push(...findTypeFirstStreet(text, word, words[index - 1]));
     const isTypeCertain = STREET_TYPES.has(word.key);
-    if (!isTypeCertain && !AMBIGUOUS_STREET_TYPES.has(word.key)) return;
     const houseNumber = words[findHouseNumberIndex(words, index, isTypeCertain)];
     if (!houseNumber) return;
     STREET_SUFFIX_PATTERN.lastIndex = word.end;
@@ -88,7 +111,10 @@ function findCityIndex(words: Word[], stateIndex: number): number {
   let index = stateIndex;
   while (stateIndex - index < MAX_CITY_WORD_COUNT) {
     const previous = words[index - 1];
-    if (!previous || !ADDRESS_GAP_PATTERN.test(words[index]?.gap ?? '')) break;
+    const gap = words[index]?.gap ?? '';
+    // With one cell per line, the state has a line of its own.
+    const isStateCell = index === stateIndex && gap === '\n' && words[index + 1]?.gap === '\n';
+    if (!previous || !(isStateCell || ADDRESS_GAP_PATTERN.test(gap))) break;
     if (previous.wordClass === 'number' || previous.wordClass === 'function') break;
     if (previous.letterCase === 'lower' && words[stateIndex]?.letterCase !== 'lower') break;
     index -= 1;
@@ -103,11 +129,13 @@ function findLeadingStreetIndex(words: Word[], cityIndex: number): number {
     const word = words[index];
     if (!word) break;
     if (isLineStart(word) || word.gap.includes(':')) {
-      return isHouseNumber(word) && !isLineStart(words[index + 1]) ? index : -1;
+      const isStreetStart = isHouseNumber(word) || DELIVERY_WORDS.has(word.key);
+      return isStreetStart && !isLineStart(words[index + 1]) ? index : -1;
     }
     if (index === cityIndex - 1 && isHouseNumber(word) && words[cityIndex]?.gap === ' ')
       return index;
-    if (/[$/]|^\.$/.test(word.gap) && word.wordClass === 'number') break;
+    const isHalf = word.key === '2' && words[index - 1]?.key === '1';
+    if (/[$/]|^\.$/.test(word.gap) && word.wordClass === 'number' && !isHalf) break;
   }
   return -1;
 }
@@ -116,10 +144,11 @@ function findLeadingStreetIndex(words: Word[], cityIndex: number): number {
 function findLocalities(text: string, words: Word[], streetEnds: Set<number>): Span[] {
   const spans: Span[] = [];
   words.forEach((zip, zipIndex) => {
-    if (zip.wordClass !== 'number' || !ZIP_WORD_PATTERN.test(zip.key)) return;
+    if (zip.wordClass !== 'number') return;
     const state = words[zipIndex - 1];
-    if (!state || !/^[.,]?[ \n]$/.test(zip.gap)) return;
+    if (!state || state.wordClass === 'number' || !ZIP_WORD_PATTERN.test(zip.key)) return;
     if (!isState(state.key) && state.key.length !== 2 && state.key !== 'usa') return;
+    if (!/^[.,]?[ \n]$/.test(zip.gap)) return;
     const cityIndex = findCityIndex(words, zipIndex - 1);
     const city = words.slice(cityIndex, zipIndex - 1);
     const followsStreet = [words[cityIndex - 1], ...city].some(

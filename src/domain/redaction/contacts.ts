@@ -2,7 +2,7 @@ import { LETTER, type NormalizedText } from './normalize';
 import { findPatternSpans, type Span } from './span';
 
 const PHONE_PATTERN =
-  /(?:\+ ?1[ .-]?|\b1[ .-])?(?:\( ?\d{3} ?\)[ .-]?|\b\d{3}(?: ?[./-] ?| ))\d{3}(?: ?[.-] ?| )?\d{4}(?!\d|\.\d)(?: ?(?:x|ext\.?) ?\d{1,5}\b)?/g;
+  /(?:\+ ?1[ .-]?|\b1[ .-])?(?:\( ?\d{3} ?\)[ .-]?|\b\d{3}(?: ?[./•·-] ?| ))\d{3}(?: ?[.•·-] ?| )?\d{4}(?!\d|\.\d)(?: ?(?:x|ext\.?) ?\d{1,5}\b)?/g;
 const INTERNATIONAL_PHONE_PATTERN = /\+\d{1,3}(?:[ -]?\d){8,12}(?!\d|\.\d)/g;
 /** Seven digits need a label, since `500-1000` is otherwise a price range. */
 const LABELLED_PHONE_PATTERN =

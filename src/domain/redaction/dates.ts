@@ -20,11 +20,11 @@ function buildDateSource(year: string): string {
 
 export const DATE_SOURCE = buildDateSource(`(?:${DIGIT}{4}|${DIGIT}{2})`);
 export const BIRTH_LABEL_SOURCE =
-  '\\b(?:d\\.? ?[o0]\\.? ?b|date ?[o0]f ?b[il1]rth|b[il1]rth ?(?:date|day|dt)|b-?day|born)';
+  '\\b(?:d\\.? ?[o0]\\.? ?b|date ?[o0]f ?b[il1]rth|b[il1]rth ?(?:date|day|dt)|b-?day|born|nacimiento)';
 
 /** After a birth label, spellings that would be too loose anywhere else count too. */
 const LABELLED_BIRTH_DATE_PATTERN = new RegExp(
-  `${BIRTH_LABEL_SOURCE}(?: ?\\([a-z/ -]{1,12}\\)|/[a-z]{3,6})?(?:[ \\n:.#|=-]|is\\b|on\\b|was\\b|in\\b){0,6}` +
+  `${BIRTH_LABEL_SOURCE}(?: ?\\([a-z/ -]{1,12}\\)| ?/ ?[a-z]{3,6})?(?:[ \\n:.#|=*-]|is\\b|on\\b|was\\b|in\\b){0,6}` +
     `(${DATE_SOURCE}|\\d\\d? \\d\\d? \\d{4}|\\d{6,8}|\\d\\d?/\\d{1,4}|${MONTH} \\d{1,4}|\\d{4}\\b)`,
   'g',
 );

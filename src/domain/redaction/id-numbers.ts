@@ -1,14 +1,14 @@
 import { DATE_SOURCE } from './dates';
 import type { NormalizedText } from './normalize';
 import type { IdentifierKind } from './placeholders';
-import { getMatchSpan, type Span } from './span';
+import { findPatternSpans, getMatchSpan, type Span } from './span';
 
 /** Labels that announce an identifier by themselves. */
 const LABEL_SOURCES: [IdentifierKind, string][] = [
-  ['MEMBER_ID', '(?:m|rn)e(?:m|rn)ber|mbr|subscriber|policy|enrollee|insured|medicaid'],
+  ['MEMBER_ID', '(?:m|rn)e(?:m|rn)ber|mbr|subscriber|policy|enrollee|insured|medicaid|miembro'],
   ['GROUP', '(?:rx)?(?:gr[o0]up|grp)'],
-  ['CLAIM', 'c[l1i]a[il1](?:m|rn)s?|clm|[id]cn'],
-  ['ACCOUNT', 'acc[o0]unt|acct|invoice|guarantor'],
+  ['CLAIM', 'c[l1i]a[il1](?:m|rn)s?|clm|[id]cn|reclamo'],
+  ['ACCOUNT', 'acc[o0]unt|acct|invoice|guarantor|cuenta'],
   ['RECORD', 'mrn|record|chart|encounter'],
   ['MEDICARE_ID', 'medicare|mbi|hicn'],
   ['SSN', 'ssn|social(?: security)?'],
@@ -19,6 +19,9 @@ const LABEL_KINDS = LABEL_SOURCES.map(([kind, source]) => ({
   pattern: new RegExp(`^(?:${source})$`),
 }));
 export const ID_LABEL_SOURCE = LABEL_SOURCES.map(([, source]) => source).join('|');
+/** Labels that a procedure code or a dose follows as often as an identifier does. */
+const WEAK_LABEL_SOURCE = 'auth(?:orization)?|appeal|contract|certificate|csn|fin|har|mr|rx';
+const WEAK_LABEL_PATTERN = new RegExp(`^(?:${WEAK_LABEL_SOURCE})$`);
 const NUMBER_WORD = '(?:number|num|nbr|no\\b|[il1]\\.?d\\b|identification|#)';
 
 /** Space-separated groups, as in `LMH 882 410 573`, but not a following amount, date or count. */
@@ -28,26 +31,29 @@ const TRAILING_GROUP =
 const FINAL_GROUP = ' \\d{5,9}(?= ?(?:[\\n|]|[.,](?!\\d)|$|[a-z ]{2,20}[:#]))';
 const VALUE = `(?:[a-z]{1,4} (?=\\d))?(?:[a-z]{1,8}[-*/]){0,2}[a-z]{0,8}\\d[a-z\\d]{0,30}(?:(?:[-_*/]| [-/] )[a-z]{0,8}\\d[a-z\\d]{0,30}|\\.\\d{3,8}|-[a-z]{1,4}\\b){0,6}(?:${TRAILING_GROUP}){0,5}(?:${FINAL_GROUP})?`;
 const LABELLED_ID_PATTERN = new RegExp(
-  `(?:\\b(?=[a-z1])(?:(${ID_LABEL_SOURCE})\\.?|(?=${NUMBER_WORD}))|(?=#))` +
-    `((?:[ \\n]?${NUMBER_WORD}\\.?){0,2}(?: is| was)?[ \\n:#|=(-]{0,4})(${VALUE})`,
+  `(?:\\b(?=[a-z1])(?:(${ID_LABEL_SOURCE}|${WEAK_LABEL_SOURCE})\\.?|(?=${NUMBER_WORD}))|(?=#))` +
+    `((?:[ \\n]?${NUMBER_WORD}\\.?){0,2}(?: is| was| ?\\([a-z ]{1,24}\\))?[ \\n:#|=(*-]{0,6})(${VALUE})`,
   'g',
 );
 /** Short words that can stand between a label and a number without being a prefix of it. */
 const NON_PREFIX_PATTERN =
-  /^(?:for|of|on|in|to|is|was|at|by|and|or|the|a|from|with|has|had|paid|pays?|due|date|page|line|cpt|code|rev|plan|part|year|fee|only|over|jan|feb|mar|apr|may|june?|july?|aug|sept?|oct|nov|dec) /;
+  /^(?:for|of|on|in|to|is|was|at|by|and|or|the|a|from|with|has|had|paid|pays?|due|date|page|line|cpt|code|rev|plan|part|year|fee|only|over|last|jan|feb|mar|apr|may|june?|july?|aug|sept?|oct|nov|dec) /;
 const CODE_LABEL_PATTERN = /(?:code|cpt|hcpcs|icd|ndc|drg|procedure|rev|form|line|item) ?$/;
 const GROUP_THERAPY_CODE_PATTERN = /^(?:9085\d|90849|97150|92508)$/;
 
 /** At least seven characters, one of them a digit. */
 const CANDIDATE_PATTERN = /\b(?=[a-z\d-]{7})[a-z]{0,12}-?\d[a-z\d]*(?:-[a-z\d]+)*/g;
 const MIN_UNLABELLED_DIGIT_COUNT = 5;
+const MIN_WEAK_VALUE_LENGTH = 5;
 const PROCEDURE_CODE = '(?:cpt|hcpcs)?-?[a-z\\d]\\d{3}[a-z\\d](?:-?[a-z][a-z\\d]|-\\d\\d?){0,3}';
+const MONTH_AND_DAY = '(?:0\\d|1[0-2])[0-3]\\d';
+const COMPACT_DATE = `(?:20\\d\\d${MONTH_AND_DAY}|${MONTH_AND_DAY}20[23]\\d)`;
 /** Long digit strings that carry meaning rather than identity. */
 const MEANINGFUL_NUMBER_PATTERN = new RegExp(
   `^(?:${[
     `${PROCEDURE_CODE}(?:-${PROCEDURE_CODE})?`,
     `(?:[a-z]{2,8})?${DATE_SOURCE}(?:t\\d+|-${DATE_SOURCE})?`,
-    '20\\d\\d(?:0\\d|1[0-2])[0-3]\\d', // compact date
+    `${COMPACT_DATE}(?:-${COMPACT_DATE})?`,
     '[a-z]\\d{2}[a-z\\d]{3}[ads]', // ICD-10 code without its period
     '0[a-z\\d][a-z][a-z\\d]{4}', // ICD-10 procedure code
     '\\d{4,5}-\\d{3,4}-\\d\\d?', // national drug code
@@ -60,6 +66,9 @@ const MEANINGFUL_NUMBER_PATTERN = new RegExp(
   ].join('|')})$`,
 );
 const MEDICARE_NUMBER_PATTERN = /\b\d[a-z][a-z\d]\d[ -]?[a-z][a-z\d]\d[ -]?[a-z]{2}\d\d\b/g;
+/** The digits that a masked card or account number still shows. */
+const LAST_DIGITS_PATTERN =
+  /(?:xx|\*\*\*|(?:visa|card|amex|discover) x|last (?:4|four)(?: digits)?)[x*: -]{0,16}(\d{4})\b/g;
 const LINE_ITEM_PATTERN = /[a-z\d]\d{3,4}(?:-\w\w)?[ \n|-]{1,3}[a-z][^:$]{1,60}?(?:\$|\d\.\d\d)/y;
 const DATE_PREFIX_PATTERN = new RegExp(`^${DATE_SOURCE}(?![a-z-])`);
 
@@ -86,6 +95,13 @@ function isLabelledId(text: string, match: RegExpExecArray): boolean {
     return false;
   }
   if (value.length < 3) return false;
+  if (WEAK_LABEL_PATTERN.test(label ?? '') && !/[a-z#]/.test(separator)) {
+    return (
+      value.length >= MIN_WEAK_VALUE_LENGTH &&
+      !value.includes(' ') &&
+      !MEANINGFUL_NUMBER_PATTERN.test(value)
+    );
+  }
   if (/[a-z:#]/.test(separator)) return true;
   if (separator.includes('\n') && isLineItem(text, index + match[0].length - value.length)) {
     return false;
@@ -120,6 +136,7 @@ export function findIdNumbers({ lowerCaseText: text }: NormalizedText): Span[] {
     ...Array.from(text.matchAll(MEDICARE_NUMBER_PATTERN), (match) =>
       getMatchSpan(match, 'MEDICARE_ID'),
     ),
+    ...findPatternSpans(text, LAST_DIGITS_PATTERN, 'ACCOUNT'),
     ...findLabelledIds(text),
     ...findUnlabelledIds(text),
   ].filter((span) => !isQuantity(text, span));

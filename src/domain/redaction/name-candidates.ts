@@ -1,5 +1,6 @@
 import { isDistinctive, isVocabulary } from './lexicon/classify-word';
-import type { NameCue } from './name-cues';
+import { findNameCue, type NameCue } from './name-cues';
+import type { NormalizedText } from './normalize';
 import type { Word } from './words';
 
 /** Consecutive words that could form one name: `words[startIndex]` up to `words[endIndex]`. */
@@ -55,18 +56,24 @@ function isDanglingWord({ key, letterCase }: Word): boolean {
   return key === 'i' || (letterCase === 'lower' && (key === 'a' || NAME_PARTICLES.has(key)));
 }
 
-function findCandidateEnd(words: Word[], startIndex: number, cues: Map<number, NameCue>): number {
+function findCandidateEnd(
+  normalized: NormalizedText,
+  words: Word[],
+  startIndex: number,
+  cue: NameCue | undefined,
+): number {
   const first = words[startIndex];
   if (!first) return startIndex;
-  const cue = cues.get(first.start);
   let endIndex = startIndex + 1;
   let previous = first;
   let hasComma = false;
   for (; endIndex - startIndex < MAX_NAME_WORD_COUNT; endIndex += 1) {
     const word = words[endIndex];
-    if (!word || cues.has(word.start)) break;
+    if (!word) break;
     if (!canBeNameWord(word) && !(cue && isFunctionWordName(word, words[endIndex + 1]))) break;
     if (!isJoined(first, previous, word) || !hasMatchingCase(first, word)) break;
+    // `Son` and `Child` are surnames, but also cues that start another name.
+    if (previous.wordClass !== 'unknown' && findNameCue(normalized, word.start)) break;
     if (word.gap.includes(',')) {
       if (hasComma || (cue === 'prose' && word.wordClass !== 'initial')) break;
       hasComma = true;
@@ -77,20 +84,18 @@ function findCandidateEnd(words: Word[], startIndex: number, cues: Map<number, N
 }
 
 /** Splits `words` into maximal candidates, ignoring ordinary vocabulary and numbers. */
-export function findNameCandidates(words: Word[], cues: Map<number, NameCue>): NameCandidate[] {
+export function findNameCandidates(normalized: NormalizedText, words: Word[]): NameCandidate[] {
   const candidates: NameCandidate[] = [];
   let endIndex = 0;
   words.forEach((word, startIndex) => {
     if (startIndex < endIndex || word.wordClass === 'number') return;
-    const cue = cues.get(word.start);
-    if (
-      !canBeNameWord(word) &&
-      !(cue === 'person' && isVocabularyName(word, words[startIndex + 1]))
-    )
-      return;
+    const needsPersonCue = isVocabulary(word.wordClass);
+    if (needsPersonCue && !isVocabularyName(word, words[startIndex + 1])) return;
     const isArticleOrPronoun = word.key === 'a' || word.key === 'i' || word.gap === "'";
     if (isArticleOrPronoun && words[startIndex + 1]?.gap !== '. ') return;
-    endIndex = findCandidateEnd(words, startIndex, cues);
+    const cue = findNameCue(normalized, word.start);
+    if (needsPersonCue && cue !== 'person') return;
+    endIndex = findCandidateEnd(normalized, words, startIndex, cue);
     candidates.push({ startIndex, endIndex, cue });
   });
   return candidates;

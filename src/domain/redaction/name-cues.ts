@@ -1,3 +1,5 @@
+import type { NormalizedText } from './normalize';
+
 /**
  * What the text before a word says about it.
  * - `person`: a form label or title; whatever follows is a name.
@@ -9,28 +11,29 @@ const NAME_CUES = ['person', 'party', 'subject', 'prose'] as const;
 export type NameCue = (typeof NAME_CUES)[number];
 
 const PERSON_ROLE =
-  'pat[il1]ent|pt|(?:m|rn)e(?:m|rn)ber|subscriber|insured|guarantor|enrollee|beneficiary|claimant|policy ?holder|(?:card|account) ?holder|dependent|employee|customer|client|spouse|parent|guardian|child|party|person';
+  'pat[il1]ent|pt|(?:m|rn)e(?:m|rn)ber|subscriber|insured|guarantor|enrollee|beneficiary|claimant|policy ?holder|(?:card|account) ?holder|dependent|employee|customer|client|spouse|parent|guardian|child|party|person|paciente|miembro';
 const PARTY_ROLE =
-  'provider|physician|doctor|surgeon|therapist|prescriber|clinician|attending|pcp|reviewer|director|representative|rep|agent|contact|manager|payee|signature|signed|attn|attention|cc|by|prepared for|bill to';
+  'provider|physician|doctor|surgeon|therapist|prescriber|clinician|attending|(?:ordering|referring)(?: md)?|rendering|pcp|reviewer|director|representative|rep|agent|contact|manager|payee|signature|signed|attn|attention|cc|by|prepared for|bill to';
 const RELATION =
   'son|daughter|child|kid|baby|teen(?:ager)?|wife|husband|spouse|partner|fiancee?|(?:boy|girl)?friend|mother|father|mom|dad|brother|sister|aunt|uncle|niece|nephew|cousin|(?:grand|step)(?:son|daughter|child|mother|father|ma|pa)|year[ -]old|dependent|representative|caregiver|doctor|therapist|counselor|psychiatrist|prescriber|physician|surgeon|nurse|manager|agent';
 const NAME_LABEL = `(?:${PERSON_ROLE}|first|last|middle|full)(?:'?s|\\(s\\))? ?na(?:m|rn)e|name of (?:${PERSON_ROLE})`;
-const LABEL_END = '(?: ?\\([a-z ,.]{1,24}\\))? ?[:;|\\n][ \\n|]{0,3}';
+const LABEL_END = '(?: ?\\([a-z ,.]{1,24}\\))? ?[:;|\\n][ \\n|*]{0,3}';
 
 const CUE_SOURCES: Record<NameCue, string[]> = {
   person: [
     `(?:${NAME_LABEL})(?:${LABEL_END}|[ -]{1,3})`,
-    `(?:${PERSON_ROLE})(?:\\(s\\))? ?:[ \\n|]{0,3}`,
+    `(?:${PERSON_ROLE})(?:\\(s\\))? ?:[ \\n|*]{0,3}`,
     '(?:mr|mrs|ms|mx|miss|dr)(?:\\. ?| )',
     // `s` is the end of a possessive, as in `my son's name is`.
     "(?:my|his|her|their|s) (?:full |first |last )?name(?: is|'s) ",
-    '(?:guardians?|parents?|estate|behalf) of:?[ \\n]',
+    '(?:(?:guardian|parent)(?:s|\\(s\\))?|estate|behalf) of:?[ \\n]',
   ],
   party: [
-    `(?:${PARTY_ROLE})(?: name)? ?:[ \\n|]{0,3}`,
+    `(?:${PARTY_ROLE})(?: name)? ?:[ \\n|*]{0,3}`,
     `(?:${PERSON_ROLE}|provider|physician) ?(?:[\\n|-][ |]{0,2})`,
     `na(?:m|rn)e${LABEL_END}`,
-    'dear,?[ \\n]|hi |hello ',
+    'dear,?[ \\n]|hi |hello |estimad[oa] |(?:good (?:morning|afternoon)|welcome back),? ',
+    'baby (?:boy|girl) ',
     '(?:spoke|talked) (?:with|to) ',
     '(?:signed|reviewed|ordered|referred|seen|performed) by ',
     '(?:sincerely|regards|respectfully|cordially|truly|yours|thanks|thank you|best)(?:,[ \\n]|\\n)',
@@ -46,23 +49,26 @@ const CUE_SOURCES: Record<NameCue, string[]> = {
 };
 
 const CUE_GROUPS = NAME_CUES.map((cue) => `(${CUE_SOURCES[cue].join('|')})`);
-const CUE_PATTERN = new RegExp(`\\b(?=[a-z])(?:${CUE_GROUPS.join('|')})`, 'g');
+/** Matches backwards from a word, since few words of a document could start a name. */
+const CUE_PATTERN = new RegExp(`(?<=\\b(?:${CUE_GROUPS.join('|')}))`, 'y');
 /** `Plan name:` and `Drug:` label things, not people. */
 export const THING_LABEL_PATTERN =
   /(?:plan|drug|medication|brand|generic|group|test|procedure|service|product|insurance|insurer|company|facility|pharmacy|payer|network|description|diagnosis|prescription|rx|employer)$/;
 /** In mixed-case text these capitals mean multiple sclerosis, magnetic resonance, delayed release. */
 const ABBREVIATION_PATTERN = /^(?:MS|MR|DR)\.? ?[A-Z]?[a-z]/;
 
-/** Maps each index at which a cue ends to that cue. */
-export function findNameCues(text: string, lowerCaseText: string): Map<number, NameCue> {
-  const cues = new Map<number, NameCue>();
-  for (const match of lowerCaseText.matchAll(CUE_PATTERN)) {
-    const { 0: cueText, index } = match;
-    const before = lowerCaseText.slice(Math.max(0, index - 14), index);
-    if (cueText.startsWith('na') && THING_LABEL_PATTERN.test(before.trimEnd())) continue;
-    if (ABBREVIATION_PATTERN.test(text.slice(index, index + 6))) continue;
-    const cue = NAME_CUES.find((_cue, groupIndex) => match[groupIndex + 1] !== undefined);
-    if (cue) cues.set(index + cueText.length, cue);
-  }
-  return cues;
+/** Returns the strongest cue that ends at `endIndex`. */
+export function findNameCue(
+  { text, lowerCaseText }: NormalizedText,
+  endIndex: number,
+): NameCue | undefined {
+  CUE_PATTERN.lastIndex = endIndex;
+  const cueTexts = CUE_PATTERN.exec(lowerCaseText)?.slice(1);
+  if (!cueTexts) return undefined;
+  const cueText = cueTexts.join('');
+  const index = endIndex - cueText.length;
+  const before = lowerCaseText.slice(Math.max(0, index - 14), index);
+  if (cueText.startsWith('na') && THING_LABEL_PATTERN.test(before.trimEnd())) return undefined;
+  if (ABBREVIATION_PATTERN.test(text.slice(index, index + 6))) return undefined;
+  return NAME_CUES[cueTexts.indexOf(cueText)];
 }

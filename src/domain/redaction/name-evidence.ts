@@ -28,7 +28,7 @@ const EPONYM_PATTERN =
 const CREDENTIAL_PATTERN =
   /^(?:,? (?:m\.?d|d\.o|r\.?n|ph\.?d|psy\.?d|pa-c|f?np|aprn|crna|lcsw|lmft|lpc|dds|dmd|dpm|dpt|pharmd|esq|jr|sr|iii)|, (?:do|pa|pt|od|dc))\b(?! (?:you|i|we|not)\b)/;
 const PERSONAL_DETAIL_PATTERN =
-  /^(?:,? \(?(?:dob|d\.o\.b|date of birth|born|age \d|mrn|member id|acct|account (?:n|#))|, you\b|,? \(?my (?:son|daughter|child|wife|husband)|[.,] s?he\b|'s (?:therap|doctor|claim|appointment|visit|school|mother|father|mom|dad|surgery|plan|insurance|bill))/;
+  /^(?:,? \(?(?:dob|d\.o\.b|date of birth|born|age \d|mrn|member id|acct|account (?:n|#))|, you(?:r (?:claim|appeal|bill|account|payment|request))?\b| \((?:self|spouse|son|daughter|child|dependent|subscriber)\)|,? \(?my (?:son|daughter|child|wife|husband)|[.,] s?he\b|'s (?:therap|doctor|claim|appointment|visit|school|mother|father|mom|dad|surgery|plan|insurance|bill))/;
 const LABEL_PATTERN = /^ (?:[a-z]+ ){0,2}[a-z]+ ?[:#]|^ \|/;
 const TABLE_CELL_PATTERN = /^\n(?:\$|\d+(?:\n|[.,]\d))/;
 /** A code or amount follows an abbreviated service such as `Hep B Surf Ag`. */
@@ -84,6 +84,8 @@ function isIntroducedName({ first, fullWords, previous, next }: NameContext): bo
   // Capitals stand out only where the surrounding text has none.
   if (first.letterCase === 'upper' && previous?.letterCase !== 'upper') return fullWords.length > 1;
   if (first.gap.includes(',') && next?.gap.includes(',')) return true;
+  // `your doctor (max allowed)`
+  if (first.gap.includes('(') && next?.gap === ' ') return false;
   if (first.wordClass === 'ambiguousGiven') return !AUXILIARY_NAMES.has(first.key);
   // `my son kenzo needs`: an unknown word between a relation and a verb.
   return first.wordClass === 'unknown' && VERB_PATTERN.test(next?.key ?? '');
@@ -125,8 +127,10 @@ function isUnlistedFullName(context: NameContext): boolean {
   if (fullWords.length < 2) return false;
   if (precedesIdentifier || cue === 'subject') return true;
   if (!hasDistinctiveWord(context)) return false;
+  const isInitialDistinct =
+    first.letterCase === 'title' || fullWords.some(({ gap }, index) => index > 0 && gap === '. ');
   const hasMiddleInitial =
-    initialCount > 0 && first.letterCase === 'title' && !LINE_ITEM_END_PATTERN.test(after);
+    initialCount > 0 && isInitialDistinct && !LINE_ITEM_END_PATTERN.test(after);
   return (
     hasMiddleInitial ||
     isLabelledProperNoun(context) ||

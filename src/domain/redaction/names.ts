@@ -1,5 +1,4 @@
 import { findNameCandidates, GENERATION_SUFFIXES } from './name-candidates';
-import { findNameCues } from './name-cues';
 import { isName, type NameContext } from './name-evidence';
 import type { NormalizedText } from './normalize';
 import type { Span } from './span';
@@ -19,12 +18,14 @@ function includesNextWord({ cue, first, fullWords, next, after }: NameContext): 
 
 /** Classifies the words inside `spans` as numbers, so that `Austin, TX` is not read as a name. */
 function maskWords(words: Word[], spans: Span[]): Word[] {
-  let spanIndex = 0;
-  return words.map((word) => {
-    while ((spans[spanIndex]?.end ?? Infinity) <= word.start) spanIndex += 1;
-    const isMasked = (spans[spanIndex]?.start ?? Infinity) <= word.start;
-    return isMasked && word.wordClass !== 'number' ? { ...word, wordClass: 'number' } : word;
-  });
+  const maskedWords = words.slice();
+  let index = 0;
+  for (const { start, end } of spans) {
+    for (let word = words[index]; word && word.start < end; word = words[++index]) {
+      if (word.start >= start) maskedWords[index] = { ...word, wordClass: 'number' };
+    }
+  }
+  return maskedWords;
 }
 
 /**
@@ -32,17 +33,18 @@ function maskWords(words: Word[], spans: Span[]): Word[] {
  * `valueSpans` are the addresses and numbers already found, sorted and disjoint.
  */
 export function findNames(
-  { text, lowerCaseText }: NormalizedText,
+  normalized: NormalizedText,
   allWords: Word[],
   valueSpans: Span[],
 ): { spans: Span[]; nameWords: Word[] } {
+  const { text, lowerCaseText } = normalized;
   const words = maskWords(allWords, valueSpans);
   const valueStarts = new Set(valueSpans.map((span) => span.start));
   const spans: Span[] = [];
   const nameWords: Word[] = [];
   const isInDocument = text.split('\n', MIN_DOCUMENT_LINE_COUNT).length === MIN_DOCUMENT_LINE_COUNT;
   const hasCapitals = text !== lowerCaseText;
-  const candidates = findNameCandidates(words, findNameCues(text, lowerCaseText));
+  const candidates = findNameCandidates(normalized, words);
   for (const { startIndex, endIndex, cue } of candidates) {
     const first = words[startIndex];
     const last = words[endIndex - 1];

@@ -24,76 +24,77 @@ export const GENERAL_WORDS = `
   attend attention attn attorney aug aunt authorize auto automatic available average avoid aware
   baby bad balance bank base basic basis became become began begin behalf believe better big birth
   birthday body book born bottom bought box boy boyfriend break breakdown brief bring broke broken
-  brother brought building business buy calendar call came cancel car card caregiver carry cause
-  cc certain certificate change chart cheap cheaper cheapest check children choice choose city
-  class clear client close code collect college come comment common company compare complaint
-  complete complex concern confidential confirm confused consider contact contain continue
-  contract copy corporate corporation correct cost count country county cousin cover create credit
-  crna current currently customer cut dad daily data date daughter dds deadline deal dear debit
+  brother brought building business buy calendar call came cancel car card caregiver carry cause cc
+  certain certificate change chart cheap cheaper cheapest check children choice choose city class
+  clear client close code collect college come comment common company compare complaint complete
+  complex concern confidential confirm confused consider contact contain continue contract copy
+  corporate corporation correct cost count country county cousin cover create credit crna cuenta
+  current currently customer cut dad daily data date daughter days dds deadline deal dear debit
   debt dec december decide decision decline delay deliver demand department depend describe
   description desk detach detail determine different difficult direct director disagree discuss
   dispute district division dmd document dollar dpm dpt dr due duplicate early easy effective
   electronic email emergent employee employer enclose enclosure end english enter entire error esq
-  essential establish estate estimate evening evidence exact example exceed excess exclude exist
-  expect expedite expense expensive expire explain express extend external extra fact fail fair
-  family far fast father fax feb february federal fee feel fell felt female fiance fiancee figure
-  file fill final finance financial find fine first five fix floor fnp follow form former forward
-  found four free friday friend front full fund future gave gender general get getting girl
-  girlfriend give given global go goes going gone got government grandchild granddaughter
-  grandfather grandma grandmother grandpa grandparent grandson great group guardian guide
-  guideline half happen happy hard hear heard heavy held help high higher history hit hold holder
-  home hour household human hurt husband id identification ii iii immediate important improve inc
-  include income incomplete incorrect increase independent indicate individual info inform initial
-  inquiry instruction interest internal invalid invoice issue item itemize iv january job join jr
-  jul july jun keep kept key kid kind knew know known language large last late later lawyer lcsw
-  learn leave left legal let letter level life lifetime limit line list live llc lmft local log
-  longer look lose loss lost lot low lower lpc madam made mail main major make male manage manager
-  manual married match matter maximum md mean meet member memo message met method middle minimum
-  minor minute miss mistake mobile moderate mom monday money month monthly morning mother move mrs
-  ms multiple mx name national necessary need nephew new newborn niece night non normal note
-  notice notify nov november np number obtain occur oct october offer office officer official old
-  older oldest online open option optional order original outstanding overall overdue owe owed pa
-  paid paper paperless parent part partial partner party past pay payable payee pending people
-  percent perform period person personal pharmd phd phone pick place point poor portal portion
-  possible potential prefer pregnant prepare present pretty prevent previous primary print prior
-  privacy private problem process product professional program prompt proof provide psyd public
-  purpose put qty qualify quality quantity quarter question quick quote range rate re reach read
-  ready real reason receipt receive recent recommend record reduce ref refer reference refund
-  refuse regards regional regular reject relate relationship remain remark remember remind
-  reminder remit remove repeat replace reply report represent representative request require
-  resident resolve resource respectfully respond response responsible rest result retire return
-  reverse review reviewer right rn room routine rule run said sample saturday save savings saw say
-  scared schedule school second secondary section secure security see seek seem seen select self
-  send senior sent sep separate sept september serious set setting several severe sex share sheet
-  shop show sibling side sign signature simple sincerely single sir sister site six size social
-  sorry source speak special specific spend spent spoke spouse sr standard start state statement
-  status stay step stepdaughter stepson stop struggle stub student subject submit subtotal suffer
-  suggest suite summary sunday supervisor supply support sure surprise switch system table take
-  taken talk tax team teen teenager telephone tell term test text think third thought three
-  thursday time timely title toddler told toll took top total track transfer travel tried trip
-  truly try tuesday turn twin type unable uncle understand unit united university unknown unpaid
-  unsure update upper upset use used usual valid value verify version view visit void wait walk
-  want warning watch way web website wednesday week weekly went whole wife wish woman wonder word
-  work worker worried worry worse write written wrong wrote www year yearly younger youngest zip
+  essential establish estate estimada estimado estimate evening evidence exact example exceed
+  excess exclude exist expect expedite expense expensive expire explain express extend external
+  extra fact fail fair family far fast father fax feb february fecha federal fee feel fell felt
+  female fiance fiancee figure file fill final finance financial find fine first five fix floor fnp
+  follow form former forward found four free friday friend front full fund future gave gender
+  general get getting girl girlfriend give given global go goes going gone got government
+  grandchild granddaughter grandfather grandma grandmother grandpa grandparent grandson great group
+  guardian guide guideline half happen happy hard hear heard heavy held help high higher history
+  hit hold holder home hour household human hurt husband id identification ii iii immediate
+  important improve inc include income incomplete incorrect increase independent indicate
+  individual info inform initial inquiry instruction interest internal invalid invoice issue item
+  itemize iv january job join jr jul july jun keep kept key kid kind knew know known language large
+  last late later lawyer lcsw learn leave left legal let letter level life lifetime limit line list
+  live llc lmft local log longer look lose loss lost lot low lower lpc madam made mail main major
+  make male manage manager manual married match matter maximum md mean meet member memo message met
+  method middle miembro minimum minor minute miss mistake mobile moderate mom monday money month
+  monthly morning mother move mrs ms multiple mx nacimiento name narne national necessary need
+  nephew new newborn niece night non normal note notice notify nov november np number numero obtain
+  occur oct october offer office officer official old older oldest online open option optional
+  order original outstanding overall overdue owe owed owes owing pa paciente paid paper paperless
+  parent part partial partner party past pay payable payee pending people percent perform period
+  person personal pharmd phd phone pick place point poor portal portion possible potential prefer
+  pregnant prepare present pretty prevent previous primary print prior privacy private problem
+  process product professional program prompt proof provide psyd public purpose put qty qualify
+  quality quantity quarter question quick quote range rate re reach read ready real reason receipt
+  receive recent reclamo recommend record reduce ref refer reference refund refuse regards regional
+  regular reject relate relationship remain remark remember remind reminder remit remove repeat
+  replace reply report represent representative request require resident resolve resource
+  respectfully respond response responsible rest result retire return reverse review reviewer right
+  rn room routine rule run said sample saturday save savings saw say scared schedule school second
+  secondary section secure security see seek seem seen select self send senior sent sep separate
+  sept september serious set setting several severe sex share sheet shop show sibling side sign
+  signature simple sincerely single sir sister site six size social sorry source speak special
+  specific spend spent spoke spouse sr standard start state statement status stay step stepdaughter
+  stepson stop struggle stub student subject submit subtotal suffer suggest suite summary sunday
+  supervisor supply support sure surprise switch system table take taken talk tax team teen
+  teenager telephone tell term test text think third thought three thursday time timely title
+  toddler told toll took top total track transfer travel tried trip truly try tuesday turn twin
+  type unable uncle understand unit united university unknown unpaid unsure update upper upset use
+  used usual valid value verify version view visit void wait walk want warning watch way web
+  website wednesday week weekly welcome went whole wife wish woman wonder word work worker worried
+  worry worse write written wrong wrote www year yearly younger youngest zip
 `;
 
 /** Billing terms, and the names of large insurers and pharmacies. */
 export const INSURANCE_WORDS = `
-  aca account acct adj adjustment advantage advocate aetna affordable allowance ambetter
-  amerihealth amt anthem appeal assurance auth bcbs beneficiary benefit billed billing bluecare
-  bluecross bronze calpers carefirst caremark caresource carrier carryover catastrophic centene
-  charge charity cigna claim claimant cms cob cobra coins coinsurance collection commercial
-  contractual copay copayment costco coupon coverage cpt cvs deductible denial denied deny
-  dependent determination discount dob dos drg eligibility eligible emblem encounter enroll
-  enrollee eob epo erisa evicore exchange exclusion experimental flexible formulary fsa goodrx
-  grievance guarantor hcpcs hdhp healthcare healthnet highmark hipaa hmo horizon hra hsa humana
-  icd ineligible ins insurance insured insurer investigational itemized kaiser liability
-  marketplace mbi medicaid medicare medigap modifier mrn mutual ndc network noncovered
-  nonparticipating npi oop optum overcharge parity participating payer payment payor permanente
-  plan platinum pocket policy policyholder pos ppo preauthorization precertification premera
-  premium provider pt regence reimburse remittance responsibility rev revenue rx rxbin rxgrp rxpcn
-  service shield ssn subscriber subsidy supplement supplemental tier tricare uhc unitedhealthcare
-  walgreens walmart wellcare wellmark
+  aca account acct adj adjs adjustment advantage advocate aetna affordable allowance ambetter
+  amerihealth amt amts anthem appeal assurance auth bcbs beneficiary benefit billed billing
+  bluecare bluecross bronze calpers carefirst caremark caresource carrier carryover catastrophic
+  centene charge charity chg chgs cigna claim claimant cms co cob cobra coins coinsurance
+  collection commercial contractual copay copayment copmt costco coupon coverage cpt cvs ded deduct
+  deductible denial denied deny dependent determination discount dob dos drg eligibility eligible
+  emblem encounter enroll enrollee eob epo erisa evicore exchange exclusion experimental flexible
+  formulary fsa goodrx grievance guarantor hcpcs hdhp healthcare healthnet highmark hipaa hmo
+  horizon hra hsa humana icd ineligible ins insurance insured insurer investigational itemized
+  kaiser liab liability marketplace mbi medicaid medicare medigap mid modifier mrn mutual ndc
+  network noncovered nonparticipating npi oop optum overcharge parity participating payer payment
+  payor permanente plan platinum pmt pmts pocket policy policyholder pos ppo preauthorization
+  precertification premera premium prov provider pt pymt regence reimburse remittance resp
+  responsibility rev revenue rx rxbin rxgrp rxpcn service shield ssn subscriber subsidy supplement
+  supplemental svc tier tricare uhc unitedhealthcare walgreens walmart wellcare wellmark
 `;
 
 /** Anatomy, conditions, services and drugs that no technical suffix identifies. */

@@ -1,4 +1,4 @@
-/** Postal code, name and the leading digits of the ZIP codes of each state and territory. */
+/** Postal code, name and the leading digits of the ZIP codes of each state, territory and military region. */
 const STATES = `
   al alabama 35 36, ak alaska 99, az arizona 85 86, ar arkansas 71 72, ca california 9,
   co colorado 80 81, ct connecticut 06, de delaware 19, dc columbia 20, fl florida 32 33 34,
@@ -10,7 +10,8 @@ const STATES = `
   oh ohio 43 44 45, ok oklahoma 73 74, or oregon 97, pa pennsylvania 15 16 17 18 19, ri island 02,
   sc carolina 29, sd dakota 57, tn tennessee 37 38, tx texas 7 88, ut utah 84, vt vermont 05,
   va virginia 20 22 23 24, wa washington 98 99, wv virginia 24 25 26, wi wisconsin 53 54,
-  wy wyoming 82 83, pr rico 00, gu guam 96, vi islands 00
+  wy wyoming 82 83, pr rico 00, gu guam 96, vi islands 00, aa americas 34, ae europe 09,
+  ap pacific 96
 `
   .split(',')
   .map((entry) => entry.trim().split(' '));

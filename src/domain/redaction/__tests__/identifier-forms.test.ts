@@ -1,0 +1,45 @@
+import { redactText } from '..';
+import { compareRedaction, stripMarks } from './fixtures/marked-text';
+
+/** Redacts `markedText` as lines inside a statement. */
+function redactInStatement(markedText: string): ReturnType<typeof compareRedaction> {
+  const statement = `Statement\nThis is not a bill\n${markedText}\nTotal $5.00`;
+  return compareRedaction(statement, redactText(stripMarks(statement)));
+}
+
+const EXACT_MATCH = { leakedWords: [], lostWords: [] };
+
+it.each([
+  ['a number after a leader of dots', 'Claim No ........ «EZ41K88»'],
+  ['a name after a leader of underscores', 'Patient ______ «Zuleika Brandvold»'],
+  ['values after bold labels', '**Patient:** «Zuleika»\n**DOB:** «03/04/2015»'],
+  ['a number after a label with a note', 'Member ID (from your card): «K77120»'],
+  ['an authorization number', 'Authorization: «UM4471»'],
+  ['a prescription number', 'Rx «771204»'],
+  ['the last digits of a card', 'Paid by Visa x«4417»'],
+  ['the last digits of a Social Security number', 'SSN last 4: «4417»'],
+  ['a birth date under a combined label', 'Birth Date / Sex: «03/04/2015» F'],
+  ['values after Spanish labels', 'Paciente: «Itzel Tum»\nFecha de nacimiento: «03/04/2015»'],
+  ['a first name before a relationship', 'Claim for «Yetunde» (spouse)'],
+  ['a first name in a greeting', 'Welcome back, «Zephyr»'],
+  ["a newborn's surname", 'BABY GIRL «OYELARAN»'],
+  ['a name in capitals with a middle initial', 'FOR «EUSTAQUIO B. VILLANUEVA»'],
+  ['a street whose type comes first', 'Moved to «1200 Avenue K»'],
+  ['a half house number', '«123 1/2 Elm St»\n«Kent, OH 44240»'],
+  ['a grid address', '«N6W23001 Bluemound»\n«Waukesha WI 53186»'],
+  ['a military address', '«Unit 2050 Box 4190»\n«APO AP 96278-2050»'],
+  ['an address with one cell per line', '«12 Oak St»\n«Kent»\n«OH»\n«44240»'],
+  ['the ZIP code in a presort line', '*****AUTO**5-DIGIT «65804»'],
+])('removes %s', (_form, markedText) => {
+  expect(redactInStatement(markedText)).toEqual(EXACT_MATCH);
+});
+
+it.each([
+  ['abbreviated headings', 'Patient Pmts/Adjs  Patient Co-Pay  Pt Resp  Patient Owes'],
+  ['a note after a role', 'Due to your doctor (max allowed)'],
+  ['a procedure code after a weak label', 'Prior authorization: 72148'],
+  ['a dose after a weak label', 'Rx 1000mg'],
+  ['service dates without separators', 'DOS 03042026 and 20260304-20260305'],
+])('keeps %s', (_form, text) => {
+  expect(redactInStatement(text)).toEqual(EXACT_MATCH);
+});
