@@ -11,7 +11,7 @@ export function getAnnualPremium(
 }
 
 /** Employer HSA money implies eligibility, whether or not the user opened that field. */
-export function isHsaPlan(plan: Pick<PlanDraft, 'isHsaEligible' | 'employerHsaCents'>): boolean {
+function isHsaPlan(plan: Pick<PlanDraft, 'isHsaEligible' | 'employerHsaCents'>): boolean {
   return plan.isHsaEligible || (plan.employerHsaCents ?? 0) > 0;
 }
 

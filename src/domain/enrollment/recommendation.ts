@@ -6,7 +6,7 @@ export type Recommendation = { caption: string; headline: string; sentence: stri
 type WinnerChange = { rival: PlanOutcome; allowedCents: number; direction: 'under' | 'over' };
 
 /** Formats a break-even amount to the nearest $100, or $10 below $1,000. */
-export function formatBreakEven(allowedCents: number): string {
+function formatBreakEven(allowedCents: number): string {
   const stepCents = allowedCents < 1_000_00 ? 10_00 : 100_00;
   return formatMoneyRounded(Math.max(1, Math.round(allowedCents / stepCents)) * stepCents);
 }

@@ -65,6 +65,15 @@ function checkEmployerHsa(employerHsaCents: number | null, { year, isFamily }: T
   return checkOrder(employerHsaCents, limitCents, question);
 }
 
+function checkHsaDeductible(terms: TypedTerms, { year, isFamily }: TermContext) {
+  const minimum = getYearlyLimits(year)?.hdhpMinimumDeductible;
+  if (!minimum || !terms.employerHsaCents) return undefined;
+  const minimumCents = isFamily ? minimum.familyCents : minimum.selfOnlyCents;
+  const deductibleCents = (isFamily && terms.family?.deductibleCents) || terms.deductibleCents;
+  const question = `An HSA plan’s deductible is usually at least ${formatMoneyShort(minimumCents)}. Is this money for an HSA?`;
+  return checkOrder(minimumCents, deductibleCents, question);
+}
+
 /** Returns a question for each term that looks mistyped. A question never blocks the form. */
 export function findTermQuestions(terms: TypedTerms, context: TermContext): TermQuestions {
   const { deductibleCents, oopMaxCents, coinsurancePct } = terms;
@@ -79,7 +88,8 @@ export function findTermQuestions(terms: TypedTerms, context: TermContext): Term
       coinsurancePct !== null && coinsurancePct > 50
         ? `Is ${coinsurancePct}% the plan’s share? Yours would be ${100 - coinsurancePct}%.`
         : undefined,
-    employerHsa: checkEmployerHsa(terms.employerHsaCents, context),
+    employerHsa:
+      checkEmployerHsa(terms.employerHsaCents, context) ?? checkHsaDeductible(terms, context),
     ...(family && {
       familyDeductible:
         checkOrder(

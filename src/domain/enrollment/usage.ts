@@ -63,7 +63,7 @@ export function addMember(usage: HouseholdUsage, member: MemberUsage): Household
 }
 
 /** Returns the routine care and procedures of `member` with yearly counts, cheapest first. */
-export function listCareItems(member: MemberUsage, prices: RoutinePrices): ExpectedProcedure[] {
+function listCareItems(member: MemberUsage, prices: RoutinePrices): ExpectedProcedure[] {
   const routineItems = ROUTINE_KINDS.map((kind) => {
     const { label, category, periodsPerYear } = ROUTINE_CARE[kind];
     return { label, category, allowedCents: prices[kind], count: member[kind] * periodsPerYear };

@@ -5,7 +5,7 @@ const TERMS: TypedTerms = {
   deductibleCents: 1_500_00,
   oopMaxCents: 6_000_00,
   coinsurancePct: 20,
-  employerHsaCents: 500_00,
+  employerHsaCents: null,
   family: null,
 };
 const CONTEXT: TermContext = { year: 2027, isFamily: false, payFrequency: 'biweekly' };
@@ -22,6 +22,7 @@ test.each<[string, Partial<TypedTerms>, Partial<TermContext>, string]>([
   ['one payment entered as the yearly premium', {}, { payFrequency: 'yearly' }, 'premium'],
   ['the plan’s share entered as coinsurance', { coinsurancePct: 80 }, {}, 'coinsurance'],
   ['employer money above the HSA limit', { employerHsaCents: 5_000_00 }, {}, 'employerHsa'],
+  ['HSA money with a low deductible', { employerHsaCents: 500_00 }, {}, 'employerHsa'],
   [
     'a family deductible below the personal one',
     { family: { deductibleCents: 1_000_00, oopMaxCents: 12_000_00 } },
@@ -40,6 +41,7 @@ test.each<[string, Partial<TypedTerms>, Partial<TermContext>, string]>([
 
 test.each<[string, Partial<TypedTerms>, Partial<TermContext>]>([
   ['ordinary terms', {}, {}],
+  ['HSA money with a high deductible', { employerHsaCents: 500_00, deductibleCents: 1_750_00 }, {}],
   ['a maximum that is not entered yet', { oopMaxCents: null }, {}],
   ['a household maximum under the family cap', { oopMaxCents: 16_000_00 }, { isFamily: true }],
   ['a high maximum in a year missing from the table', { oopMaxCents: 30_000_00 }, { year: 2040 }],

@@ -15,6 +15,7 @@ import { getEnrollmentDraft, getLatestUsage } from '@/db/enrollment';
 import { listPlans } from '@/db/plans';
 
 const FORM_PATH = '/tools/enrollment';
+const SUMMARY_TEXT = 'What is the overall deductible? $2,000 individual / $4,000 family';
 
 async function openForm(
   ...samples: NonNullable<Parameters<typeof createTestServices>[0]>
@@ -83,14 +84,14 @@ describe('the form', () => {
 
   test('takes the terms of a scanned summary, and asks for the premium', async () => {
     const services = await createTestServices();
-    const ocrText = 'What is the overall deductible? $2,000 individual / $4,000 family';
+
     insertDocument(services.context, {
       kind: 'sbc',
       title: 'Silver summary',
       planId: null,
       billId: null,
       imagePaths: [],
-      ocrText,
+      ocrText: SUMMARY_TEXT,
     });
     await renderApp(services, FORM_PATH);
     await pressButton('Continue');
@@ -98,6 +99,16 @@ describe('the form', () => {
     await pressButton('Done');
     expect(screen.getByLabelText('Deductible')).toHaveDisplayValue('2,000');
     expect(screen.getByText('Enter your premium, or 0')).toBeOnTheScreen();
+  });
+
+  test('returns from the scanner with the summary added', async () => {
+    await openForm();
+    await pressButton('Continue');
+    await pressButton(/Scan a summary of benefits/);
+    await pressButton(/Type or paste the text/);
+    await typeText('Text of page 1', SUMMARY_TEXT);
+    await pressButton('Save');
+    expect(screen.getByText('Tap to check and finish')).toBeOnTheScreen();
   });
 
   test('fills in care from saved bills without the duplicate', async () => {

@@ -1,13 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { EditSheet } from '@/components/forms/edit-sheet';
 import { Chip } from '@/components/ui/chips';
 import { FieldRow } from '@/components/ui/field';
-import { Row } from '@/components/ui/layout';
 import { toOptions } from '@/components/ui/options';
 import { SelectField } from '@/components/ui/select-field';
 import { MoneyField, TextField } from '@/components/ui/text-field';
@@ -19,6 +17,8 @@ import {
   procedureSchema,
   toMoneyText,
 } from '@/libs/form-schemas';
+
+import { ChipRow } from './chip-row';
 
 const schema = z
   .object({
@@ -47,7 +47,7 @@ export function ProcedureSheet({ procedure, ...sheet }: Props): ReactElement {
   return (
     <EditSheet title="Expected care" form={form} {...sheet}>
       {!procedure && (
-        <Row wrap gap="sm" style={styles.suggestions}>
+        <ChipRow>
           {COMMON_PROCEDURES.map((common) => (
             <Chip
               key={common.label}
@@ -55,7 +55,7 @@ export function ProcedureSheet({ procedure, ...sheet }: Props): ReactElement {
               onPress={() => form.reset(toValues(common))}
             />
           ))}
-        </Row>
+        </ChipRow>
       )}
       <TextField control={control} name="label" label="What is it?" />
       <FieldRow>
@@ -78,5 +78,3 @@ export function ProcedureSheet({ procedure, ...sheet }: Props): ReactElement {
     </EditSheet>
   );
 }
-
-const styles = StyleSheet.create({ suggestions: { rowGap: 0 } });

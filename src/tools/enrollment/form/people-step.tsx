@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { ListCard } from '@/components/ui/card';
 import { Chip, ChipGroup } from '@/components/ui/chips';
 import { DateSelect } from '@/components/ui/date-field';
-import { Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import {
@@ -17,6 +15,7 @@ import {
 import { PAY_FREQUENCIES, PAY_FREQUENCY_LABELS, PAYMENTS_PER_YEAR } from '@/domain/plan';
 import { useProfile } from '@/hooks/profile';
 
+import { ChipRow } from '../editors/chip-row';
 import { RemovableRow } from '../editors/removable-row';
 import type { StepProps } from './draft';
 
@@ -61,7 +60,7 @@ export function PeopleStep({ draft, updateDraft }: StepProps): ReactElement {
         )}
       </ListCard>
       {usage.members.length < MAX_MEMBER_COUNT && (
-        <Row wrap gap="sm" style={styles.chips}>
+        <ChipRow>
           {[...new Set([...unusedNames, ...GENERIC_NAMES])].map((name) => (
             <Chip key={name} label={`+ ${name}`} onPress={() => addPerson(name)} />
           ))}
@@ -69,7 +68,7 @@ export function PeopleStep({ draft, updateDraft }: StepProps): ReactElement {
             label="+ Baby on the way"
             onPress={() => updateDraft({ usage: addMember(usage, BABY) })}
           />
-        </Row>
+        </ChipRow>
       )}
       <Section title="How often you pay premiums">
         <ChipGroup
@@ -91,5 +90,3 @@ export function PeopleStep({ draft, updateDraft }: StepProps): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });

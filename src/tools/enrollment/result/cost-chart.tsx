@@ -20,7 +20,7 @@ import { getLineStyle } from '../line-styles';
 import { describeChart, MARKER_LABELS } from '../wording';
 
 const PLOT_HEIGHT = 136;
-const AXIS_WIDTH = 44;
+const AXIS_WIDTH = 48;
 const PLOT_TOP = 10;
 const MARKER_RADIUS = 6;
 const MARKER_LABEL_WIDTH = 110;
