@@ -91,6 +91,8 @@ CREATE TABLE `bills` (
 );
 --> statement-breakpoint
 CREATE INDEX `bills_plan` ON `bills` (`planId`);--> statement-breakpoint
+CREATE INDEX `bills_date` ON `bills` (`serviceDate`,`createdAt`);--> statement-breakpoint
+CREATE INDEX `bills_status_date` ON `bills` (`status`,`serviceDate`,`createdAt`);--> statement-breakpoint
 CREATE TABLE `calls` (
 	`id` text PRIMARY KEY NOT NULL,
 	`appealId` text,
@@ -124,6 +126,60 @@ CREATE TABLE `documents` (
 --> statement-breakpoint
 CREATE INDEX `documents_created` ON `documents` (`createdAt`);--> statement-breakpoint
 CREATE INDEX `documents_bill` ON `documents` (`billId`);--> statement-breakpoint
+CREATE TABLE `enrollment_draft` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`content` text NOT NULL,
+	CONSTRAINT "id_range" CHECK("id" BETWEEN 1 AND 1 AND "id" = round("id"))
+);
+--> statement-breakpoint
+CREATE TABLE `usage_records` (
+	`id` text PRIMARY KEY NOT NULL,
+	`year` integer NOT NULL,
+	`position` integer NOT NULL,
+	`name` text NOT NULL,
+	`visits` integer NOT NULL,
+	`specialistVisits` integer NOT NULL,
+	`therapyVisits` integer NOT NULL,
+	`prescriptionsMonthly` integer NOT NULL,
+	`brandPrescriptionsMonthly` integer NOT NULL,
+	`expectedProcedures` text NOT NULL,
+	`prices` text NOT NULL,
+	CONSTRAINT "visits_range" CHECK("visits" BETWEEN 0 AND 365 AND "visits" = round("visits")),
+	CONSTRAINT "specialistVisits_range" CHECK("specialistVisits" BETWEEN 0 AND 365 AND "specialistVisits" = round("specialistVisits")),
+	CONSTRAINT "therapyVisits_range" CHECK("therapyVisits" BETWEEN 0 AND 365 AND "therapyVisits" = round("therapyVisits")),
+	CONSTRAINT "prescriptionsMonthly_range" CHECK("prescriptionsMonthly" BETWEEN 0 AND 365 AND "prescriptionsMonthly" = round("prescriptionsMonthly")),
+	CONSTRAINT "brandPrescriptionsMonthly_range" CHECK("brandPrescriptionsMonthly" BETWEEN 0 AND 365 AND "brandPrescriptionsMonthly" = round("brandPrescriptionsMonthly"))
+);
+--> statement-breakpoint
+CREATE TABLE `line_items` (
+	`id` text PRIMARY KEY NOT NULL,
+	`billId` text NOT NULL,
+	`position` integer NOT NULL,
+	`code` text,
+	`modifier` text,
+	`description` text NOT NULL,
+	`serviceDate` text,
+	`units` integer NOT NULL,
+	`billedCents` integer NOT NULL,
+	`allowedCents` integer,
+	`planPaidCents` integer,
+	`otherPaidCents` integer,
+	`youOweCents` integer,
+	`isDenied` integer DEFAULT false NOT NULL,
+	`isCredit` integer NOT NULL,
+	`flag` text,
+	FOREIGN KEY (`billId`) REFERENCES `bills`(`id`) ON UPDATE no action ON DELETE cascade,
+	CONSTRAINT "flag_enum" CHECK("flag" IN ('none', 'duplicate', 'overcharge', 'unbundled', 'coding')),
+	CONSTRAINT "units_range" CHECK("units" BETWEEN 1 AND 9999 AND "units" = round("units")),
+	CONSTRAINT "serviceDate_date" CHECK("serviceDate" IS date("serviceDate")),
+	CONSTRAINT "billedCents_range" CHECK("billedCents" BETWEEN 0 AND 1000000000 AND "billedCents" = round("billedCents")),
+	CONSTRAINT "allowedCents_range" CHECK("allowedCents" BETWEEN 0 AND 1000000000 AND "allowedCents" = round("allowedCents")),
+	CONSTRAINT "planPaidCents_range" CHECK("planPaidCents" BETWEEN 0 AND 1000000000 AND "planPaidCents" = round("planPaidCents")),
+	CONSTRAINT "otherPaidCents_range" CHECK("otherPaidCents" BETWEEN 0 AND 1000000000 AND "otherPaidCents" = round("otherPaidCents")),
+	CONSTRAINT "youOweCents_range" CHECK("youOweCents" BETWEEN 0 AND 1000000000 AND "youOweCents" = round("youOweCents"))
+);
+--> statement-breakpoint
+CREATE INDEX `line_items_bill` ON `line_items` (`billId`,`position`);--> statement-breakpoint
 CREATE TABLE `plans` (
 	`id` text PRIMARY KEY NOT NULL,
 	`insurer` text NOT NULL,
@@ -170,6 +226,13 @@ CREATE TABLE `plans` (
 	CONSTRAINT "employerHsaCents_range" CHECK("employerHsaCents" BETWEEN 0 AND 1000000000 AND "employerHsaCents" = round("employerHsaCents")),
 	CONSTRAINT "hsaBalanceCents_range" CHECK("hsaBalanceCents" BETWEEN 0 AND 1000000000 AND "hsaBalanceCents" = round("hsaBalanceCents")),
 	CONSTRAINT "fsaBalanceCents_range" CHECK("fsaBalanceCents" BETWEEN 0 AND 1000000000 AND "fsaBalanceCents" = round("fsaBalanceCents"))
+);
+--> statement-breakpoint
+CREATE TABLE `pending_purchase` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`store` text NOT NULL,
+	`receipt` text NOT NULL,
+	CONSTRAINT "id_range" CHECK("id" BETWEEN 1 AND 1 AND "id" = round("id"))
 );
 --> statement-breakpoint
 CREATE TABLE `result_reminders` (
