@@ -1,0 +1,14 @@
+import { chromium, type FullConfig } from '@playwright/test';
+
+const BUILD_TIMEOUT_MS = 900_000;
+
+/** Opens the app once, so that Metro's first build does not count against a test's timeout. */
+export default async function buildBundles({ projects }: FullConfig): Promise<void> {
+  const { baseURL, launchOptions } = projects[0]!.use;
+  const browser = await chromium.launch(launchOptions);
+  const page = await browser.newPage({ baseURL });
+  page.setDefaultTimeout(BUILD_TIMEOUT_MS);
+  await page.goto('/');
+  await page.getByRole('heading').first().waitFor();
+  await browser.close();
+}
