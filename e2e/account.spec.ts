@@ -83,6 +83,33 @@ test('a user runs out of free runs, subscribes, goes offline and moves to a new 
   });
 });
 
+test('the 101st run of a day shows that the daily limit is reached', async ({ app, page }) => {
+  await app.open('/settings', { samples: ['plan'] });
+  await app.press('Get Premium');
+  await app.press('Subscribe');
+  await expect(app.getText('runs used today')).toBeVisible();
+  const firstRequest = page.waitForRequest(
+    (request) => request.url().endsWith('/v1/runs') && request.method() === 'POST',
+  );
+  await runCoverage(app, 'Knee MRI');
+
+  // These bypass the cached count, so it is the server that refuses the next run.
+  await page.evaluate(
+    async (body) => {
+      const options = { onDelta() {}, stopSignal: new AbortController().signal };
+      const runTool = () => window.evenbill.services.api.streamRun(body, options);
+      for (let runCount = 1; runCount < 100; runCount += 3) {
+        await Promise.all([runTool(), runTool(), runTool()]);
+      }
+    },
+    (await firstRequest).postDataJSON(),
+  );
+
+  await fillCoverageForm(app, 'Colonoscopy');
+  await app.runTool();
+  await expect(app.getText('Daily limit reached')).toBeVisible();
+});
+
 test('a first launch offline registers the device once it is online', async ({ app, page }) => {
   await page.route('**/v1/**', (route) => route.abort());
   await app.open('/', { samples: ['plan'] });

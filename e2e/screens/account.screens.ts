@@ -1,5 +1,5 @@
 import type { BILLING_OUTCOMES } from '../../dev/fakes/billing';
-import { expect, test, type App } from '../support/app';
+import { test, type App } from '../support/app';
 import { captureScreen } from '../support/capture';
 
 const PASSPHRASE = 'maple river copper lantern';
@@ -68,6 +68,7 @@ test('paywall', async ({ app }) => {
 
   await app.page.route('**/v1/purchases', (route) => route.abort());
   await subscribeWithOutcome(app, 'purchased');
+  await app.getText('Your purchase is safe').waitFor();
   await captureScreen(app, 'paywall/awaiting-server');
   await app.page.unroute('**/v1/purchases');
   await app.setOnline(false);
@@ -75,6 +76,7 @@ test('paywall', async ({ app }) => {
   await app.getText('You have Premium').waitFor();
   await captureScreen(app, 'paywall/premium');
   await app.navigate('/settings');
+  await app.getText('runs used today').waitFor();
   await captureScreen(app, 'settings/premium');
 
   await app.page.evaluate(async () => {
@@ -90,6 +92,7 @@ test('paywall', async ({ app }) => {
   await captureScreen(app, 'paywall/expired');
   await app.page.evaluate(() => (window.evenbill.fakes.billing.product = null));
   await reopenPaywall(app);
+  await app.getText('Purchases aren’t available').waitFor();
   await captureScreen(app, 'paywall/unavailable');
 });
 
@@ -134,7 +137,7 @@ test('backup', async ({ app }) => {
   await app.getText('Your records are restored').waitFor({ state: 'hidden' });
   await app.navigate('/restore');
   await app.press('Choose a file');
-  await expect(app.getText('This isn’t an Evenbill backup')).toBeVisible();
+  await app.getText('This isn’t an Evenbill backup').waitFor();
   await captureScreen(app, 'restore/foreign-file');
 });
 

@@ -56,7 +56,7 @@ export function useLockSwitch(): LockSwitch {
   return { isEnabled: lockEnabled, hasNoPasscode, setEnabled };
 }
 
-export type LockState = { isLocked: boolean; unlock: () => Promise<void> };
+export type LockState = { isLocked: boolean; unlock: () => void };
 
 /** Locks at launch and when the app goes to the background, and prompts once for each lock. */
 export function useLockState(): LockState {
@@ -66,8 +66,10 @@ export function useLockState(): LockState {
   const [needsUnlock, setNeedsUnlock] = useState(lockEnabled);
   const departure = useRef<{ time: number; isForSystemPrompt: boolean } | null>(null);
 
-  async function unlock(): Promise<void> {
-    if (await authenticate('Unlock Evenbill')) setNeedsUnlock(false);
+  function unlock(): void {
+    void authenticate('Unlock Evenbill').then((isAuthenticated) => {
+      if (isAuthenticated) setNeedsUnlock(false);
+    });
   }
 
   function lock(): void {
@@ -87,12 +89,12 @@ export function useLockState(): LockState {
       departure.current = null;
       if (isWithinGrace) return;
       lock();
-      void unlock();
+      unlock();
     }
   });
 
   const promptAtLaunch = useEffectEvent(() => {
-    if (needsUnlock) void unlock();
+    if (needsUnlock) unlock();
   });
   useEffect(() => promptAtLaunch(), []);
 

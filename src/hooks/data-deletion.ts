@@ -14,9 +14,9 @@ export function useDeleteAllData(): UseMutationResult<void, Error, void> {
     async mutationFn() {
       // Rows go first, so an interruption cannot leave a record without its images.
       writeDatabase(services, (context) => replaceRecords(context, []));
-      await reminders.replaceAll([]);
       for (const path of storage.listImageFiles()) files.deleteFile(path);
       storage.clearCache();
+      await reminders.replaceAll([]);
     },
     onSettled: () => refreshDatabaseQueries(queryClient),
   });

@@ -94,15 +94,18 @@ export function Offer({ purchase, onAction }: Props): ReactElement {
 
   return (
     <SheetScreen title="Premium" cancelLabel="Not now" footer={footer}>
-      <OfferCard product={hasPendingPurchase ? null : product} />
+      {hasPendingPurchase ? (
+        <PremiumCard status="Paid" figure="Almost there" />
+      ) : (
+        <OfferCard product={product} />
+      )}
       {noticeName && <PaywallNotice name={noticeName} />}
       <Benefits />
       <Caption>
-        {product && `Renews at ${product.price} a ${product.period} until you cancel. `}
-        Cancel in your store account at least a day before a renewal. Fair use is {
-          DAILY_RUN_LIMIT
-        }{' '}
-        runs a day, reset at midnight. Your records, calculations and saved results are always free.
+        {product &&
+          `Renews at ${product.price} a ${product.period} until you cancel in your store account, at least a day before the renewal. `}
+        Fair use is {DAILY_RUN_LIMIT} runs a day, reset at midnight. Your records, calculations and
+        saved results are always free.
       </Caption>
     </SheetScreen>
   );

@@ -25,8 +25,9 @@ function ActiveSubscription(): ReactElement {
       footer={<Button label="Continue" onPress={closeScreen} />}
     >
       <PremiumCard
-        status={expiresAt ? `Paid through ${formatExpiry(expiresAt)}` : 'Active'}
+        status="Active"
         figure="You have Premium"
+        suffix={expiresAt ? `Paid through ${formatExpiry(expiresAt)}` : undefined}
       />
       <Benefits />
       <Button

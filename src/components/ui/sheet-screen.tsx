@@ -44,7 +44,7 @@ export function SheetScreen({
         <Text variant="rowTitle" role="heading" align="center" numberOfLines={2}>
           {title}
         </Text>
-        <Row justify="flex-end" style={styles.side}>
+        <Row justify="flex-end" style={[styles.side, !onSave && styles.emptySide]}>
           {onSave && (
             <TextButton isTrailing label={saveLabel} disabled={isSaving} onPress={onSave} />
           )}
@@ -59,4 +59,6 @@ const styles = StyleSheet.create({
   sheet: { flex: 1 },
   header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
   side: { flexGrow: 1, flexShrink: 0, minWidth: '18%' },
+  // Balances Cancel, so the title stays centered without a Save button.
+  emptySide: { flexBasis: '16%' },
 });
