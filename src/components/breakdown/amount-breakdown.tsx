@@ -70,5 +70,5 @@ export function AmountBreakdown({
 
 const styles = StyleSheet.create({
   content: { rowGap: spacing.xxs },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
 });

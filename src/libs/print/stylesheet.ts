@@ -21,7 +21,7 @@ th, td { padding: 3pt 0 3pt 10pt; border-bottom: 0.5pt solid ${separator}; text-
 th:first-child, td:first-child { padding-left: 0; text-align: left; }
 th { font-size: 8.5pt; color: ${secondaryText}; }
 tfoot { display: table-row-group; font-weight: bold; }
-footer { margin-top: 10pt; padding-top: 5pt; border-top: 0.5pt solid ${separator}; }
+footer { break-before: avoid; margin-top: 10pt; padding-top: 5pt; border-top: 0.5pt solid ${separator}; }
 .brand { color: ${primary}; font-weight: bold; white-space: nowrap; }
 .text { white-space: pre-wrap; }
 .note { color: ${secondaryText}; font-size: 8.5pt; }

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { TextButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Column, Row } from '@/components/ui/layout';
-import { Caption, Text } from '@/components/ui/text';
+import { Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
 import { useSharing } from '@/hooks/sharing';
 import { spacing } from '@/libs/theme';
 
@@ -14,12 +14,9 @@ export function CrisisLine(): ReactElement {
   return (
     <Card color="violetTint" style={styles.card}>
       <Row wrap justify="space-between" style={styles.content}>
-        <Column gap="xxs" style={styles.text}>
-          <Text variant="bodyStrong" color="violet">
-            In crisis? 988 can help
-          </Text>
-          <Caption color="text">Free, any time</Caption>
-        </Column>
+        <Text variant="bodyStrong" color="violet">
+          988 crisis line
+        </Text>
         <Row gap="lg">
           <TextButton
             label="Call"
@@ -42,7 +39,6 @@ export function CrisisLine(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.sm },
+  card: { paddingVertical: spacing.xxs },
   content: { rowGap: 0 },
-  text: { flexShrink: 1 },
 });

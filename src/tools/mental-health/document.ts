@@ -40,7 +40,7 @@ export function buildMentalHealthDocument(run: MentalHealthRun): PrintDocument {
       ...buildExplanationBlocks(run, 'Your answer'),
       ...(therapy ? [buildTherapyBlock(therapy)] : []),
       { kind: 'heading', text: 'Your rights' },
-      ...rights.map((right): PrintBlock => ({ kind: 'note', text: formatLegalRight(right) })),
+      { kind: 'list', items: rights.map(formatLegalRight) },
       { kind: 'columns', columns: [steps, questions].map(buildChecklistBlocks) },
     ],
   };

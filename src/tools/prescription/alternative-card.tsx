@@ -57,5 +57,5 @@ export function AlternativeCard({ alternative, isBest }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  saving: { flexGrow: 1, flexBasis: '45%' },
+  saving: { flexGrow: 1, flexShrink: 1, minWidth: '35%' },
 });

@@ -83,10 +83,13 @@ export function buildPrescriptionDocument(run: PrescriptionRun): PrintDocument {
             ...buildPharmacyBlocks(comparison?.pharmacyPrices ?? [], output?.pricedProduct),
             { kind: 'notice', title: CASH_PRICE_TITLE, text: cashPriceNotice },
           ],
-          [...buildChecklistBlocks(questions), ...buildExplanationBlocks(run)],
+          [
+            ...buildChecklistBlocks(questions),
+            ...buildExplanationBlocks(run),
+            { kind: 'note', text: ESTIMATE_NOTE },
+          ],
         ],
       },
-      { kind: 'note', text: ESTIMATE_NOTE },
     ],
   };
 }
