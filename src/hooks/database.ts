@@ -19,7 +19,7 @@ const DATABASE_KEY = 'database';
  * Reads from SQLite. The first read is synchronous, so a screen never renders without its data.
  * `key` must contain every value that `read` depends on. `read` returns null, never undefined.
  */
-export function useDatabaseQuery<Data extends {} | null>(
+export function useDatabaseQuery<Data extends NonNullable<unknown> | null>(
   key: QueryKey,
   read: (db: Database) => Data,
 ): Data {

@@ -34,12 +34,20 @@ const MarkdownBlock = memo(function MarkdownBlock({ text }: { text: string }): R
   );
 });
 
+/** A stream can pause inside `**bold**`, whose opening marker would otherwise show as text. */
+function closeBold(block: string): string {
+  const isOpen = block.split('**').length % 2 === 0;
+  if (!isOpen) return block;
+  const text = block.trimEnd();
+  return text.endsWith('**') ? text.slice(0, -2) : `${text.replace(/\*$/, '')}**`;
+}
+
 /** Renders model text block by block, so a growing stream re-renders only its last block. */
 export function Markdown({ text }: { text: string }): ReactElement {
   return (
     <View>
       {text.split(/\n{2,}/).map((block, index) => (
-        <MarkdownBlock key={index} text={block} />
+        <MarkdownBlock key={index} text={closeBold(block)} />
       ))}
     </View>
   );

@@ -10,7 +10,7 @@ const PREPARED = { request: {}, placeholders: { '[NAME_1]': 'José' } } as never
 async function startRun() {
   const context = await createTestContext();
   jest.useFakeTimers();
-  const stream = { sendDelta: (_text: string) => {}, finish: (_result: object) => {} };
+  const stream = {} as { sendDelta(text: string): void; finish(result: object): void };
   const streamRun = jest.fn(
     (_request, { onDelta }) =>
       new Promise((resolve) => {
