@@ -2,22 +2,32 @@ import { desc, eq } from 'drizzle-orm';
 
 import {
   createNextAppeal,
+  createSentLetter,
   UNDECIDED,
   type Appeal,
   type AppealDraft,
   type AppealLevel,
   type AppealOutcome,
+  type SendMethod,
 } from '@/domain/appeals';
 import type { BillStatus } from '@/domain/bill';
 import type { CalendarDate } from '@/domain/calendar-date';
 
 import { getBill, updateBill } from './bills';
 import type { Database, WriteContext } from './database';
+import { getProfile } from './profile';
 import { deleteResult, getResult, updateResult } from './results';
 import { appeals } from './schema/appeals';
 import { calls } from './schema/calls';
 
 export type AppealChanges = { id: string; changes: Partial<AppealDraft> };
+
+export type AppealSubmission = {
+  appeal: Appeal;
+  sentDate: CalendarDate;
+  sendMethod: SendMethod;
+  trackingNumber: string;
+};
 
 export type AppealDecision = {
   appeal: Appeal;
@@ -79,6 +89,14 @@ export function attachResult(context: WriteContext, id: string, resultId: string
     updateResult(context, { id: resultId, changes: { isSaved: true, title: previous.title } });
   }
   deleteResult(context, previous.id);
+}
+
+/** Marks the appeal as sent, and stores a copy of its letter. */
+export function recordSubmission(context: WriteContext, submission: AppealSubmission): void {
+  const { appeal, ...changes } = submission;
+  const letterContext = { profile: getProfile(context.db), today: changes.sentDate };
+  const sentLetter = createSentLetter({ ...appeal, ...changes }, letterContext);
+  updateAppeal(context, { id: appeal.id, changes: { ...changes, sentLetter } });
 }
 
 /** Records the outcome. A full win resolves the bill; anything less reopens it. */

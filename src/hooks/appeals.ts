@@ -5,10 +5,12 @@ import {
   listAppeals,
   openNextLevel,
   recordDecision,
+  recordSubmission,
   saveAppeal,
   updateAppeal,
   type AppealChanges,
   type AppealDecision,
+  type AppealSubmission,
 } from '@/db/appeals';
 import { listPlans } from '@/db/plans';
 import { getProfile, updateProfile } from '@/db/profile';
@@ -58,6 +60,10 @@ export function useSaveLetterDetails(): DatabaseMutation<
     updateProfile(context, profile);
     updateAppeal(context, appeal);
   });
+}
+
+export function useRecordSubmission(): DatabaseMutation<AppealSubmission> {
+  return useDatabaseMutation(recordSubmission);
 }
 
 export function useRecordDecision(): DatabaseMutation<

@@ -20,7 +20,7 @@ import {
 import type { Profile } from '@/domain/profile';
 import { useToday } from '@/hooks/clock';
 import { useProfile } from '@/hooks/profile';
-import { spacing, useColors } from '@/libs/theme';
+import { sizes, spacing, useColors } from '@/libs/theme';
 
 import type { AppealProps } from './appeal-route';
 import { openAppealSheet } from './navigation';
@@ -104,12 +104,16 @@ export function LetterCard({ appeal }: AppealProps): ReactElement {
             label={appeal.reason === 'other' ? 'Denied' : REASON_LABELS[appeal.reason]}
           />
         </Row>
-        <TextButton
-          label="Edit"
-          accessibilityLabel="Edit letter"
-          icon="create-outline"
-          onPress={() => openAppealSheet('letter', appeal.id)}
-        />
+        {appeal.sentLetter ? (
+          <Caption>Your copy, as sent</Caption>
+        ) : (
+          <TextButton
+            label="Edit"
+            accessibilityLabel="Edit letter"
+            icon="create-outline"
+            onPress={() => openAppealSheet('letter', appeal.id)}
+          />
+        )}
       </Row>
       <Column gap="xxs">
         <MarkedText variant="bodyStrong" text={`Re: ${letter.subject}`} {...textProps} />
@@ -141,5 +145,5 @@ export function LetterCard({ appeal }: AppealProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.sm },
-  header: { marginBottom: -spacing.sm },
+  header: { minHeight: sizes.control, marginBottom: -spacing.sm },
 });

@@ -16,11 +16,10 @@ import {
   SEND_METHOD_LABELS,
   SEND_METHODS,
   UNSENT,
-  type AppealDraft,
   type SendMethod,
 } from '@/domain/appeals';
 import { formatLongDate } from '@/domain/calendar-date';
-import { useUpdateAppeal } from '@/hooks/appeals';
+import { useRecordSubmission, useUpdateAppeal } from '@/hooks/appeals';
 import { useToday } from '@/hooks/clock';
 import { useDiscardGuard } from '@/hooks/discard-guard';
 
@@ -36,6 +35,7 @@ const PROOF_HINTS: Record<SendMethod, string> = {
 
 export function SentEditor({ appeal }: AppealProps): ReactElement {
   const today = useToday();
+  const recordSubmission = useRecordSubmission();
   const updateAppeal = useUpdateAppeal();
   const schema = z.object({
     sentDate: createEventDateSchema(appeal.denialDate, today),
@@ -55,15 +55,19 @@ export function SentEditor({ appeal }: AppealProps): ReactElement {
   const replyDeadline = calculateReplyDeadline({ ...appeal, sentDate, sendMethod });
   const replyPrefix = getLevelRule(appeal).replyCitation ? 'Decision due by' : 'Follow up on';
 
-  function saveChanges(changes: Partial<AppealDraft>): void {
-    updateAppeal.mutate({ id: appeal.id, changes }, { onSuccess: () => leaveScreen() });
+  function markAsSent(values: z.output<typeof schema>): void {
+    recordSubmission.mutate({ appeal, ...values }, { onSuccess: () => leaveScreen() });
+  }
+
+  function markAsUnsent(): void {
+    updateAppeal.mutate({ id: appeal.id, changes: UNSENT }, { onSuccess: () => leaveScreen() });
   }
 
   return (
     <SheetScreen
       title="Mark as sent"
-      isSaving={updateAppeal.isPending}
-      onSave={handleSubmit(saveChanges)}
+      isSaving={recordSubmission.isPending}
+      onSave={handleSubmit(markAsSent)}
     >
       <ChoiceField
         control={control}
@@ -90,7 +94,7 @@ export function SentEditor({ appeal }: AppealProps): ReactElement {
         />
       )}
       {appeal.sentDate !== null && (
-        <Button variant="danger" label="Mark as not sent" onPress={() => saveChanges(UNSENT)} />
+        <Button variant="danger" label="Mark as not sent" onPress={markAsUnsent} />
       )}
     </SheetScreen>
   );

@@ -1,5 +1,11 @@
 import { createTestContext } from '@dev/testing/database';
-import { createEmptyAppeal, type AppealOutcome } from '@/domain/appeals';
+import {
+  buildAppealLetter,
+  createEmptyAppeal,
+  UNSENT,
+  type AppealOutcome,
+  type SendMethod,
+} from '@/domain/appeals';
 import { EMPTY_BILL } from '@/domain/bill';
 
 import {
@@ -9,9 +15,12 @@ import {
   insertAppeal,
   openNextLevel,
   recordDecision,
+  recordSubmission,
+  updateAppeal,
 } from '../appeals';
 import { deleteBill, getBill, insertBill } from '../bills';
 import { listCalls, saveCall } from '../calls';
+import { getProfile, updateProfile } from '../profile';
 import { getResult, insertResult } from '../results';
 
 const CALL = { date: '2027-01-09', contactName: 'Dana', referenceNumber: 'I-1', notes: '' };
@@ -62,6 +71,63 @@ describe('the bill of an appeal', () => {
     const { context, db, billId, appeal } = await createAppealedBill();
     deleteBill(context, billId);
     expect(getAppeal(db, appeal.id)).toMatchObject({ billId: null });
+  });
+});
+
+describe('the letter of a sent appeal', () => {
+  const PROFILE = { name: 'Maya Okafor', address: '12 Alder Street', memberId: 'LMH204776318' };
+
+  async function submitAppeal(sendMethod: SendMethod, profile = PROFILE) {
+    const { context, db, appeal } = await createAppealedBill();
+    updateProfile(context, profile);
+    recordSubmission(context, { appeal, sentDate: '2027-01-09', sendMethod, trackingNumber: '' });
+    const getLetter = (id = appeal.id) =>
+      buildAppealLetter(getAppeal(db, id)!, { profile: getProfile(db), today: '2027-03-02' });
+    return { context, appeal: getAppeal(db, appeal.id)!, getLetter };
+  }
+
+  it('is unchanged by a later edit of the profile', async () => {
+    const { context, getLetter } = await submitAppeal('mail');
+    updateProfile(context, { name: 'Maya Lindqvist', address: '9 Elm Road' });
+    expect(getLetter().senderLines).toEqual(['Maya Okafor', '12 Alder Street']);
+  });
+
+  it('is unchanged by a later edit of the appeal', async () => {
+    const { context, appeal, getLetter } = await submitAppeal('mail');
+    const expected = getLetter();
+    updateAppeal(context, { id: appeal.id, changes: { reason: 'emergency', claimNumber: '7' } });
+    expect(getLetter()).toEqual(expected);
+  });
+
+  it('is kept when the way it was sent is corrected', async () => {
+    const { context, appeal, getLetter } = await submitAppeal('mail');
+    updateProfile(context, { name: 'Maya Lindqvist' });
+    const submission = { sentDate: '2027-01-10', sendMethod: 'fax', trackingNumber: '' } as const;
+    recordSubmission(context, { appeal, ...submission });
+    expect(getLetter()).toMatchObject({ signature: 'Maya Okafor', date: '2027-01-10' });
+  });
+
+  it('follows the profile again once marked as not sent', async () => {
+    const { context, appeal, getLetter } = await submitAppeal('mail');
+    updateProfile(context, { name: 'Maya Lindqvist' });
+    updateAppeal(context, { id: appeal.id, changes: UNSENT });
+    expect(getLetter().signature).toBe('Maya Lindqvist');
+  });
+
+  it('is not copied to the next level', async () => {
+    const { context, appeal, getLetter } = await submitAppeal('mail');
+    const nextId = openNextLevel(context, appeal, EXTERNAL_REVIEW);
+    expect(getLetter(nextId).title).toBe('External review letter');
+  });
+
+  it('stays editable after an appeal by phone', async () => {
+    const { appeal } = await submitAppeal('phone');
+    expect(appeal.sentLetter).toBeNull();
+  });
+
+  it('stays editable while it has an unfilled field', async () => {
+    const { appeal } = await submitAppeal('mail', { ...PROFILE, address: '' });
+    expect(appeal.sentLetter).toBeNull();
   });
 });
 

@@ -35,6 +35,7 @@ CREATE TABLE `appeals` (
 	`sentDate` text,
 	`sendMethod` text,
 	`trackingNumber` text NOT NULL,
+	`sentLetter` text,
 	`outcome` text,
 	`outcomeDate` text,
 	`recoveredCents` integer,

@@ -56,6 +56,7 @@ export const appeals = sqliteTable(
     sentDate: text(),
     sendMethod: text({ enum: SEND_METHODS }),
     trackingNumber: text().notNull(),
+    sentLetter: text({ mode: 'json' }).$type<Appeal['sentLetter']>(),
     outcome: text({ enum: APPEAL_OUTCOMES }),
     outcomeDate: text(),
     recoveredCents: integer(),

@@ -79,6 +79,20 @@ export type ArgumentSentence = {
 
 export type SuggestedCode = { code: string; description: string; isConfirmed: boolean };
 
+export type Letter = {
+  /** Names the PDF file, so it holds no personal detail. */
+  title: string;
+  senderLines: string[];
+  date: CalendarDate;
+  recipientLines: string[];
+  subject: string;
+  details: { label: string; value: string }[];
+  salutation: string;
+  paragraphs: string[];
+  signature: string;
+  enclosures: string[];
+};
+
 /** One level of one dispute. The next level is a new record with `previousAppealId` set. */
 export type AppealDraft = {
   documentId: string | null;
@@ -129,6 +143,8 @@ export type AppealDraft = {
   sentDate: CalendarDate | null;
   sendMethod: SendMethod | null;
   trackingNumber: string;
+  /** The letter as it was sent, which later edits of the profile or the appeal do not change. */
+  sentLetter: Letter | null;
   outcome: AppealOutcome | null;
   outcomeDate: CalendarDate | null;
   recoveredCents: number | null;
@@ -138,7 +154,7 @@ export type Appeal = AppealDraft & { id: string; createdAt: string; updatedAt: s
 
 export const DENIAL_NOTICE_ENCLOSURE = 'Copy of the denial notice';
 
-export const UNSENT = { sentDate: null, sendMethod: null, trackingNumber: '' };
+export const UNSENT = { sentDate: null, sendMethod: null, trackingNumber: '', sentLetter: null };
 export const UNDECIDED = { outcome: null, outcomeDate: null, recoveredCents: null };
 
 export function createEmptyAppeal(denialDate: CalendarDate): AppealDraft {

@@ -1,9 +1,9 @@
 import { addCalendarDays, formatLongDate } from '../calendar-date';
-import type { AppealDraft, SendMethod } from './appeal';
+import { type AppealDraft, type Letter, type SendMethod } from './appeal';
 import { getStatements } from './authorities';
 import { getRegulatorName } from './contacts';
 import { calculateFilingDeadline, calculateReplyDeadline, formatReplyPeriod } from './deadlines';
-import { buildLetterFrame, describeClaim, type Letter, type LetterContext } from './letter';
+import { buildLetterFrame, describeClaim, type LetterContext } from './letter';
 import { describeDeniedCare, joinSentences } from './letter-sections';
 import { getLevelRule } from './levels';
 import { REASON_GUIDES } from './reasons';

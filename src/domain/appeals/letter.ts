@@ -1,25 +1,11 @@
 import { formatLongDate, type CalendarDate } from '../calendar-date';
 import { formatMoney } from '../money';
 import type { Profile } from '../profile';
-import { LETTER_SECTIONS, type AppealDraft, type LetterSection } from './appeal';
+import { LETTER_SECTIONS, type AppealDraft, type Letter, type LetterSection } from './appeal';
 import { getEnclosureChecklist } from './enclosures';
 import { writeSections } from './letter-sections';
 import { getLevelRule } from './levels';
 import { findBlank } from './screening';
-
-export type Letter = {
-  /** Names the PDF file, so it holds no personal detail. */
-  title: string;
-  senderLines: string[];
-  date: CalendarDate;
-  recipientLines: string[];
-  subject: string;
-  details: { label: string; value: string }[];
-  salutation: string;
-  paragraphs: string[];
-  signature: string;
-  enclosures: string[];
-};
 
 export type LetterContext = { profile: Profile; today: CalendarDate };
 
@@ -99,13 +85,17 @@ function getLetterSections(appeal: AppealDraft): Record<LetterSection, string> {
   return { ...writeSections(appeal), ...appeal.letterEdits };
 }
 
+/** Returns the stored copy of a sent letter, or else assembles the letter from the records. */
 export function buildAppealLetter(appeal: AppealDraft, context: LetterContext): Letter {
+  const date = appeal.sentDate ?? context.today;
+  if (appeal.sentLetter) return { ...appeal.sentLetter, date };
+
   const { label } = getLevelRule(appeal);
   const sections = getLetterSections(appeal);
   return {
     ...buildLetterFrame(appeal, context),
     title: `${label} letter`,
-    date: appeal.sentDate ?? context.today,
+    date,
     subject: `${label} ${appeal.level === 'external' ? 'for' : 'of'} ${describeClaim(appeal)}`,
     paragraphs: LETTER_SECTIONS.flatMap((section) => sections[section].split(/\n\s*\n/))
       .map((paragraph) => paragraph.trim())
@@ -127,12 +117,23 @@ export function findFieldGaps(appeal: AppealDraft, profile: Profile): FieldGap[]
 
 /** Returns everything unfilled in the appeal letter: fields first, then blanks in its body. */
 export function findLetterGaps(appeal: AppealDraft, profile: Profile): LetterGap[] {
+  if (appeal.sentLetter) return [];
   const sections = getLetterSections(appeal);
   const sectionGaps = LETTER_SECTIONS.flatMap((section) => {
     const label = findBlank(sections[section]);
     return label ? [{ section, label }] : [];
   });
   return [...findFieldGaps(appeal, profile), ...sectionGaps];
+}
+
+/**
+ * Returns the copy to store when `appeal` is marked as sent. Returns null when no letter can have
+ * gone out yet: the appeal was made by phone, or the letter has gaps, which block sharing.
+ */
+export function createSentLetter(appeal: AppealDraft, context: LetterContext): Letter | null {
+  const isLetterSent =
+    appeal.sendMethod !== 'phone' && findLetterGaps(appeal, context.profile).length === 0;
+  return isLetterSent ? buildAppealLetter(appeal, context) : null;
 }
 
 /** Formats `letter` as plain text, for pasting into an insurer's website. */
