@@ -265,7 +265,7 @@ components:
         answer:
           type: string
           minLength: 1
-          maxLength: 4000
+          maxLength: 60000
       required:
       - answer
       - question
@@ -339,7 +339,7 @@ components:
         service:
           type: string
           minLength: 1
-          maxLength: 600
+          maxLength: 60000
         amountCents:
           type: integer
           maximum: 1000000000
@@ -417,7 +417,7 @@ components:
         procedure:
           type: string
           minLength: 3
-          maxLength: 1000
+          maxLength: 60000
         category:
           enum:
           - primary_care
@@ -456,20 +456,20 @@ components:
         rule:
           type: string
           minLength: 1
-          maxLength: 300
+          maxLength: 60000
         calculation:
           type: array
           items:
             type: string
             minLength: 1
-            maxLength: 300
+            maxLength: 60000
           maxItems: 10
         warnings:
           type: array
           items:
             type: string
             minLength: 1
-            maxLength: 400
+            maxLength: 60000
           maxItems: 15
       required:
       - calculation
@@ -668,7 +668,7 @@ components:
           format: int64
         careKinds:
           type: string
-          maxLength: 600
+          maxLength: 60000
         plans:
           type: array
           items:
@@ -687,7 +687,7 @@ components:
         recommendation:
           type: string
           minLength: 1
-          maxLength: 400
+          maxLength: 60000
         includesTaxSavings:
           type: boolean
       required:
@@ -821,14 +821,15 @@ components:
           maxItems: 200
         youOweCents:
           type: integer
-          maximum: 1000000000
-          minimum: 0
+          maximum: 1000000000000000
+          minimum: -1000000000000000
+          format: int64
         findings:
           type: array
           items:
             type: string
             minLength: 1
-            maxLength: 300
+            maxLength: 60000
           maxItems: 20
       required:
       - documentText
@@ -1041,7 +1042,7 @@ components:
         procedure:
           type: string
           minLength: 3
-          maxLength: 1000
+          maxLength: 60000
         category:
           enum:
           - primary_care
@@ -1222,20 +1223,20 @@ components:
         question:
           type: string
           minLength: 3
-          maxLength: 1000
+          maxLength: 60000
         calculation:
           type: array
           items:
             type: string
             minLength: 1
-            maxLength: 300
+            maxLength: 60000
           maxItems: 10
         rights:
           type: array
           items:
             type: string
             minLength: 1
-            maxLength: 500
+            maxLength: 60000
           maxItems: 10
       required:
       - calculation
@@ -1354,7 +1355,7 @@ components:
           items:
             type: string
             minLength: 1
-            maxLength: 1000
+            maxLength: 60000
           maxItems: 20
         steps:
           type: array
@@ -1375,7 +1376,7 @@ components:
       properties:
         service:
           type: string
-          maxLength: 300
+          maxLength: 60000
         units:
           type: number
           format: double
@@ -1481,7 +1482,7 @@ components:
         say:
           type: string
           minLength: 1
-          maxLength: 2000
+          maxLength: 60000
       required:
       - id
       - say
@@ -1612,11 +1613,11 @@ components:
         drug:
           type: string
           minLength: 2
-          maxLength: 100
+          maxLength: 60000
         dose:
           type: string
           minLength: 1
-          maxLength: 60
+          maxLength: 60000
         quantity:
           type: number
           format: double
@@ -1902,7 +1903,7 @@ components:
           - type: 'null'
         plannedCare:
           type: string
-          maxLength: 500
+          maxLength: 60000
       required:
       - deductibleRemainingCents
       - fsa

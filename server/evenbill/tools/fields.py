@@ -2,9 +2,11 @@
 
 from typing import Any
 
+from django.conf import settings
 from rest_framework import serializers
 
 MAX_CENTS = 10_000_000 * 100
+MAX_TOTAL_CENTS = 10**15
 
 
 class CentsField(serializers.IntegerField):
@@ -12,6 +14,13 @@ class CentsField(serializers.IntegerField):
 
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(**{"min_value": 0, "max_value": MAX_CENTS, **kwargs})
+
+
+class TotalField(serializers.IntegerField):
+    """A sum in cents. It may be negative, or exceed the limit of one amount."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(min_value=-MAX_TOTAL_CENTS, max_value=MAX_TOTAL_CENTS, **kwargs)
 
 
 class TextField(serializers.CharField):
@@ -28,11 +37,18 @@ class TextListField(serializers.ListField):
         super().__init__(child=TextField(max_item_length), max_length=max_items, **kwargs)
 
 
-class ProcedureField(serializers.CharField):
-    """A procedure in the user's words. The app allows 300 characters, before placeholders."""
+class InputTextField(TextField):
+    """Redacted text. Placeholders can multiply its length, so only the run's limit bounds it."""
 
     def __init__(self, **kwargs: Any) -> None:
-        super().__init__(min_length=3, max_length=1_000, **kwargs)
+        super().__init__(settings.MAX_RUN_CHARACTERS, **kwargs)
+
+
+class InputTextListField(serializers.ListField):
+    """At most `max_items` redacted texts."""
+
+    def __init__(self, *, max_items: int, **kwargs: Any) -> None:
+        super().__init__(child=InputTextField(), max_length=max_items, **kwargs)
 
 
 class PriceRangeSerializer(serializers.Serializer[Any]):

@@ -33,3 +33,11 @@ def test_reversal_keeps_its_sign_and_date(run_with_lines):
 
 def test_amount_in_dollars_fails(run_with_lines):
     assert run_with_lines([{**LINE, "billedCents": 68.8}]).error_code == "invalid_output"
+
+
+def test_total_above_the_limit_of_one_amount_is_accepted(run_tool):
+    result = {"lines": [], "remarks": [], "nextSteps": []}
+
+    outcome = run_tool(build_run_body("eob", youOweCents=2_000_000_000), result)
+
+    assert outcome.error_code is None

@@ -1,12 +1,9 @@
 import { checkEob, completeStatement } from '@/domain/eob';
+import { MAX_SENT_FINDINGS, MAX_SENT_LINES } from '@/domain/limits';
 
 import { markText } from '../run/outgoing';
 import type { RequestDraft } from '../run/types';
 import type { EobInput } from './types';
-
-// The server's limits. The table on the phone still shows every line and finding.
-const MAX_SENT_LINES = 200;
-const MAX_SENT_FINDINGS = 20;
 
 export function buildEobRequest(input: EobInput): RequestDraft<'eob'> {
   const { text, parsed, plan } = input;

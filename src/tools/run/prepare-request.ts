@@ -23,7 +23,16 @@ export type PreparedRequest = {
   isTooLong: boolean;
 };
 
-type Privacy = { profile: Profile; hiddenWords: string[] };
+type Privacy = {
+  profile: Profile;
+  /** The saved plans. A text may name any of them, whichever one the run uses. */
+  plans: readonly Pick<PlanDraft, 'name'>[];
+  hiddenWords: string[];
+};
+
+/** NUL and unpaired surrogates, which PDF text can contain and the server rejects. */
+const INVALID_CHARACTER_PATTERN = /[\0\uD800-\uDFFF]/gu;
+const PLAN_ALIAS_PATTERN = /^plan [a-z]$/i;
 
 function toPlanFields(plan: PlanDraft): Schemas['PlanFields'] {
   return {
@@ -39,16 +48,40 @@ function toPlanFields(plan: PlanDraft): Schemas['PlanFields'] {
   };
 }
 
+/** Maps the name of the run's plan to `Plan A`, and the name of any other to `Plan B`. */
+function getPlanAliases(
+  plan: PlanDraft | null | undefined,
+  savedPlans: Privacy['plans'],
+): Record<string, string> {
+  // A plan that is itself named "Plan A" must not rewrite the aliases in a calculated text.
+  const otherNames = savedPlans
+    .map(({ name }) => name)
+    .filter((name) => !PLAN_ALIAS_PATTERN.test(name));
+  return {
+    ...Object.fromEntries(otherNames.map((name) => [name, 'Plan B'])),
+    ...(plan && { [plan.name]: 'Plan A' }),
+  };
+}
+
 function mergeIdentifiers<Id extends ToolId>(
   { plan, identifiers = {} }: RequestDraft<Id>,
-  { profile, hiddenWords }: Privacy,
+  { profile, plans, hiddenWords }: Privacy,
 ): KnownIdentifiers {
   const known: KnownIdentifiers = { ...getKnownIdentifiers(profile), hiddenWords };
   const { replacements, ...lists } = identifiers;
   for (const key of Object.keys(lists) as (keyof typeof lists)[]) {
     known[key] = [...(known[key] ?? []), ...(lists[key] ?? [])];
   }
-  return { ...known, replacements: { ...(plan && { [plan.name]: 'Plan A' }), ...replacements } };
+  return { ...known, replacements: { ...getPlanAliases(plan, plans), ...replacements } };
+}
+
+/** Counts as the server does: every string of `inputs`, choices and dates included. */
+function countCharacters(inputs: unknown): number {
+  let characterCount = 0;
+  mapLeaves(inputs, (leaf) => {
+    if (typeof leaf === 'string') characterCount += leaf.length;
+  });
+  return characterCount;
 }
 
 /** The only place that builds a run request. It redacts every text and lists what is sent. */
@@ -67,7 +100,7 @@ export function prepareRequest<Id extends ToolId>(
   });
 
   const { texts, placeholders } = redactTexts(
-    sources.map((source) => source.text),
+    sources.map((source) => source.text.replace(INVALID_CHARACTER_PATTERN, '')),
     mergeIdentifiers(draft, privacy),
   );
   let textIndex = 0;
@@ -84,7 +117,7 @@ export function prepareRequest<Id extends ToolId>(
     placeholders,
     preview: { texts: labelledTexts.filter(({ text }) => text !== ''), values, placeholders },
     isTooLong:
-      texts.join('').length > MAX_RUN_CHARACTERS ||
+      countCharacters(inputs) > MAX_RUN_CHARACTERS ||
       new TextEncoder().encode(JSON.stringify(request)).length > MAX_REQUEST_BYTES,
   };
 }

@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/screen';
 import { insertResult } from '@/db/results';
 import type { ToolId } from '@/domain/tool';
 import { useDatabaseMutation } from '@/hooks/database';
+import { usePlans } from '@/hooks/plans';
 import { useProfile } from '@/hooks/profile';
 import { getFailureMessage } from '@/libs/failure-messages';
 import { showFailure } from '@/libs/toast';
@@ -48,6 +49,7 @@ export function RunForm<Id extends ToolId, Input, Values extends FieldValues, Ou
   children,
 }: Props<Id, Input, Values, Output>): ReactElement {
   const profile = useProfile();
+  const plans = usePlans();
   const { checkGate, launchRun } = useRunLauncher();
   const [hiddenWords, setHiddenWords] = useState<string[]>([]);
   // Set from the first tap until this screen is shown again, so a double tap starts one run.
@@ -71,7 +73,7 @@ export function RunForm<Id extends ToolId, Input, Values extends FieldValues, Ou
   });
 
   function prepareInput(input: Input): PreparedRequest {
-    return prepareRequest(tool.id, tool.buildRequest(input), { profile, hiddenWords });
+    return prepareRequest(tool.id, tool.buildRequest(input), { profile, plans, hiddenWords });
   }
 
   function prepareValues(values: unknown): PreparedRequest | null {

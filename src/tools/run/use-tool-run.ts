@@ -3,6 +3,7 @@ import { useCallback, useRef, useState } from 'react';
 import type { ToolOutput } from '@/api/types';
 import type { ToolResult } from '@/db/results';
 import type { ToolId } from '@/domain/tool';
+import { usePlans } from '@/hooks/plans';
 import { useProfile } from '@/hooks/profile';
 import { useUpdateResult } from '@/hooks/results';
 
@@ -16,6 +17,7 @@ export function useToolRun<Id extends ToolId, Input, State extends object>(
   result: ToolResult,
 ): ToolRun<Id, Input, State> {
   const profile = useProfile();
+  const plans = usePlans();
   const { checkGate, launchRun } = useRunLauncher();
   const { mutate: updateResult } = useUpdateResult();
   const [state, setState] = useState(result.state as State);
@@ -50,7 +52,7 @@ export function useToolRun<Id extends ToolId, Input, State extends object>(
     retry() {
       if (!checkGate()) return;
       const draft = tool.buildRequest(input);
-      void launchRun(id, prepareRequest(tool.id, draft, { profile, hiddenWords }));
+      void launchRun(id, prepareRequest(tool.id, draft, { profile, plans, hiddenWords }));
     },
   };
 }

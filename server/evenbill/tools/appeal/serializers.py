@@ -2,7 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
-from evenbill.tools.fields import CentsField, SuggestedCodeSerializer, TextField, TextListField
+from evenbill.tools.fields import CentsField, InputTextField, SuggestedCodeSerializer, TextListField
 from evenbill.tools.plan_fields import COVERAGE_SOURCES
 
 REASONS = [
@@ -45,7 +45,7 @@ QUESTION_IDS = [
 
 class AnswerSerializer(serializers.Serializer[Any]):
     question = serializers.ChoiceField(QUESTION_IDS)
-    answer = TextField(4_000)
+    answer = InputTextField()
 
 
 class InputSerializer(serializers.Serializer[Any]):
@@ -57,9 +57,9 @@ class InputSerializer(serializers.Serializer[Any]):
     stage = serializers.ChoiceField(["first", "second", "external"])
     careStatus = serializers.ChoiceField(["received", "waiting", "ending", "urgent"])
     patient = serializers.ChoiceField(["self", "child", "other"])
-    service = TextField(600, required=False)
+    service = InputTextField(required=False)
     amountCents = CentsField(required=False)
-    noticeText = TextField(60_000, required=False)
+    noticeText = InputTextField(required=False)
     answers = serializers.ListField(child=AnswerSerializer(), max_length=6)
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:

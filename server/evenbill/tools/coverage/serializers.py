@@ -3,22 +3,17 @@ from typing import Any
 from rest_framework import serializers
 
 from evenbill.tools.care_fields import BENEFIT_CATEGORIES, CARE_SETTINGS, MarketRangeSerializer
-from evenbill.tools.fields import (
-    ProcedureField,
-    SuggestedCodeSerializer,
-    TextField,
-    TextListField,
-)
+from evenbill.tools.fields import InputTextField, InputTextListField, SuggestedCodeSerializer
 
 
 class InputSerializer(serializers.Serializer[Any]):
-    procedure = ProcedureField()
+    procedure = InputTextField(min_length=3)
     category = serializers.ChoiceField(BENEFIT_CATEGORIES)
     network = serializers.ChoiceField(["in", "out", "unknown"])
     careSetting = serializers.ChoiceField(CARE_SETTINGS, required=False)
-    rule = TextField(300)
-    calculation = TextListField(max_items=10, max_item_length=300)
-    warnings = TextListField(max_items=15, max_item_length=400)
+    rule = InputTextField()
+    calculation = InputTextListField(max_items=10)
+    warnings = InputTextListField(max_items=15)
 
 
 class OutputSerializer(serializers.Serializer[Any]):

@@ -2,18 +2,10 @@ from typing import Any
 
 from rest_framework import serializers
 
-from evenbill.tools.fields import CentsField, TextField, TextListField
+from evenbill.tools.fields import CentsField, InputTextField, TextField, TextListField, TotalField
 from evenbill.tools.plan_fields import PLAN_TYPES
 
 PLAN_LETTERS = ["A", "B", "C", "D"]
-MAX_TOTAL_CENTS = 10**15
-
-
-class TotalField(serializers.IntegerField):
-    """A yearly sum in cents. It may exceed one amount's limit, and employer money may negate it."""
-
-    def __init__(self, **kwargs: Any) -> None:
-        super().__init__(min_value=-MAX_TOTAL_CENTS, max_value=MAX_TOTAL_CENTS, **kwargs)
 
 
 class CandidateSerializer(serializers.Serializer[Any]):
@@ -40,11 +32,11 @@ class InputSerializer(serializers.Serializer[Any]):
     year = serializers.IntegerField(min_value=2000, max_value=2100)
     memberCount = serializers.IntegerField(min_value=1, max_value=10)
     expectedCareCents = TotalField()
-    careKinds = TextField(600, allow_blank=True)
+    careKinds = InputTextField(allow_blank=True)
     plans = serializers.ListField(child=CandidateSerializer(), min_length=2, max_length=4)
     lowestCostPlan = serializers.ChoiceField(PLAN_LETTERS)
     isTie = serializers.BooleanField()
-    recommendation = TextField(400)
+    recommendation = InputTextField()
     includesTaxSavings = serializers.BooleanField()
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:

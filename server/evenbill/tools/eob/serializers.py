@@ -2,7 +2,15 @@ from typing import Any
 
 from rest_framework import serializers
 
-from evenbill.tools.fields import MAX_CENTS, CentsField, TextField, TextListField
+from evenbill.tools.fields import (
+    MAX_CENTS,
+    CentsField,
+    InputTextField,
+    InputTextListField,
+    TextField,
+    TextListField,
+    TotalField,
+)
 
 MAX_LINE_COUNT = 200
 
@@ -19,10 +27,10 @@ class ParsedLineSerializer(LineAmountsSerializer):
 
 
 class InputSerializer(serializers.Serializer[Any]):
-    documentText = TextField(60_000)
+    documentText = InputTextField()
     parsedLines = serializers.ListField(child=ParsedLineSerializer(), max_length=MAX_LINE_COUNT)
-    youOweCents = CentsField(required=False)
-    findings = TextListField(max_items=20, max_item_length=300)
+    youOweCents = TotalField(required=False)
+    findings = InputTextListField(max_items=20)
 
 
 class LineSerializer(LineAmountsSerializer):

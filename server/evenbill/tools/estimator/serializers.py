@@ -3,12 +3,12 @@ from typing import Any
 from rest_framework import serializers
 
 from evenbill.tools.care_fields import BENEFIT_CATEGORIES, CARE_SETTINGS, MarketRangeSerializer
-from evenbill.tools.fields import ProcedureField, SuggestedCodeSerializer, TextListField
+from evenbill.tools.fields import InputTextField, SuggestedCodeSerializer, TextListField
 from evenbill.tools.plan_fields import COVERAGE_SOURCES
 
 
 class InputSerializer(serializers.Serializer[Any]):
-    procedure = ProcedureField()
+    procedure = InputTextField(min_length=3)
     category = serializers.ChoiceField(BENEFIT_CATEGORIES)
     zip = serializers.RegexField(
         r"^([0-9]{5}|\[[A-Z_]+_[0-9]+\])$",

@@ -2,13 +2,13 @@ from typing import Any
 
 from rest_framework import serializers
 
-from evenbill.tools.fields import TextField, TextListField
+from evenbill.tools.fields import InputTextField, InputTextListField, TextField, TextListField
 
 
 class InputSerializer(serializers.Serializer[Any]):
-    question = TextField(1_000, min_length=3)
-    calculation = TextListField(max_items=10, max_item_length=300)
-    rights = TextListField(max_items=10, max_item_length=500)
+    question = InputTextField(min_length=3)
+    calculation = InputTextListField(max_items=10)
+    rights = InputTextListField(max_items=10)
 
 
 class OutputSerializer(serializers.Serializer[Any]):

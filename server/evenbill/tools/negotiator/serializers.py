@@ -2,7 +2,13 @@ from typing import Any
 
 from rest_framework import serializers
 
-from evenbill.tools.fields import MAX_CENTS, CentsField, TextField, TextListField
+from evenbill.tools.fields import (
+    MAX_CENTS,
+    CentsField,
+    InputTextField,
+    InputTextListField,
+    TextField,
+)
 
 MAX_LINE_COUNT = 200
 CARE_SETTINGS = ["emergency", "hospital", "office", "ground_ambulance", "air_ambulance"]
@@ -25,14 +31,14 @@ STEP_IDS = [
 
 
 class LineSerializer(serializers.Serializer[Any]):
-    service = TextField(300, allow_blank=True)
+    service = InputTextField(allow_blank=True)
     units = serializers.FloatField(min_value=0, max_value=1_000_000)
     billedCents = CentsField(min_value=-MAX_CENTS)
 
 
 class StepSerializer(serializers.Serializer[Any]):
     id = serializers.ChoiceField(STEP_IDS)
-    say = TextField(2_000)
+    say = InputTextField()
 
 
 class InputSerializer(serializers.Serializer[Any]):
@@ -42,7 +48,7 @@ class InputSerializer(serializers.Serializer[Any]):
     eobOwedCents = CentsField(required=False)
     targetCents = CentsField()
     lines = serializers.ListField(child=LineSerializer(), max_length=MAX_LINE_COUNT)
-    issues = TextListField(max_items=20, max_item_length=1_000)
+    issues = InputTextListField(max_items=20)
     steps = serializers.ListField(child=StepSerializer(), min_length=1, max_length=15)
 
 

@@ -2,7 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
-from evenbill.tools.fields import CentsField, TextField, TextListField
+from evenbill.tools.fields import CentsField, InputTextField, TextField, TextListField
 
 ALTERNATIVE_KINDS = ["same_drug", "different_drug", "copay_card", "assistance_program"]
 PHARMACY_KINDS = [
@@ -16,8 +16,8 @@ PHARMACY_KINDS = [
 
 
 class InputSerializer(serializers.Serializer[Any]):
-    drug = TextField(100, min_length=2)
-    dose = TextField(60)
+    drug = InputTextField(min_length=2)
+    dose = InputTextField()
     quantity = serializers.FloatField(min_value=0.01, max_value=10_000)
     pricePaidCents = CentsField()
     refillInterval = serializers.ChoiceField(["30", "60", "90", "once"])

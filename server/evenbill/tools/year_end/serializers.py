@@ -2,7 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
-from evenbill.tools.fields import CentsField, TextField, TextListField
+from evenbill.tools.fields import CentsField, InputTextField, TextField, TextListField
 
 
 class FsaSerializer(serializers.Serializer[Any]):
@@ -28,7 +28,7 @@ class InputSerializer(serializers.Serializer[Any]):
     oopRemainingCents = CentsField()
     fsa = FsaSerializer(allow_null=True)
     hsa = HsaSerializer(allow_null=True)
-    plannedCare = TextField(500, allow_blank=True)
+    plannedCare = InputTextField(allow_blank=True)
 
 
 class IdeaSerializer(serializers.Serializer[Any]):
