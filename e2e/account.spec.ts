@@ -1,9 +1,11 @@
+import { createTherapyDenialText } from '../dev/samples/denial-texts';
 import { App, expect, test } from './support/app';
+import { addPlan, finishOnboarding, returnToTabs, scanPage } from './support/steps';
 
 const PASSPHRASE = 'maple river copper lantern';
 
 async function fillCoverageForm(app: App, procedure: string): Promise<void> {
-  await app.navigate('/tools/coverage');
+  await app.press('Coverage');
   await app.fill('What care do you need?', procedure);
 }
 
@@ -11,10 +13,11 @@ async function runCoverage(app: App, procedure: string): Promise<void> {
   await fillCoverageForm(app, procedure);
   await app.runTool();
   await expect(app.getText('Sample answer from the mock server')).toBeVisible();
+  await returnToTabs(app);
 }
 
 async function exportBackup(app: App): Promise<number[]> {
-  await app.navigate('/backup');
+  await app.press(/^Make a backup/);
   await app.fill('Passphrase', PASSPHRASE);
   await app.fill('Passphrase again', PASSPHRASE);
   await app.press('Encrypt and share');
@@ -22,11 +25,17 @@ async function exportBackup(app: App): Promise<number[]> {
   return app.page.evaluate(() => Array.from(window.evenbill.fakes.backupFiles.sharedBytes!));
 }
 
-test('a user runs out of free runs, subscribes, goes offline and moves to a new phone', async ({
+test('journey 7: a user runs out of free runs, subscribes, goes offline and moves to a new phone', async ({
   app,
   browser,
 }) => {
-  await app.open('/', { samples: ['plan', 'appeal'] });
+  await finishOnboarding(app);
+  await addPlan(app);
+  await app.press(/^No bills yet/);
+  await scanPage(app, createTherapyDenialText('2027-01-10'));
+  await app.press('Continue without AI, free');
+  await expect(app.getText('Reminder set for March 27')).toBeVisible();
+  await returnToTabs(app);
 
   await test.step('three free runs lead to the Paywall', async () => {
     for (const procedure of ['Knee MRI', 'Colonoscopy', 'Chest X-ray']) {
@@ -46,7 +55,8 @@ test('a user runs out of free runs, subscribes, goes offline and moves to a new 
 
   const backupBytes = await test.step('Premium and backup work offline', async () => {
     await app.setOnline(false);
-    await app.navigate('/settings');
+    await returnToTabs(app);
+    await app.press('Settings');
     await expect(app.getText('4 of 100')).toBeVisible();
     return exportBackup(app);
   });

@@ -1,10 +1,11 @@
-import { and, count, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, sql } from 'drizzle-orm';
 
 import type { ToolId } from '@/domain/tool';
 
 import type { Database } from './database';
 import type { ToolResult } from './results';
 import { toolResults } from './schema/results';
+import { containsWord, splitSearchWords } from './search';
 
 export type ResultListing = Pick<
   ToolResult,
@@ -18,15 +19,6 @@ export type ResultFilter = {
   /** Every word must occur in the title or the explanation. */
   search?: string;
 };
-
-/** Apostrophes separate words, because phone keyboards type either the straight or the curly one. */
-const SEARCH_WORD = /[^\s'’]+/g;
-
-function containsWord(word: string): SQL {
-  const pattern = `%${word.replace(/[\\%_]/g, '\\$&')}%`;
-  const { title, outputText } = toolResults;
-  return sql`(${title} LIKE ${pattern} ESCAPE '\\' OR ${outputText} LIKE ${pattern} ESCAPE '\\')`;
-}
 
 /** Returns the matching results without their content, newest first. A `limit` of -1 is no limit. */
 export function listResults(
@@ -49,7 +41,9 @@ export function listResults(
         isSaved === undefined ? undefined : eq(toolResults.isSaved, isSaved),
         tool && eq(toolResults.tool, tool),
         billId === undefined ? undefined : eq(toolResults.billId, billId),
-        ...(search.match(SEARCH_WORD) ?? []).map(containsWord),
+        ...splitSearchWords(search).map((word) =>
+          containsWord([toolResults.title, toolResults.outputText], word),
+        ),
       ),
     )
     .orderBy(desc(toolResults.createdAt), desc(sql`rowid`))

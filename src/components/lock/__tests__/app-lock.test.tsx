@@ -40,7 +40,7 @@ async function leaveAndReturn(awayMinutes = 0): Promise<void> {
 }
 
 async function setLockSwitch(isEnabled: boolean): Promise<void> {
-  await fireEvent(screen.getByRole('switch', { name: 'App lock' }), 'valueChange', isEnabled);
+  await fireEvent(screen.getByLabelText('App lock'), 'valueChange', isEnabled);
   await advanceTime();
 }
 
