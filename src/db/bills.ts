@@ -20,6 +20,7 @@ import { listLineItems, replaceLineItems } from './line-items';
 import { listPlans } from './plans';
 import { bills } from './schema/bills';
 import { lineItems } from './schema/line-items';
+import { containsWord, splitSearchWords } from './search';
 
 export type BillFilter = {
   status?: BillStatus;
@@ -40,11 +41,9 @@ export type BillWithLines = Bill & { lines: LineItem[] };
 const NEWEST_FIRST = [sql`${bills.serviceDate} desc nulls first`, desc(bills.createdAt)];
 
 function matchWord(db: Database, word: string): SQL | undefined {
-  const contains = (text: SQL): SQL => sql`instr(lower(${text}), lower(${word})) > 0`;
-  const lineText = sql`${lineItems.description} || ' ' || coalesce(${lineItems.code}, '')`;
   const cents = parseAmount(word);
   return or(
-    contains(sql`${bills.provider} || ' ' || ${bills.notes}`),
+    containsWord([bills.provider, bills.notes], word),
     cents === null
       ? undefined
       : sql`${cents} in (${bills.owedCents}, ${bills.eobOwedCents}, ${bills.totalCents})`,
@@ -52,7 +51,12 @@ function matchWord(db: Database, word: string): SQL | undefined {
       db
         .select({ id: lineItems.id })
         .from(lineItems)
-        .where(and(eq(lineItems.billId, bills.id), contains(lineText))),
+        .where(
+          and(
+            eq(lineItems.billId, bills.id),
+            containsWord([lineItems.description, lineItems.code], word),
+          ),
+        ),
     ),
   );
 }
@@ -62,7 +66,7 @@ export function listBills(
   { status, search = '' }: BillFilter,
   page: { limit: number; offset: number },
 ): Bill[] {
-  const words = search.match(/\S+/g) ?? [];
+  const words = splitSearchWords(search);
   return db
     .select()
     .from(bills)

@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 
 import type {
   DocumentDraft,
@@ -9,6 +9,7 @@ import type {
 
 import type { Database, WriteContext } from './database';
 import { documents } from './schema/documents';
+import { containsWord, splitSearchWords } from './search';
 
 export type DocumentFilter = {
   kinds?: readonly DocumentKind[];
@@ -19,10 +20,6 @@ export type DocumentFilter = {
 };
 
 const { ocrText: _ocrText, ...LISTING_COLUMNS } = getTableColumns(documents);
-
-function containsWord(word: string): SQL {
-  return sql`instr(lower(${documents.title} || ' ' || ${documents.ocrText}), lower(${word})) > 0`;
-}
 
 /** Returns the matching documents without their text, newest first. */
 export function listDocuments(db: Database, filter: DocumentFilter = {}): DocumentListing[] {
@@ -35,7 +32,9 @@ export function listDocuments(db: Database, filter: DocumentFilter = {}): Docume
         kinds && inArray(documents.kind, kinds),
         billId === undefined ? undefined : eq(documents.billId, billId),
         planId === undefined ? undefined : eq(documents.planId, planId),
-        ...(search.match(/\S+/g) ?? []).map(containsWord),
+        ...splitSearchWords(search).map((word) =>
+          containsWord([documents.title, documents.ocrText], word),
+        ),
       ),
     )
     .orderBy(desc(documents.createdAt), desc(sql`rowid`))

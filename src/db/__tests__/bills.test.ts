@@ -59,6 +59,11 @@ describe('listing', () => {
     },
   );
 
+  it('finds a straight apostrophe by the curly one that an iPhone types', () => {
+    addBill({ provider: "St. Mary's Hospital" });
+    expect(listProviders({ search: 'Mary’s' })).toEqual(["St. Mary's Hospital"]);
+  });
+
   it('treats SQL wildcards in a search as text', () => {
     addBill({ provider: 'Riverside' });
     expect(listProviders({ search: '%' })).toEqual([]);

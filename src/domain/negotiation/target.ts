@@ -1,6 +1,6 @@
 import { checkBill, getLineName, type BillFinding, type FindingKind } from '../bills';
 import { calculatePercentage, sumCents } from '../money';
-import { getCeiling, getTotalCharges } from './ceiling';
+import { getCeiling, getTotalCharges, type Ceiling } from './ceiling';
 import { isLimitedToNetworkShare } from './protections';
 import type {
   IssueKind,
@@ -30,6 +30,11 @@ function addIssue(
     targetCents: target.targetCents - savingsCents,
     issues: [...target.issues, { ...issue, savingsCents }],
   };
+}
+
+function applyCeiling(target: NegotiationTarget, { cents, ...text }: Ceiling): NegotiationTarget {
+  if (target.targetCents <= cents) return target;
+  return addIssue(target, { ...text, savingsCents: Infinity, origin: 'calculated' }, cents);
 }
 
 function createIssue(
@@ -84,11 +89,10 @@ function calculateLocalTarget(
     target = addIssue(target, issue, eobOwedCents ?? 0);
   }
 
+  // The EOB's share includes the line issues below, so they lower the target further. Any other
+  // ceiling already excludes them, and applying it first would count them twice.
   const ceiling = getCeiling(negotiationCase);
-  if (ceiling && target.targetCents > ceiling.cents) {
-    const { cents, ...text } = ceiling;
-    target = addIssue(target, { ...text, savingsCents: Infinity, origin: 'calculated' }, cents);
-  }
+  if (ceiling?.kind === 'above_eob') target = applyCeiling(target, ceiling);
 
   for (const finding of findings) {
     const isOnCopy = finding.lineIndexes.some((index) => copyIndexes.includes(index));
@@ -108,7 +112,7 @@ function calculateLocalTarget(
       );
     }
   }
-  return target;
+  return ceiling ? applyCeiling(target, ceiling) : target;
 }
 
 /** Adds an issue from the model, leaving a target in whole dollars: an estimate has no cents. */

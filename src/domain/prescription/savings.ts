@@ -15,8 +15,10 @@ const FILLS_PER_YEAR: Record<RefillInterval, number | null> = { 30: 12, 60: 6, 9
 
 /** Returns the most that a year of fills paid through the plan can cost. */
 function getYearlyCap(coverage: DrugCoverage | null, isCashPrice: boolean): number {
-  const isCapped = coverage !== null && !isCashPrice && isPrivateCoverage(coverage.coverageSource);
-  return isCapped ? coverage.oopMaxCents : Infinity;
+  if (coverage === null || isCashPrice) return Infinity;
+  // The maximum of a Medicare Advantage plan applies to medical care, not to pharmacy drugs.
+  const { coverageSource, oopMaxCents } = coverage;
+  return isPrivateCoverage(coverageSource) || coverageSource === 'part_d' ? oopMaxCents : Infinity;
 }
 
 function toMonthly(yearlyCents: number): number {

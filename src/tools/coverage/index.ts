@@ -1,5 +1,6 @@
 import { formatProcedureTitle } from '@/domain/catalog';
 import { EMPTY_CALL_ANSWERS } from '@/domain/coverage';
+import { removeUnlistedCitations } from '@/domain/model-text';
 
 import { defineTool } from '../run/define-tool';
 import { buildCoverageDocument } from './document';
@@ -18,6 +19,7 @@ export const coverageTool = defineTool<'coverage', CoverageInput, CoverageState>
     updatedPlan: null,
   }),
   buildRequest: buildCoverageRequest,
+  filterText: (text) => removeUnlistedCitations(text),
   Form: CoverageForm,
   Result: CoverageResult,
   buildDocument: buildCoverageDocument,

@@ -5,7 +5,7 @@ import type { EnrollmentRun } from './types';
 
 /** The fixed checks, then the model's questions. */
 export function getChecklist(run: EnrollmentRun, comparison: Comparison): Checklist {
-  const questions = run.output?.questions.map(run.filterText) ?? [];
+  const questions = run.output?.questions.map(run.filterText).filter(Boolean) ?? [];
   return {
     title: 'What the numbers can’t see',
     items: [...listEnrollmentChecks(comparison), ...questions],

@@ -1,5 +1,6 @@
 import { getYear } from '@/domain/calendar-date';
 import type { ComparisonInput } from '@/domain/enrollment';
+import { removeUnlistedCitations } from '@/domain/model-text';
 
 import { defineTool } from '../run/define-tool';
 import { buildEnrollmentDocument } from './document';
@@ -19,7 +20,7 @@ export const enrollmentTool = defineTool<'enrollment', ComparisonInput, Enrollme
     chosenPlanId: null,
   }),
   buildRequest: buildEnrollmentRequest,
-  filterText: restorePlanNames,
+  filterText: (text, input) => restorePlanNames(removeUnlistedCitations(text), input),
   Form: EnrollmentForm,
   Result: EnrollmentResult,
   buildDocument: buildEnrollmentDocument,

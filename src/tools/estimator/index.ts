@@ -1,4 +1,5 @@
 import { formatProcedureTitle } from '@/domain/catalog';
+import { removeUnlistedCitations } from '@/domain/model-text';
 
 import { defineTool } from '../run/define-tool';
 import { markText } from '../run/outgoing';
@@ -20,6 +21,7 @@ export const estimatorTool = defineTool<'estimator', EstimatorInput, EstimatorSt
       coverageSource: plan?.coverageSource,
     },
   }),
+  filterText: (text) => removeUnlistedCitations(text),
   Form: EstimatorForm,
   Result: EstimatorResult,
   buildDocument: buildEstimatorDocument,

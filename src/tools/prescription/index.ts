@@ -1,3 +1,4 @@
+import { removeUnlistedCitations } from '@/domain/model-text';
 import { removeTreatmentAdvice } from '@/domain/prescription';
 
 import { defineTool } from '../run/define-tool';
@@ -15,7 +16,7 @@ export const prescriptionTool = defineTool<'prescription', PrescriptionInput, Pr
     inputs: { drug: markText('Drug', drug), dose: markText('Dose', dose), ...fill },
     plan,
   }),
-  filterText: removeTreatmentAdvice,
+  filterText: (text) => removeTreatmentAdvice(removeUnlistedCitations(text)),
   Form: PrescriptionForm,
   Result: PrescriptionResult,
   buildDocument: buildPrescriptionDocument,

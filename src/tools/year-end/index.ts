@@ -1,3 +1,5 @@
+import { removeUnlistedCitations } from '@/domain/model-text';
+
 import { defineTool } from '../run/define-tool';
 import { YearEndForm } from './form';
 import { buildYearEndRequest } from './request';
@@ -17,6 +19,7 @@ export const yearEndTool = defineTool<'year_end', YearEndRunInput, YearEndState>
     fsaBalanceCents: null,
   }),
   buildRequest: buildYearEndRequest,
+  filterText: (text) => removeUnlistedCitations(text),
   Form: YearEndForm,
   Result: YearEndResult,
 });

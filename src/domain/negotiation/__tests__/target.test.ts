@@ -57,6 +57,12 @@ describe('the target of an insured bill', () => {
     expect(prepareNegotiation(createCase(BALANCE_BILL), null).targetCents).toBe(80_00);
   });
 
+  it('counts a balance bill once when the plan sets the ceiling', () => {
+    const plan = { ...PLAN, deductibleCents: 0 };
+    const bill = createCase({ ...BALANCE_BILL, eobOwedCents: null, plan });
+    expect(prepareNegotiation(bill, null).targetCents).toBe(80_00);
+  });
+
   it('keeps a balance bill from an out-of-network office', () => {
     const bill = createCase({ ...BALANCE_BILL, careSetting: 'office', insuranceStatus: 'out' });
     expect(prepareNegotiation(bill, null).targetCents).toBe(680_00);

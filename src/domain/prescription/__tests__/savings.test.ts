@@ -33,6 +33,15 @@ describe('calculateCurrentCost', () => {
     expect(cost.recurring).toMatchObject({ yearlyCents: 4_000_00, isCappedByMaximum: true });
   });
 
+  it.each([
+    ['part_d', 4_000_00],
+    ['medicare_advantage', 10_800_00],
+  ] as const)('prices a year of $900 fills under %s at %i cents', (coverageSource, expected) => {
+    const prescription = { ...MONTHLY, pricePaidCents: 900_00 };
+    const cost = calculateCurrentCost(prescription, { ...COVERAGE, coverageSource });
+    expect(cost.recurring?.yearlyCents).toBe(expected);
+  });
+
   it('does not cap cash fills', () => {
     const prescription = { ...MONTHLY, pricePaidCents: 900_00, paymentMethod: 'cash' } as const;
     expect(calculateCurrentCost(prescription, COVERAGE).recurring?.yearlyCents).toBe(10_800_00);

@@ -90,6 +90,14 @@ test('without a plan, hands the procedure to the coverage checker', async () => 
   expect(screen.getByLabelText('What care do you need?')).toHaveDisplayValue('Knee MRI');
 });
 
+test('omits a sentence in which the model cites a law', async () => {
+  const { api } = await openForm();
+  api.answer = { text: 'Prices vary widely. Under 42 USC 9999 they are capped.' };
+  await pressButton('Run');
+  expect(screen.getByText('Prices vary widely.')).toBeOnTheScreen();
+  expect(screen.queryByText(/9999/)).toBeNull();
+});
+
 test('escapes markup from the model in the PDF', async () => {
   const { api, sharing } = await openForm();
   const markup = '<img src=x>';
