@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 
 import { RecoveryScreen } from '@/components/app/recovery-screen';
@@ -12,6 +13,9 @@ import { useEntitlementSync } from '@/hooks/entitlement';
 import { useReminderSync, useReminderTaps } from '@/hooks/reminders';
 import { typography, useColors } from '@/libs/theme';
 import { RunProvider } from '@/tools/run/run-context';
+
+/** Keeps a toast below the header, where it would block Back and Save. */
+const TOAST_OFFSET = 60;
 
 export const unstable_settings = { anchor: '(tabs)' };
 
@@ -34,6 +38,7 @@ function BackgroundSync(): null {
 
 export default function RootLayout(): ReactElement {
   const backgroundColor = useColors().toast;
+  const insets = useSafeAreaInsets();
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
@@ -46,6 +51,7 @@ export default function RootLayout(): ReactElement {
         <BackgroundSync />
         <Toaster
           position="top-center"
+          offset={insets.top + TOAST_OFFSET}
           toastOptions={{ style: { backgroundColor }, titleStyle: typography.bodyStrong }}
         />
       </KeyboardProvider>

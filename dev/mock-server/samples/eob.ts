@@ -35,7 +35,7 @@ export function buildSample({ inputs }: SampleRequest<Inputs>): Sample {
     lines: findMissedLines(inputs),
     remarks,
     nextSteps: [
-      'Wait for the provider’s bill. An EOB is not a bill.',
+      'Compare this EOB with the provider’s bill.',
       'Check that you received each service on that date.',
       'Pay no more than the amount on this EOB.',
     ],

@@ -86,6 +86,19 @@ export function StageNotice({ appeal }: AppealProps): ReactElement | null {
   return null;
 }
 
+/** Without the kind of coverage, the letter cites no law and later deadlines are only targets. */
+export function CoverageNotice({ appeal }: AppealProps): ReactElement | null {
+  if (!appeal.isReviewed || !isUnsent(appeal) || appeal.coverageSource !== 'other') return null;
+  return (
+    <Notice
+      tone="blue"
+      title="Where does your insurance come from?"
+      message="A job, the Marketplace, Medicare or Medicaid. It sets your deadlines and the law that your letter can cite."
+      action={{ label: 'Choose your coverage', onPress: () => openAppealForm(appeal.id) }}
+    />
+  );
+}
+
 export function ReminderNotice({ appeal }: AppealProps): ReactElement | null {
   const { clock, sharing } = useServices();
   const { permission, requestPermission } = useReminderPermission();

@@ -19,7 +19,7 @@ import {
 import { useToday } from '@/hooks/clock';
 
 import { AppealMenu } from './appeal-menu';
-import { ReminderNotice, StageNotice } from './appeal-notices';
+import { CoverageNotice, ReminderNotice, StageNotice } from './appeal-notices';
 import type { AppealProps } from './appeal-route';
 import { EnclosuresTab } from './enclosures-tab';
 import { useLetterActions } from './letter-actions';
@@ -79,11 +79,12 @@ export function AppealView({ appeal, run }: Props): ReactElement {
   return (
     <Screen
       title={appeal.level === 'first' ? getAppealTitle(appeal) : getLevelRule(appeal).label}
-      headerRight={<AppealMenu appeal={appeal} result={run?.result} onDelete={run?.stop} />}
+      menu={<AppealMenu appeal={appeal} result={run?.result} onDelete={run?.stop} />}
       footer={<AppealFooter appeal={appeal} />}
     >
       <StatusCard appeal={appeal} />
       <StageNotice appeal={appeal} />
+      <CoverageNotice appeal={appeal} />
       <ReminderNotice appeal={appeal} />
       {isUnsent(appeal) && (
         <TriageList

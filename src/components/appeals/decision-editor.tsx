@@ -112,7 +112,7 @@ export function DecisionEditor({ appeal }: AppealProps): ReactElement {
           label="What’s next"
           hint={
             nextLevels.length > 1
-              ? 'If the decision letter offers a second appeal with the plan, you usually have to use it first.'
+              ? 'An external review is decided by someone outside your plan. If the decision letter offers a second appeal with the plan, you usually have to use that first.'
               : undefined
           }
           options={[

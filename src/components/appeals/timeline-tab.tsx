@@ -73,7 +73,7 @@ function ContactSection({ appeal }: AppealProps): ReactElement {
               key={contact.name}
               icon={'phone' in contact ? 'call' : 'globe'}
               title={contact.name}
-              subtitle={`${contact.description}\n${'phone' in contact ? contact.phone : contact.url}`}
+              subtitle={`${contact.description}\n${'phone' in contact ? contact.phone : new URL(contact.url).hostname}`}
               onPress={() => openUrl('phone' in contact ? `tel:${contact.phone}` : contact.url)}
             />
           ))}

@@ -57,7 +57,7 @@ export function BillFields({
       <DateField control={control} name="serviceDate" label="Date of service" isOptional />
       <DateField control={control} name="dueDate" label="Due date" isOptional />
       <PlanField control={control} name="planId" date={serviceDate ?? undefined} isOptional />
-      <Disclosure shouldOpen={errors.notes !== undefined}>
+      <Disclosure hint="Status, denial, notes" shouldOpen={errors.notes !== undefined}>
         <ListCard>
           <SelectField
             control={control}

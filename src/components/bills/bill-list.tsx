@@ -31,7 +31,7 @@ function OwedSummary({ totals }: { totals: BillTotals }): ReactElement {
   ];
   return (
     <SummaryCard
-      label="Still owed"
+      label="On open bills"
       figure={formatMoney(owedCents)}
       caption={caption.filter(Boolean).join(' · ')}
     />

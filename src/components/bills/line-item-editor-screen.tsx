@@ -99,7 +99,10 @@ function LineItemEditor({ billId, line }: { billId: string; line?: LineItem }): 
         label="Your share"
         hint="These three are on your EOB. Leave them blank until you have it."
       />
-      <Disclosure shouldOpen={Boolean(errors.units ?? errors.modifier ?? errors.otherPaidCents)}>
+      <Disclosure
+        hint="Quantity, credit, denial"
+        shouldOpen={Boolean(errors.units ?? errors.modifier ?? errors.otherPaidCents)}
+      >
         <FieldRow>
           <TextField control={control} name="units" label="Quantity" inputMode="numeric" />
           <TextField control={control} name="modifier" label="Modifier" {...CODE_INPUT_PROPS} />

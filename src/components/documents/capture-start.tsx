@@ -8,6 +8,7 @@ import { Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { SummaryCard } from '@/components/ui/summary-card';
+import { Term } from '@/components/ui/term';
 import { Caption, Text } from '@/components/ui/text';
 import type { DocumentKind } from '@/domain/document';
 import { useColors } from '@/libs/theme';
@@ -61,6 +62,13 @@ export function CaptureStart({ sources, kind }: Props): ReactElement {
           />
         ))}
       </ListCard>
+      {kind === undefined && (
+        <Row justify="center">
+          <Term id="eob">
+            <Caption>What is an EOB?</Caption>
+          </Term>
+        </Row>
+      )}
       <Row gap="sm" justify="center">
         <Icon name="lock-closed" color="secondaryText" size="smallIcon" />
         <Caption>Pages are read on this phone and never uploaded.</Caption>

@@ -7,8 +7,9 @@ import { formatCount } from '@/domain/plural';
 import { useTrackDenial } from '@/hooks/appeals';
 import { useDiscardGuard } from '@/hooks/discard-guard';
 import { useCreateDocument } from '@/hooks/documents';
+import { playSuccessHaptic } from '@/libs/haptics';
 import { closeScreen } from '@/libs/navigation';
-import { showFailure, showSuccess } from '@/libs/toast';
+import { showFailure } from '@/libs/toast';
 import { useServices } from '@/services/context';
 
 import { getPrefilledFormHref, type CaptureParams } from './navigation';
@@ -24,7 +25,7 @@ export function useSaveCapture(
   const leaveScreen = useDiscardGuard(pages.some(({ imageUri, text }) => imageUri || text));
 
   function continueWithDocument(document: SavedDocument): void {
-    showSuccess('Document saved');
+    playSuccessHaptic();
     const openForm = (): void => router.replace(getPrefilledFormHref(document));
     const leave = (): void => leaveScreen(after === 'back' ? closeScreen : openForm);
     // The appeal form finds the tracked appeal only after it has been written.

@@ -90,6 +90,7 @@ export function PlanEditorScreen(): ReactElement {
       <EssentialFields control={control} />
       <CoverageKindFields control={control} />
       <Disclosure
+        hint="Family, copays, premium, FSA"
         shouldOpen={
           summaryText !== undefined ||
           Object.keys(errors).some((name) => !VISIBLE_FIELDS.includes(name))

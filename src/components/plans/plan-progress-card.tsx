@@ -7,7 +7,7 @@ import { SummaryCard } from '@/components/ui/summary-card';
 import { Text } from '@/components/ui/text';
 import { getRemainingLimits } from '@/domain/cost-share';
 import { formatMoneyShort } from '@/domain/money';
-import { getCostShareTerms, NO_MAXIMUM_CENTS, type Plan } from '@/domain/plan';
+import { getCostShareTerms, NO_MAXIMUM_CENTS, type Plan, type PlanLimits } from '@/domain/plan';
 import { getPlanStatus } from '@/domain/plan-year';
 import { useToday } from '@/hooks/clock';
 
@@ -26,13 +26,23 @@ function LimitProgress({ label, suffix, metCents, limitCents }: LimitProgressPro
   );
 }
 
+/** Returns the deductible that is met first, so that its bar agrees with the amount left. */
+function selectDeductibleLimits(plan: Plan): PlanLimits {
+  const { family } = plan;
+  if (!family) return plan;
+  const { deductibleCents } = getRemainingLimits(getCostShareTerms(plan));
+  const isFamilyNearer = deductibleCents < plan.deductibleCents - plan.deductibleMetCents;
+  return !family.isEmbedded || isFamilyNearer ? family : plan;
+}
+
 function describeStanding(plan: Plan, isEnded: boolean): { figure: string; suffix: string } {
   const { deductibleCents, oopCents } = getRemainingLimits(getCostShareTerms(plan));
   if (isEnded) return { figure: 'Plan year over', suffix: '' };
   if (oopCents === 0)
     return { figure: 'Maximum met', suffix: 'Your plan now pays for covered care' };
   if (deductibleCents > 0) {
-    return { figure: formatMoneyShort(deductibleCents), suffix: 'left on your deductible' };
+    const owner = selectDeductibleLimits(plan) === plan ? 'your' : 'the family';
+    return { figure: formatMoneyShort(deductibleCents), suffix: `left on ${owner} deductible` };
   }
   return { figure: `${plan.coinsurancePct}%`, suffix: 'is your share, with no deductible left' };
 }
@@ -40,6 +50,7 @@ function describeStanding(plan: Plan, isEnded: boolean): { figure: string; suffi
 export function PlanProgressCard({ plan }: { plan: Plan }): ReactElement {
   const status = getPlanStatus(plan, useToday());
   const limits = plan.family && !plan.family.isEmbedded ? plan.family : plan;
+  const deductibleLimits = selectDeductibleLimits(plan);
   return (
     <SummaryCard
       label={getPlanLabel(plan)}
@@ -50,8 +61,8 @@ export function PlanProgressCard({ plan }: { plan: Plan }): ReactElement {
         <LimitProgress
           label="Deductible"
           suffix="met"
-          metCents={limits.deductibleMetCents}
-          limitCents={limits.deductibleCents}
+          metCents={deductibleLimits.deductibleMetCents}
+          limitCents={deductibleLimits.deductibleCents}
         />
         {limits.oopMaxCents < NO_MAXIMUM_CENTS && (
           <LimitProgress

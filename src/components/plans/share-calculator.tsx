@@ -56,7 +56,7 @@ export function ShareCalculator({ plan }: { plan: Plan }): ReactElement {
         <TextInput
           {...MONEY_INPUT_PROPS}
           label="Price of the care"
-          placeholder="1,000"
+          placeholder="Type a price"
           returnKeyType="done"
           value={priceText}
           hasError={error !== undefined}

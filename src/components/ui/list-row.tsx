@@ -108,6 +108,6 @@ export function CheckRow({ title, subtitle, isChecked, onChange }: CheckRowProps
 const styles = StyleSheet.create({
   row: { minHeight: sizes.control, paddingVertical: spacing.md },
   content: { rowGap: spacing.xxs },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: '45%', minWidth: 0 },
   subtitle: { columnGap: spacing.sm, rowGap: spacing.xs },
 });

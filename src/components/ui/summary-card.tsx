@@ -20,7 +20,9 @@ type Props = {
 };
 
 function getFigureVariant(figure: string): TextVariant {
-  if (figure.length <= 13) return 'figure';
+  // An amount cannot wrap, so it must fit a small phone at the largest text size.
+  const canWrap = /[ –]/.test(figure);
+  if (figure.length <= (canWrap ? 13 : 10)) return 'figure';
   return figure.length <= 60 ? 'headline' : 'section';
 }
 

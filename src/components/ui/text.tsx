@@ -10,7 +10,11 @@ type Props = TextProps & {
 };
 
 /** Display sizes are already large, so they grow less with the system text size. */
-const MAX_SCALES: Partial<Record<TextVariant, number>> = { figure: 1.3, pageTitle: 1.3 };
+const MAX_SCALES: Partial<Record<TextVariant, number>> = {
+  figure: 1.3,
+  pageTitle: 1.3,
+  headline: 1.3,
+};
 
 export function Text({
   variant = 'body',

@@ -23,10 +23,14 @@ export function resolveProcedure(text: string, chosenCategory: BenefitCategory |
 }
 
 const MAX_TITLE_LENGTH = 40;
+const ACRONYM_PATTERN = /\b(?:mri|ct|er|ekg|ecg|acl|iud|ivf|cpap)\b/gi;
 
 /** Shortens the user's words to one capitalized line, ending on a whole word. */
 export function formatProcedureTitle({ procedure }: Procedure): string {
-  const text = procedure.charAt(0).toUpperCase() + procedure.slice(1).replace(/\s+/g, ' ');
+  const words = procedure
+    .replace(/\s+/g, ' ')
+    .replace(ACRONYM_PATTERN, (word) => word.toUpperCase());
+  const text = words.charAt(0).toUpperCase() + words.slice(1);
   if (text.length <= MAX_TITLE_LENGTH) return text;
   return `${text.slice(0, MAX_TITLE_LENGTH).replace(/ \S*$/, '')}…`;
 }

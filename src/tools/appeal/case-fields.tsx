@@ -15,6 +15,7 @@ import {
   REASON_GUIDES,
 } from '@/domain/appeals';
 import { FUNDING_LABELS } from '@/domain/plan';
+import { formatCount } from '@/domain/plural';
 
 import type { AppealFormControl } from './form-schema';
 
@@ -22,9 +23,8 @@ type Props = { control: AppealFormControl };
 
 const CODE_INPUT_PROPS = { autoCapitalize: 'characters', autoCorrect: false } as const;
 
-/** What was denied, and the questions specific to the reason. */
 export function CaseFields({ control }: Props): ReactElement {
-  const [reason, customDeadline] = useWatch({ control, name: ['reason', 'customDeadline'] });
+  const customDeadline = useWatch({ control, name: 'customDeadline' });
   return (
     <>
       <TextField
@@ -58,16 +58,36 @@ export function CaseFields({ control }: Props): ReactElement {
           />
         )}
       </FieldRow>
-      {REASON_GUIDES[reason].questions.map(({ id, label, example }) => (
-        <TextField
-          key={id}
-          control={control}
-          name={`answers.${id}`}
-          label={label}
-          placeholder={example}
-          multiline
-        />
-      ))}
+    </>
+  );
+}
+
+/** The questions specific to the reason. Only the first is shown until the user asks for more. */
+export function QuestionFields({ control }: Props): ReactElement {
+  const [reason, answers] = useWatch({ control, name: ['reason', 'answers'] });
+  const { questions } = REASON_GUIDES[reason];
+  const [firstField, ...laterFields] = questions.map(({ id, label, example }) => (
+    <TextField
+      key={id}
+      control={control}
+      name={`answers.${id}`}
+      label={label}
+      placeholder={example}
+      multiline
+    />
+  ));
+  return (
+    <>
+      {firstField}
+      {laterFields.length > 0 && (
+        <Disclosure
+          label={formatCount(laterFields.length, 'more question')}
+          hint="For a stronger letter"
+          shouldOpen={questions.slice(1).some(({ id }) => answers[id])}
+        >
+          {laterFields}
+        </Disclosure>
+      )}
     </>
   );
 }
@@ -81,6 +101,7 @@ export function MoreFields({ control }: Props): ReactElement {
   const coverage = { coverageSource, employerType };
   return (
     <Disclosure
+      hint="Provider, amount, appeal step"
       shouldOpen={Boolean(errors.amountCents ?? errors.provider ?? errors.adjustmentCode)}
     >
       <TextField control={control} name="provider" label="Provider" autoCapitalize="words" />

@@ -10,6 +10,7 @@ import { TextField } from '@/components/ui/text-field';
 import { CARE_STATUS_LABELS, PATIENT_RELATION_LABELS, REASON_LABELS } from '@/domain/appeals';
 import { COVERAGE_SOURCE_LABELS } from '@/domain/plan';
 import { usePlans } from '@/hooks/plans';
+import { useProfile } from '@/hooks/profile';
 
 import type { AppealFormControl, AppealFormValues } from './form-schema';
 
@@ -18,10 +19,13 @@ type Props = { control: AppealFormControl; setValue: UseFormSetValue<AppealFormV
 /** The facts that decide the deadline and the law. */
 export function DenialFields({ control, setValue }: Props): ReactElement {
   const plans = usePlans();
-  const [planId, coverageSource, patientRelation] = useWatch({
+  const [planId, coverageSource, patientRelation, patientName] = useWatch({
     control,
-    name: ['planId', 'coverageSource', 'patientRelation'],
+    name: ['planId', 'coverageSource', 'patientRelation', 'patientName'],
   });
+  // Without a profile name, nothing shows whether the notice's patient is the user.
+  const hasProfileName = useProfile().name !== '';
+  const isPatientUncertain = !hasProfileName && patientRelation === 'self' && patientName !== '';
   const row = { control, variant: 'row' } as const;
 
   function selectPlan(id: string): void {
@@ -54,7 +58,9 @@ export function DenialFields({ control, setValue }: Props): ReactElement {
           name="coverageSource"
           label="Coverage"
           warning={
-            coverageSource === 'other' ? 'This sets your deadline and your rights' : undefined
+            coverageSource === 'other'
+              ? 'Choose it if you know: it sets your deadline and your rights'
+              : undefined
           }
           options={toOptions(COVERAGE_SOURCE_LABELS)}
         />
@@ -68,6 +74,7 @@ export function DenialFields({ control, setValue }: Props): ReactElement {
           {...row}
           name="patientRelation"
           label="Patient"
+          warning={isPatientUncertain ? `The letter names ${patientName}. Is that you?` : undefined}
           options={toOptions(PATIENT_RELATION_LABELS)}
         />
       </ListCard>

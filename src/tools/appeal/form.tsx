@@ -15,7 +15,7 @@ import { useReminderPermission } from '@/hooks/reminders';
 import { showFailure } from '@/libs/toast';
 
 import { RunForm } from '../run/run-form';
-import { CaseFields, MoreFields } from './case-fields';
+import { CaseFields, MoreFields, QuestionFields } from './case-fields';
 import { DeadlinePreview } from './deadline-preview';
 import { DenialFields } from './denial-fields';
 import {
@@ -94,6 +94,7 @@ export function AppealForm({ params }: { params: ToolParams }): ReactElement {
       <DenialFields control={form.control} setValue={form.setValue} />
       <DeadlinePreview control={form.control} hasNotice={document !== null} />
       <CaseFields control={form.control} />
+      <QuestionFields control={form.control} />
       <MoreFields control={form.control} />
     </RunForm>
   );

@@ -104,6 +104,7 @@ export function CoverageForm({
         />
       )}
       <Disclosure
+        hint="A quoted price, date and place"
         shouldOpen={Boolean(errors.quoteCents ?? errors.deductibleMetCents ?? errors.oopMetCents)}
       >
         <MoneyField

@@ -85,7 +85,10 @@ export function MentalHealthForm({
           ))}
         </Row>
       )}
-      <Disclosure shouldOpen={formState.errors.visitCents !== undefined}>
+      <Disclosure
+        hint="Your therapist’s price"
+        shouldOpen={formState.errors.visitCents !== undefined}
+      >
         <MoneyField
           control={control}
           name="visitCents"

@@ -35,7 +35,7 @@ export function AlternativeCard({ alternative, isBest }: Props): ReactElement {
         </Column>
       </Row>
       {description !== '' && <Text>{description}</Text>}
-      {isBest && <Badge tone="success" label="Best saving" />}
+      {isBest && <Badge tone="success" label="Start here" />}
       {savings === null && <Badge tone="warning" label={describeMissingSavings(alternative)} />}
       {savings && (
         <>

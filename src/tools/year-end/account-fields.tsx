@@ -37,7 +37,7 @@ export function FsaFields({ control }: { control: YearEndControl }): ReactElemen
             variant="chips"
             options={RULE_OPTIONS}
           />
-          <Disclosure shouldOpen={hasMoreErrors}>
+          <Disclosure hint="Your FSA’s own deadlines" shouldOpen={hasMoreErrors}>
             <DateField
               control={control}
               name="spendDeadline"

@@ -4,9 +4,11 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { PlanField } from '@/components/plans/plan-field';
 import { openPlanEditor } from '@/components/plans/plan-labels';
+import { ResultRow } from '@/components/saved/result-row';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
+import { Section } from '@/components/ui/section';
 import { TextField } from '@/components/ui/text-field';
 import type { WriteContext } from '@/db/database';
 import { updatePlan } from '@/db/plans';
@@ -17,6 +19,7 @@ import { getPlanPeriod, getPlanStatus } from '@/domain/plan-year';
 import { findYearEndPlan, getHsaTaxYear } from '@/domain/year-end';
 import { useToday } from '@/hooks/clock';
 import { usePlans } from '@/hooks/plans';
+import { useResultPages } from '@/hooks/result-listings';
 
 import { RunForm } from '../run/run-form';
 import type { ToolFormProps } from '../run/types';
@@ -56,6 +59,20 @@ function PlanProgress({ plan }: { plan: Plan }): ReactElement {
         onPress={() => openPlanEditor({ id: plan.id })}
       />
     </ListCard>
+  );
+}
+
+/** A checklist follows the date by itself, so reopening it saves a run. */
+function LatestChecklist(): ReactElement | null {
+  const today = useToday();
+  const [result] = useResultPages({ tool: 'year_end' }).rows;
+  if (!result) return null;
+  return (
+    <Section title="Your latest checklist">
+      <ListCard>
+        <ResultRow result={result} today={today} />
+      </ListCard>
+    </Section>
   );
 }
 
@@ -99,6 +116,7 @@ export function YearEndForm({
           message="See how much FSA money is at risk, your deadlines, and what care costs before your deductible resets."
         />
       )}
+      <LatestChecklist />
       <PlanField control={control} name="planId" isEndedAllowed />
       {plan && (
         <>

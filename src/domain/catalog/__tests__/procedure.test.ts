@@ -33,3 +33,7 @@ test('shortens a long description to a title that ends on a whole word', () => {
   );
   expect(formatProcedureTitle(procedure)).toBe('Removal of a small cyst from the back…');
 });
+
+test('capitalizes an acronym in the title', () => {
+  expect(formatProcedureTitle(resolveProcedure('knee mri', null))).toBe('Knee MRI');
+});

@@ -115,7 +115,7 @@ export function CandidateFields({ control, context }: Props): ReactElement {
           warning={questions.employerHsa}
         />
       </FieldRow>
-      <Disclosure shouldOpen={Boolean(errors.family ?? errors.copays)}>
+      <Disclosure hint="Family limits, copays" shouldOpen={Boolean(errors.family ?? errors.copays)}>
         <FamilyFields control={control} hasAmountsMet={false} />
         <FieldMessage warning={questions.familyDeductible} />
         <FieldMessage warning={questions.familyOopMax} />

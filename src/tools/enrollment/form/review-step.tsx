@@ -8,7 +8,7 @@ import { Notice } from '@/components/ui/notice';
 import type { WriteContext } from '@/db/database';
 import { deleteEnrollmentDraft, replaceUsage } from '@/db/enrollment';
 import { getYear } from '@/domain/calendar-date';
-import { sumHouseholdCare, type ComparisonInput } from '@/domain/enrollment';
+import { findMissingBirthCare, sumHouseholdCare, type ComparisonInput } from '@/domain/enrollment';
 import { formatMoneyRounded } from '@/domain/money';
 
 import { RunForm } from '../../run/run-form';
@@ -69,6 +69,13 @@ export function ReviewStep({ tool, draft, updateDraft }: Props): ReactElement {
           onPress={() => updateDraft({ stepId: 'care' })}
         />
       </ListCard>
+      {findMissingBirthCare(usage) === 'mother' && (
+        <Notice
+          title="The birth isn’t counted yet"
+          message="So far only the baby’s care is. A birth is often the year’s largest bill, and can change which plan wins."
+          action={{ label: 'Add the birth', onPress: () => updateDraft({ stepId: 'care' }) }}
+        />
+      )}
       {usage.members.length > 1 && sharedNames.length > 0 && (
         <Notice
           tone="blue"
