@@ -8,6 +8,7 @@ const PHONE_SIZE = { width: 390, height: 844 };
 const SMALL_PHONE_SIZE = { width: 320, height: 640 };
 const MAX_HEIGHT = 4000;
 const SETTLE_MS = 300;
+const LIGHT_BACKGROUND = 'rgb(242, 242, 247)';
 
 async function saveImage(page: Page, name: string): Promise<void> {
   await page.waitForTimeout(SETTLE_MS);
@@ -34,7 +35,9 @@ async function saveFullImage(page: Page, name: string, size = PHONE_SIZE): Promi
 /** A browser has no system text size, so this scales the text as `Text` does on a phone at 200%. */
 async function setLargeText(page: Page, isLarge: boolean): Promise<void> {
   await page.evaluate((shouldScale) => {
-    const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')];
+    const elements = [
+      ...document.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] *, input, textarea'),
+    ];
     const styles = elements.map((element) => {
       const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
       return { element, fontFamily, size: parseFloat(fontSize), height: parseFloat(lineHeight) };
@@ -43,7 +46,7 @@ async function setLargeText(page: Page, isLarge: boolean): Promise<void> {
       if (!fontFamily.includes('Inter') || element.closest('[role="tablist"], [role="img"]'))
         continue;
       const scale = shouldScale
-        ? size > 30 || element.closest('[data-testid="segment"]')
+        ? size >= 24 || element.closest('[data-testid="segment"]')
           ? 1.3
           : 2
         : 1 / Number(element.dataset.scale ?? 1);
@@ -56,6 +59,24 @@ async function setLargeText(page: Page, isLarge: boolean): Promise<void> {
       tile.style.flexBasis = `${parseFloat(tile.style.flexBasis) * (shouldScale ? 2 : 0.5)}px`;
     }
   }, isLarge);
+}
+
+/** Switches the scheme and waits until it is rendered. The switch is repeated if it was missed. */
+async function setColorScheme(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
+  const hasLightBackground = (): Promise<boolean> =>
+    page.evaluate(
+      (color) =>
+        [...document.querySelectorAll('div')].some(
+          (view) => view.checkVisibility() && getComputedStyle(view).backgroundColor === color,
+        ),
+      LIGHT_BACKGROUND,
+    );
+  await expect(async () => {
+    await page.emulateMedia({ colorScheme: colorScheme === 'dark' ? 'light' : 'dark' });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await page.emulateMedia({ colorScheme });
+    await expect.poll(hasLightBackground, { timeout: 3000 }).toBe(colorScheme === 'light');
+  }).toPass({ timeout: 30_000 });
 }
 
 async function checkAccessibility(page: Page, name: string): Promise<void> {
@@ -80,7 +101,7 @@ export async function captureScreen(
   { isMain = false } = {},
 ): Promise<void> {
   for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
+    await setColorScheme(page, colorScheme);
     await saveImage(page, `${name}-${colorScheme}`);
     if (!process.env.QUICK) await checkAccessibility(page, `${name}-${colorScheme}`);
   }
