@@ -1,4 +1,3 @@
-import { drizzle } from 'drizzle-orm/expo-sqlite';
 import { randomUUID } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { fetch } from 'expo/fetch';
@@ -10,6 +9,7 @@ import type { ScratchDatabase } from '../account';
 import type { Controls, Services } from '../types';
 import { createNativeAccountServices } from './account';
 import { createNativeCaptureServices } from './capture';
+import { createDatabase } from './database';
 import { nativeDialogs } from './dialogs';
 import { nativeNetwork } from './network';
 import { createNativeReminders } from './reminders';
@@ -20,12 +20,12 @@ type Options = { apiUrl: string; controls: Controls };
 
 async function openScratchDatabase(): Promise<ScratchDatabase> {
   const client = await openDatabaseAsync(':memory:', { useNewConnection: true });
-  return { database: drizzle(client), close: () => client.closeSync() };
+  return { database: createDatabase(client), close: () => client.closeSync() };
 }
 
 /** Rejects when the database cannot be opened or migrated. It never deletes the database. */
 export async function createNativeServices({ apiUrl, controls }: Options): Promise<Services> {
-  const database = drizzle(await openDatabaseAsync('evenbill.db'));
+  const database = createDatabase(await openDatabaseAsync('evenbill.db'));
   await prepareDatabase(database);
   return {
     ...createNativeAccountServices(),
