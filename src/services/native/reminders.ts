@@ -6,6 +6,7 @@ import { runSystemPrompt } from '../system-prompt';
 import type { ReminderPermission, Reminders } from '../types';
 
 const CHANNEL_ID = 'reminders';
+const MIN_LEAD_TIME_MS = 2000;
 
 /** Android shows its permission prompt only once a channel exists. iOS ignores the call. */
 async function createChannel(): Promise<void> {
@@ -24,9 +25,11 @@ async function scheduleReminders(reminders: readonly Reminder[]): Promise<void> 
   await createChannel();
   await Notifications.cancelAllScheduledNotificationsAsync();
   for (const { id, fireAt, title, body, path } of reminders) {
+    // iOS rejects a past date, which would leave the later reminders unscheduled.
+    if (fireAt.getTime() < Date.now() + MIN_LEAD_TIME_MS) continue;
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, data: { path } },
+      content: { title, body, sound: true, data: { path } },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
         date: fireAt,
