@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { SaveResultSheet } from '@/components/run/save-result-sheet';
-import { ActionMenu, type MenuAction } from '@/components/ui/action-menu';
+import { HeaderMenu, type MenuAction } from '@/components/ui/action-menu';
 import type { ToolResult } from '@/db/results';
 import { getAppealTitle, getLevelRule } from '@/domain/appeals';
 import { useDeleteAppeal } from '@/hooks/appeals';
@@ -61,7 +61,7 @@ export function AppealMenu({ appeal, result, onDelete }: Props): ReactElement {
 
   return (
     <>
-      <ActionMenu title={getAppealTitle(appeal)} actions={actions.filter((action) => !!action)} />
+      <HeaderMenu title={getAppealTitle(appeal)} actions={actions.filter((action) => !!action)} />
       {result && isNaming && <SaveResultSheet result={result} onClose={() => setIsNaming(false)} />}
     </>
   );

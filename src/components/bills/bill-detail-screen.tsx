@@ -7,7 +7,7 @@ import { BillDocuments } from '@/components/documents/bill-documents';
 import { openCapture } from '@/components/documents/navigation';
 import { openTool, TOOL_LISTINGS } from '@/components/run/tool-listings';
 import { BillResults } from '@/components/saved/bill-results';
-import { ActionMenu, type MenuAction } from '@/components/ui/action-menu';
+import { HeaderMenu, type MenuAction } from '@/components/ui/action-menu';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { MissingRecord } from '@/components/ui/missing-record';
@@ -68,7 +68,7 @@ function BillMenu({ bill }: { bill: Bill }): ReactElement {
     },
     { label: 'Delete bill', icon: 'trash', isDestructive: true, onPress: confirmDeletion },
   ];
-  return <ActionMenu title={getBillTitle(bill)} actions={actions} />;
+  return <HeaderMenu title={getBillTitle(bill)} actions={actions} />;
 }
 
 function BillDetail({ bill }: { bill: Bill }): ReactElement {
@@ -83,7 +83,7 @@ function BillDetail({ bill }: { bill: Bill }): ReactElement {
   }));
 
   return (
-    <Screen title={getBillTitle(bill)} headerRight={<BillMenu bill={bill} />}>
+    <Screen title={getBillTitle(bill)} menu={<BillMenu bill={bill} />}>
       <BillSummary bill={bill} />
       {bill.status !== 'resolved' && <BillFindings bill={bill} lines={lines} findings={findings} />}
       <TileRow tiles={tiles} isCentered />

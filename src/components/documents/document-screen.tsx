@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 
-import { ActionMenu, type MenuAction } from '@/components/ui/action-menu';
+import { HeaderMenu, type MenuAction } from '@/components/ui/action-menu';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { MissingRecord } from '@/components/ui/missing-record';
@@ -112,7 +112,7 @@ function DocumentView({ document }: { document: SavedDocument }): ReactElement {
   ];
 
   return (
-    <Screen title={title} headerRight={<ActionMenu title={title} actions={actions} />}>
+    <Screen title={title} menu={<HeaderMenu title={title} actions={actions} />}>
       <DocumentFacts document={document} />
       <DocumentNextSteps document={document} />
       {imagePaths.length > 0 && <DocumentPages imagePaths={imagePaths} />}

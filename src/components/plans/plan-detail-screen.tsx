@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { DocumentRow } from '@/components/documents/document-row';
 import { openTool } from '@/components/run/tool-listings';
-import { ActionMenu, type MenuAction } from '@/components/ui/action-menu';
+import { HeaderMenu, type MenuAction } from '@/components/ui/action-menu';
 import { ListCard } from '@/components/ui/card';
 import { MissingRecord } from '@/components/ui/missing-record';
 import { Screen } from '@/components/ui/screen';
@@ -51,7 +51,7 @@ function PlanDetail({ plan }: { plan: Plan }): ReactElement {
   ];
 
   return (
-    <Screen title={plan.name} headerRight={<ActionMenu title={plan.name} actions={actions} />}>
+    <Screen title={plan.name} menu={<HeaderMenu title={plan.name} actions={actions} />}>
       <PlanProgressCard plan={plan} />
       {plan.amountsMetDate !== null && (
         <Caption align="center">Amounts met as of {formatDate(plan.amountsMetDate)}</Caption>

@@ -1,4 +1,5 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useNavigation } from 'expo-router';
+import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { BottomSheet } from './bottom-sheet';
@@ -52,10 +53,7 @@ export function ActionSheet({
 }
 
 /** The "…" button with its sheet of actions. */
-export function ActionMenu({
-  label = 'More actions',
-  ...menu
-}: MenuProps & { label?: string }): ReactElement {
+export function ActionMenu({ label, ...menu }: MenuProps & { label: string }): ReactElement {
   const [isVisible, setIsVisible] = useState(false);
   return (
     <>
@@ -63,4 +61,28 @@ export function ActionMenu({
       <ActionSheet {...menu} isVisible={isVisible} onClose={() => setIsVisible(false)} />
     </>
   );
+}
+
+/**
+ * Puts the "…" button in the native header. The sheet stays in the screen: Android re-attaches
+ * the header's views on each update, which closes a modal among them without `onRequestClose`.
+ */
+export function HeaderMenu(menu: MenuProps): ReactElement {
+  const navigation = useNavigation();
+  const [isVisible, setIsVisible] = useState(false);
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () => (
+        <IconButton
+          label="More actions"
+          icon="ellipsis-horizontal"
+          onPress={() => setIsVisible(true)}
+        />
+      ),
+    });
+    return () => navigation.setOptions({ headerRight: undefined });
+  }, [navigation]);
+
+  return <ActionSheet {...menu} isVisible={isVisible} onClose={() => setIsVisible(false)} />;
 }

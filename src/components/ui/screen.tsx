@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -56,14 +56,21 @@ export function ScreenBody({ footer, isScrollable = true, children }: BodyProps)
   );
 }
 
-type ScreenProps = BodyProps & { title: string; headerRight?: ReactNode };
+type ScreenProps = BodyProps & {
+  title: string;
+  /** A `HeaderMenu`. */
+  menu?: ReactNode;
+};
 
 /** A pushed screen under the native header. */
-export function Screen({ title, headerRight, ...body }: ScreenProps): ReactElement {
+export function Screen({ title, menu, ...body }: ScreenProps): ReactElement {
+  // A new options object would re-render the navigator.
+  const options = useMemo(() => ({ title }), [title]);
   return (
     <>
-      <Stack.Screen options={{ title, headerRight: headerRight ? () => headerRight : undefined }} />
+      <Stack.Screen options={options} />
       <ScreenBody {...body} />
+      {menu}
     </>
   );
 }

@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { GuidanceLine } from '@/components/run/guidance-line';
 import { SaveResultSheet } from '@/components/run/save-result-sheet';
-import { ActionMenu, type MenuAction } from '@/components/ui/action-menu';
+import { HeaderMenu, type MenuAction } from '@/components/ui/action-menu';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
@@ -67,7 +67,7 @@ export function ResultScreen({ run, buildDocument, footer, children }: Props): R
   return (
     <Screen
       title={run.title}
-      headerRight={<ActionMenu title={run.title} actions={actions} />}
+      menu={<HeaderMenu title={run.title} actions={actions} />}
       footer={
         <>
           {footer}
