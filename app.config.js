@@ -37,7 +37,7 @@ module.exports = {
     ],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-font',
     'expo-sqlite',
     ['expo-build-properties', { android: { usesCleartextTraffic: false } }],

@@ -3,31 +3,62 @@ import {
   DefaultTheme,
   Stack,
   ThemeProvider,
+  useRootNavigationState,
   type NativeStackNavigationOptions,
 } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useColorScheme } from 'react-native';
+import { Platform, useColorScheme } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { ScreenLock, useLock } from '@/components/lock/app-lock';
+import { IconButton } from '@/components/ui/button';
 import { useSettings } from '@/hooks/settings';
+import { closeScreen } from '@/libs/navigation';
 import { radius, typography, useColors } from '@/libs/theme';
 
+type StackRoute = { key?: string; name: string };
+
 const SHEET_OPTIONS: NativeStackNavigationOptions = {
-  presentation: 'formSheet',
+  // Android's form sheet closes on a drag even with unsaved changes, so it gets a full screen.
+  presentation: Platform.OS === 'android' ? 'modal' : 'formSheet',
   headerShown: false,
   sheetAllowedDetents: [1],
   sheetGrabberVisible: true,
   sheetCornerRadius: radius.summary,
 };
 
-/** Every route in `app/(sheets)` is a form sheet; the others are pushed. */
+/** iOS cannot push onto a sheet. It presents the screen as a modal, which has no back button. */
+const ABOVE_SHEET_OPTIONS: NativeStackNavigationOptions = {
+  presentation: 'modal',
+  headerLeft:
+    Platform.OS === 'ios'
+      ? () => <IconButton label="Close" icon="close" onPress={closeScreen} />
+      : undefined,
+};
+
+function isSheet(route: StackRoute): boolean {
+  return route.name.startsWith('(sheets)');
+}
+
+function getPresentationOptions(
+  route: StackRoute,
+  stackRoutes: readonly StackRoute[],
+): NativeStackNavigationOptions {
+  if (isSheet(route)) return SHEET_OPTIONS;
+  const routeIndex = stackRoutes.findIndex(({ key }) => key === route.key);
+  const isAboveSheet = stackRoutes.some((other, index) => index < routeIndex && isSheet(other));
+  return isAboveSheet ? ABOVE_SHEET_OPTIONS : {};
+}
+
+/** Every route in `app/(sheets)` is a sheet; the others are pushed. */
 export function RootStack(): ReactElement {
   const colors = useColors();
   const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const isMotionReduced = useReducedMotion();
   const { isLocked } = useLock();
   const isOnboarded = useSettings().disclaimerAcceptedAt !== null;
+  // The root state has one route, which holds this stack.
+  const stackRoutes = useRootNavigationState().routes[0]?.state?.routes ?? [];
 
   const { primary, background, text } = colors;
   const themeColors = { ...baseTheme.colors, primary, background, text, card: background };
@@ -38,6 +69,8 @@ export function RootStack(): ReactElement {
     headerBackButtonDisplayMode: 'minimal',
     headerShadowVisible: false,
     headerTintColor: text,
+    // The default on iOS 26 and later is a transparent header that covers the top of the content.
+    headerTransparent: false,
     // The native header is outside `ScreenLock`, and a title can name a provider or a procedure.
     headerTitle: isLocked ? '' : undefined,
     headerTitleAlign: 'center',
@@ -48,9 +81,10 @@ export function RootStack(): ReactElement {
     <ThemeProvider value={{ ...baseTheme, colors: themeColors }}>
       <Stack
         screenLayout={({ children }) => <ScreenLock>{children}</ScreenLock>}
-        screenOptions={({ route }) =>
-          route.name.startsWith('(sheets)') ? { ...screenOptions, ...SHEET_OPTIONS } : screenOptions
-        }
+        screenOptions={({ route }) => ({
+          ...screenOptions,
+          ...getPresentationOptions(route, stackRoutes),
+        })}
       >
         <Stack.Protected guard={isOnboarded} redirectTo="onboarding">
           <Stack.Screen name="(tabs)" options={{ headerShown: false, title: 'Evenbill' }} />

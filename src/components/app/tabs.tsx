@@ -34,6 +34,8 @@ export function Tabs(): ReactElement {
       indicatorColor={colors.primaryTint}
       backgroundColor={colors.surface}
       labelVisibilityMode="labeled"
+      // iOS does not track a list below a title, and would keep the bar transparent over its rows.
+      disableTransparentOnScrollEdge
     >
       {TABS.map(({ name, label, sf, icon }) => (
         <NativeTabs.Trigger key={name} name={name}>

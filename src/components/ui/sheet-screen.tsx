@@ -33,7 +33,7 @@ export function SheetScreen({
 }: Props): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  // A full-height Android sheet extends under the status bar; an iOS sheet starts below it.
+  // On Android the screen extends under the status bar; an iOS sheet starts below it.
   const paddingTop = spacing.md + (Platform.OS === 'android' ? insets.top : 0);
   return (
     <View collapsable={false} style={[styles.sheet, { backgroundColor: colors.background }]}>
