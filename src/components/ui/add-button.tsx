@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, sizes, spacing, useColors } from '@/libs/theme';
@@ -13,7 +13,9 @@ export const ADD_BUTTON_CLEARANCE = sizes.addButton + spacing.lg * 2;
 
 export function AddButton({ label, onPress }: Omit<Action, 'icon'>): ReactElement {
   const colors = useColors();
-  const bottom = useSafeAreaInsets().bottom + spacing.lg;
+  const insets = useSafeAreaInsets();
+  // An iOS tab extends under the tab bar, which its inset includes. An Android tab ends above it.
+  const bottom = spacing.lg + (Platform.OS === 'ios' ? insets.bottom : 0);
   return (
     <Touchable
       aria-label={label}

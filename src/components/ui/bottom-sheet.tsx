@@ -1,9 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 
-import { radius, spacing, useColors } from '@/libs/theme';
+import { radius, sizes, spacing, useColors } from '@/libs/theme';
 
 import { IconButton } from './button';
 import { Row } from './layout';
@@ -21,62 +25,90 @@ type Props = {
   children: ReactNode;
 };
 
-/** A sheet as tall as its content, for a definition, a menu or a few fields. */
-export function BottomSheet({
-  isVisible,
+/** The keyboard shortens a tall sheet, and iOS does not then scroll to the focused input. */
+function SheetScrollView({ children }: { children: ReactNode }): ReactElement {
+  const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      const contentView = scrollView.current?.getInnerViewRef();
+      if (!contentView) return;
+      TextInput.State.currentlyFocusedInput()?.measureLayout(contentView, (_left, top) =>
+        scrollView.current?.scrollTo({ y: Math.max(top - sizes.control, 0) }),
+      );
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <ScrollView
+      ref={scrollView}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+function SheetContent({
   title,
   onClose,
-  onDismiss,
   footer,
   isScrollable = true,
   children,
-}: Props): ReactElement {
+}: Omit<Props, 'isVisible' | 'onDismiss'>): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.scrim, { backgroundColor: colors.scrim }]}
+    >
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        style={[styles.backdrop, { minHeight: insets.top + spacing.xxl }]}
+        onPress={onClose}
+      />
+      <View
+        style={[
+          styles.sheet,
+          !isScrollable && styles.fullHeight,
+          { backgroundColor: colors.background, paddingBottom: insets.bottom },
+        ]}
+      >
+        <Row justify="space-between" style={styles.header}>
+          <Text variant="section" role="heading">
+            {title}
+          </Text>
+          <IconButton label="Close" icon="close" color="secondaryText" onPress={onClose} />
+        </Row>
+        {isScrollable ? <SheetScrollView>{children}</SheetScrollView> : children}
+        {footer !== undefined && <View style={styles.content}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A sheet as tall as its content, for a definition, a menu or a few fields. */
+export function BottomSheet({ isVisible, onDismiss, ...content }: Props): ReactElement {
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      aria-label={title}
+      aria-label={content.title}
       visible={isVisible}
-      onRequestClose={onClose}
+      onRequestClose={content.onClose}
       onDismiss={onDismiss}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, { backgroundColor: colors.scrim }]}
-      >
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          style={[styles.backdrop, { minHeight: insets.top + spacing.xxl }]}
-          onPress={onClose}
-        />
-        <View
-          style={[
-            styles.sheet,
-            !isScrollable && styles.fullHeight,
-            { backgroundColor: colors.background, paddingBottom: insets.bottom },
-          ]}
-        >
-          <Row justify="space-between" style={styles.header}>
-            <Text variant="section" role="heading">
-              {title}
-            </Text>
-            <IconButton label="Close" icon="close" color="secondaryText" onPress={onClose} />
-          </Row>
-          {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
-          {footer !== undefined && <View style={styles.content}>{footer}</View>}
-        </View>
-      </KeyboardAvoidingView>
+      {/* The insets of an iOS tab include the tab bar, which the modal covers. */}
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <SheetContent {...content} />
+      </SafeAreaProvider>
     </Modal>
   );
 }

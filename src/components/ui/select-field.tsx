@@ -91,5 +91,6 @@ export function SelectField<Values extends FieldValues, Output>({
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
+  // TalkBack skips a view whose opacity is 0.
+  overlay: { position: 'absolute', width: '100%', height: '100%', opacity: 0.01 },
 });

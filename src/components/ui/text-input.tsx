@@ -1,5 +1,10 @@
 import { useState, type ComponentRef, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput as NativeTextInput, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput as NativeTextInput,
+  type TextInputProps,
+} from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { sizes, spacing, typography, useColors } from '@/libs/theme';
@@ -44,7 +49,10 @@ export function TextInput({
         multiline={multiline}
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.secondaryText}
-        selectionColor={colors.primary}
+        // Android paints the highlight opaque, so `primary` would hide the selected text.
+        selectionColor={Platform.OS === 'android' ? colors.primaryTint : colors.primary}
+        selectionHandleColor={colors.primary}
+        cursorColor={colors.primary}
         style={[styles.input, multiline && styles.multiline, { color: colors.text }, style]}
         onFocus={(event) => {
           setIsFocused(true);
