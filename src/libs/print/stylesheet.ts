@@ -2,8 +2,11 @@ import { printColors } from '../theme';
 
 const { text, secondaryText, separator, primary } = printColors;
 
+// Only iOS supports `-webkit-touch-callout`. It takes its margins from expo-print's options, to
+// which a WebKit that honors `@page` margins would add these.
 export const PRINT_STYLESHEET = `
-@page { size: letter; margin: 0.75in; }
+@page { size: letter; }
+@supports not (-webkit-touch-callout: none) { @page { margin: 0.75in; } }
 body { margin: 0; color: ${text}; font: 10pt/1.35 -apple-system, Roboto, Helvetica, Arial, sans-serif;
   overflow-wrap: break-word; -webkit-print-color-adjust: exact; }
 body.letter { margin: 0 0.25in; font: 11pt/1.4 Georgia, 'Noto Serif', 'Times New Roman', serif; }
