@@ -3,7 +3,6 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 
 import { RecoveryScreen } from '@/components/app/recovery-screen';
@@ -13,9 +12,6 @@ import { useEntitlementSync } from '@/hooks/entitlement';
 import { useReminderSync, useReminderTaps } from '@/hooks/reminders';
 import { typography, useColors } from '@/libs/theme';
 import { RunProvider } from '@/tools/run/run-context';
-
-/** Keeps a toast below the header, where it would block Back and Save. */
-const TOAST_OFFSET = 60;
 
 export const unstable_settings = { anchor: '(tabs)' };
 
@@ -38,7 +34,6 @@ function BackgroundSync(): null {
 
 export default function RootLayout(): ReactElement {
   const backgroundColor = useColors().toast;
-  const insets = useSafeAreaInsets();
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
@@ -51,7 +46,7 @@ export default function RootLayout(): ReactElement {
         <BackgroundSync />
         <Toaster
           position="top-center"
-          offset={insets.top + TOAST_OFFSET}
+          visibleToasts={1}
           toastOptions={{ style: { backgroundColor }, titleStyle: typography.bodyStrong }}
         />
       </KeyboardProvider>

@@ -59,7 +59,7 @@ export function DenialFields({ control, setValue }: Props): ReactElement {
           label="Coverage"
           warning={
             coverageSource === 'other'
-              ? 'Choose it if you know: it sets your deadline and your rights'
+              ? 'Choose if you can. It sets your deadline and rights.'
               : undefined
           }
           options={toOptions(COVERAGE_SOURCE_LABELS)}
