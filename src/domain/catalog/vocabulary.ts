@@ -1,4 +1,4 @@
-import Fuse from 'fuse.js';
+import Fuse from 'fuse.js/basic';
 
 const STOP_WORDS = new Set(
   `a an and at both for get i in left my need of on or right the to with`.split(' '),
