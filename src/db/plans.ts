@@ -10,10 +10,6 @@ export function listPlans(db: Database): Plan[] {
   return db.select().from(plans).orderBy(desc(plans.year), desc(plans.createdAt)).all();
 }
 
-export function getPlan(db: Database, id: string): Plan | null {
-  return db.select().from(plans).where(eq(plans.id, id)).get() ?? null;
-}
-
 export function insertPlan({ db, now, createId }: WriteContext, draft: PlanDraft): string {
   const id = createId();
   db.insert(plans)

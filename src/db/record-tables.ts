@@ -17,7 +17,7 @@ const ROWS_PER_CHUNK = 250;
 export type TableChunk = { table: string; columns: string[]; rowsJson: string };
 
 /** Asks SQLite, so a table that a migration adds is backed up and deleted with no change here. */
-export function listRecordTables(db: Database): string[] {
+function listRecordTables(db: Database): string[] {
   return db
     .values<[string]>(
       sql`SELECT name FROM sqlite_master WHERE type = 'table' AND name NOT GLOB 'sqlite_*' ORDER BY name`,

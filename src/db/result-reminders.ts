@@ -6,11 +6,7 @@ import { REMINDER_HOUR, type Reminder } from '@/domain/reminder';
 import type { Database, WriteContext } from './database';
 import { resultReminders } from './schema/results';
 
-export type ResultReminder = Pick<typeof resultReminders.$inferSelect, 'date' | 'title' | 'body'>;
-
-export function listResultReminders(db: Database, resultId: string): ResultReminder[] {
-  return db.select().from(resultReminders).where(eq(resultReminders.resultId, resultId)).all();
-}
+type ResultReminder = Pick<typeof resultReminders.$inferSelect, 'date' | 'title' | 'body'>;
 
 export function listAllResultReminders(db: Database): Reminder[] {
   return db

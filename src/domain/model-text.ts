@@ -1,4 +1,5 @@
 import type { LegalRight } from './legal-right';
+import { findPrintedAmounts } from './printed-amounts';
 
 const SENTENCE_PATTERN = /(?:[^.!?\n]|[.!?](?=\S))+[.!?]*[ \t]*/g;
 const CITATION_PATTERN = /(?:\bUSC|\bCFR|§)[\s§]*(\d[\w.-]*\w|\d)?/g;
@@ -22,4 +23,14 @@ export function removeUnlistedCitations(text: string, rights: readonly LegalRigh
       ([, section = '']) => !listedSections.has(section),
     ),
   );
+}
+
+/** Returns the cents of each amount in `text` that is in neither `sourceTexts` nor `sourceCents`. */
+export function findUnsupportedAmounts(
+  text: string,
+  sourceTexts: readonly string[],
+  sourceCents: readonly number[] = [],
+): number[] {
+  const supported = new Set([...sourceCents, ...findPrintedAmounts(sourceTexts.join('\n'))]);
+  return [...findPrintedAmounts(text)].filter((cents) => !supported.has(cents));
 }

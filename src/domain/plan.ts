@@ -181,6 +181,16 @@ export function isPrivateCoverage(source: CoverageSource): boolean {
   return source === 'employer' || source === 'individual';
 }
 
+/** Returns the limits that a person's care counts toward first: the family's when aggregate. */
+export function getPrimaryLimits(plan: PlanDraft): PlanLimits {
+  return plan.family && !plan.family.isEmbedded ? plan.family : plan;
+}
+
+/** True when the plan pays nothing out of network, emergencies aside. */
+export function hasClosedNetwork(plan: PlanDraft): boolean {
+  return (plan.type === 'hmo' || plan.type === 'epo') && plan.outOfNetwork === null;
+}
+
 /** Returns the terms for `calculateCostShare`, adding the ACA cap on one family member. */
 export function getCostShareTerms(plan: PlanDraft): CostSharePlan {
   if (!plan.family || !isPrivateCoverage(plan.coverageSource)) return plan;

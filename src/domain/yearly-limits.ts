@@ -5,12 +5,9 @@ export type YearlyLimits = {
   hsaContribution: TieredLimit;
   hsaCatchUpCents: number;
   hdhpMinimumDeductible: TieredLimit;
-  hdhpOopCap: TieredLimit;
   acaOopCap: TieredLimit;
-  fsaContributionCents: number;
   /** The most that may carry over out of this year. */
   fsaCarryoverCents: number;
-  socialSecurityWageBaseCents: number;
 };
 
 /** Sources and the update procedure are in docs/reference-tables.md. */
@@ -19,31 +16,22 @@ const YEARLY_LIMITS: Record<number, YearlyLimits> = {
     hsaContribution: { selfOnlyCents: 4_300_00, familyCents: 8_550_00 },
     hsaCatchUpCents: 1_000_00,
     hdhpMinimumDeductible: { selfOnlyCents: 1_650_00, familyCents: 3_300_00 },
-    hdhpOopCap: { selfOnlyCents: 8_300_00, familyCents: 16_600_00 },
     acaOopCap: { selfOnlyCents: 9_200_00, familyCents: 18_400_00 },
-    fsaContributionCents: 3_300_00,
     fsaCarryoverCents: 660_00,
-    socialSecurityWageBaseCents: 176_100_00,
   },
   2026: {
     hsaContribution: { selfOnlyCents: 4_400_00, familyCents: 8_750_00 },
     hsaCatchUpCents: 1_000_00,
     hdhpMinimumDeductible: { selfOnlyCents: 1_700_00, familyCents: 3_400_00 },
-    hdhpOopCap: { selfOnlyCents: 8_500_00, familyCents: 17_000_00 },
     acaOopCap: { selfOnlyCents: 10_600_00, familyCents: 21_200_00 },
-    fsaContributionCents: 3_400_00,
     fsaCarryoverCents: 680_00,
-    socialSecurityWageBaseCents: 184_500_00,
   },
   2027: {
     hsaContribution: { selfOnlyCents: 4_500_00, familyCents: 9_000_00 },
     hsaCatchUpCents: 1_000_00,
     hdhpMinimumDeductible: { selfOnlyCents: 1_750_00, familyCents: 3_500_00 },
-    hdhpOopCap: { selfOnlyCents: 8_700_00, familyCents: 17_400_00 },
     acaOopCap: { selfOnlyCents: 12_000_00, familyCents: 24_000_00 },
-    fsaContributionCents: 3_500_00,
     fsaCarryoverCents: 700_00,
-    socialSecurityWageBaseCents: 192_300_00,
   },
 };
 

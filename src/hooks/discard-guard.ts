@@ -5,7 +5,7 @@ import { closeScreen } from '@/libs/navigation';
 import { useServices } from '@/services/context';
 import type { Confirmation } from '@/services/types';
 
-export const DISCARD_CONFIRMATION: Confirmation = {
+const DISCARD_CONFIRMATION: Confirmation = {
   title: 'Discard your changes?',
   message: 'What you entered here hasn’t been saved.',
   confirmLabel: 'Discard',

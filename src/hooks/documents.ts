@@ -75,7 +75,7 @@ export function useUpdateDocument(): DatabaseMutation<Parameters<typeof updateDo
 export function useDeleteDocument(): (id: string, onDeleted: () => void) => void {
   const { files } = useServices();
   const { mutateAsync } = useDatabaseMutation(deleteDocument);
-  // Callbacks passed to `mutate` would be dropped: the caller unmounts when its document is gone.
+  // Callbacks passed to `mutate` would be dropped: the caller unmounts when its document is deleted.
   return (id, onDeleted) =>
     mutateAsync(id).then((imagePaths) => {
       imagePaths.forEach((path) => files.deleteFile(path));

@@ -1,11 +1,12 @@
+import { replaceResultReminders } from '@/db/result-reminders';
 import { toCalendarDate } from '@/domain/calendar-date';
 import type { Reminder } from '@/domain/reminder';
 
-import { useReplaceResultReminders } from './results';
+import { useDatabaseMutation } from './database';
 
 /** Returns a function that makes `reminders` the stored reminders of one result. */
 export function useStoreReminders(resultId: string): (reminders: readonly Reminder[]) => void {
-  const { mutate } = useReplaceResultReminders();
+  const { mutate } = useDatabaseMutation(replaceResultReminders);
   return (reminders) =>
     mutate({
       resultId,

@@ -1,8 +1,3 @@
-import {
-  listResultReminders,
-  replaceResultReminders,
-  type ResultReminder,
-} from '@/db/result-reminders';
 import { deleteResult, getResult, updateResult, type ToolResult } from '@/db/results';
 import { useServices } from '@/services/context';
 
@@ -36,17 +31,4 @@ export function useConfirmResultDeletion(): ConfirmDeletion {
     onConfirmed?.();
     mutate(id);
   };
-}
-
-export function useResultReminders(resultId: string): ResultReminder[] {
-  return useDatabaseQuery(['results', resultId, 'reminders'], (db) =>
-    listResultReminders(db, resultId),
-  );
-}
-
-export function useReplaceResultReminders(): DatabaseMutation<{
-  resultId: string;
-  reminders: readonly ResultReminder[];
-}> {
-  return useDatabaseMutation(replaceResultReminders);
 }

@@ -17,11 +17,10 @@ import { findPlanForDate } from '@/domain/plan-year';
 import { formatCount } from '@/domain/plural';
 import { useBill, useLineItems, useSaveBill } from '@/hooks/bills';
 import { useToday } from '@/hooks/clock';
-import { DISCARD_CONFIRMATION, useDiscardGuard } from '@/hooks/discard-guard';
+import { useConfirmDiscard, useDiscardGuard } from '@/hooks/discard-guard';
 import { useDocument } from '@/hooks/documents';
 import { usePlans } from '@/hooks/plans';
 import { playSuccessHaptic } from '@/libs/haptics';
-import { useServices } from '@/services/context';
 
 import { BillFields } from './bill-fields';
 import { billFormSchema, toBillFormValues, type BillFormOutput } from './bill-form';
@@ -52,7 +51,7 @@ function readInitialContent({
 
 function BillEditor(props: Props): ReactElement {
   const { saved, document, returnsToCaller } = props;
-  const { dialogs } = useServices();
+  const confirmDiscard = useConfirmDiscard();
   const plans = usePlans();
   const today = useToday();
   const [{ bill, lines, statement }] = useState(() => readInitialContent(props));
@@ -77,8 +76,7 @@ function BillEditor(props: Props): ReactElement {
   useEffect(() => selectPlanForDate(serviceDate), [serviceDate]);
 
   async function switchToBill(id: string): Promise<void> {
-    if (!formState.isDirty || (await dialogs.confirm(DISCARD_CONFIRMATION)))
-      router.setParams({ id });
+    if (!formState.isDirty || (await confirmDiscard())) router.setParams({ id });
   }
 
   function submitBill({ hasReadLines: shouldSaveLines, ...draft }: BillFormOutput): void {

@@ -21,7 +21,7 @@ export type BreakdownRow = {
   badge?: ReactNode;
 };
 
-function LegendRow({
+export function LegendRow({
   title,
   detail,
   cents,

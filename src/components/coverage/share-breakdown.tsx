@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { LegendDot, StackedBar } from '@/components/ui/bars';
+import { LegendRow } from '@/components/breakdown/amount-breakdown';
+import { StackedBar } from '@/components/ui/bars';
 import { Card, Separator } from '@/components/ui/card';
-import { Column, Row } from '@/components/ui/layout';
-import { Term } from '@/components/ui/term';
-import { Caption, Text } from '@/components/ui/text';
+import { Caption } from '@/components/ui/text';
 import type { CostShare } from '@/domain/cost-share';
 import {
   describeLimitsAfter,
@@ -15,7 +13,7 @@ import {
 } from '@/domain/coverage';
 import { formatMoney } from '@/domain/money';
 import type { TermId } from '@/domain/terms';
-import { spacing, type ColorName } from '@/libs/theme';
+import type { ColorName } from '@/libs/theme';
 
 const STEP_COLORS: Record<ShareStep['kind'], ColorName> = {
   deductible: 'primary',
@@ -32,23 +30,6 @@ const STEP_TERMS: Partial<Record<ShareStep['kind'], TermId>> = {
   coinsurance: 'coinsurance',
   balance_bill: 'balanceBill',
 };
-
-function StepRow({ step }: { step: ShareStep }): ReactElement {
-  const termId = STEP_TERMS[step.kind];
-  const title = <Text variant="rowTitle">{step.label}</Text>;
-  return (
-    <Row>
-      <LegendDot color={STEP_COLORS[step.kind]} />
-      <Row fill wrap style={styles.content}>
-        <Column gap="xxs" style={styles.titles}>
-          {termId ? <Term id={termId}>{title}</Term> : title}
-          <Caption>{step.detail}</Caption>
-        </Column>
-        <Text variant="amount">{formatMoney(step.cents)}</Text>
-      </Row>
-    </Row>
-  );
-}
 
 /** The arithmetic of one price: a bar, its steps, and the limits that remain afterwards. */
 export function ShareBreakdown({
@@ -67,16 +48,18 @@ export function ShareBreakdown({
           segments={steps.map(({ kind, cents }) => ({ value: cents, color: STEP_COLORS[kind] }))}
         />
       )}
-      {steps.map((step) => (
-        <StepRow key={step.kind} step={step} />
+      {steps.map(({ kind, label, detail, cents }) => (
+        <LegendRow
+          key={kind}
+          title={label}
+          detail={detail}
+          cents={cents}
+          color={STEP_COLORS[kind]}
+          term={STEP_TERMS[kind]}
+        />
       ))}
       <Separator />
       <Caption>{describeLimitsAfter(scenario, share)}</Caption>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { rowGap: spacing.xxs },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
-});

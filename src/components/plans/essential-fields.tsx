@@ -5,20 +5,16 @@ import { FieldRow } from '@/components/ui/field';
 import { MoneyField, PercentField, TextField } from '@/components/ui/text-field';
 import { parseAmount } from '@/domain/money';
 import { isPrivateCoverage } from '@/domain/plan';
+import { checkCoinsurance, checkDeductible } from '@/domain/plan-questions';
+import { percentSchema } from '@/libs/form-schemas';
 
 import type { PlanFormControl } from './plan-form';
-
-/** A member's share above this is more likely the plan's share, typed by mistake. */
-const USUAL_MAX_COINSURANCE_PCT = 50;
 
 export function EssentialFields({ control }: { control: PlanFormControl }): ReactElement {
   const [deductible, oopMax, coinsurance, coverageSource] = useWatch({
     control,
     name: ['deductible', 'oopMax', 'coinsurance', 'coverageSource'],
   });
-  const isAboveMaximum = (parseAmount(deductible) ?? 0) > (parseAmount(oopMax) ?? Infinity);
-  const percent = Number.parseInt(coinsurance, 10);
-  const isPlanShare = percent > USUAL_MAX_COINSURANCE_PCT && percent <= 100;
 
   return (
     <>
@@ -36,7 +32,7 @@ export function EssentialFields({ control }: { control: PlanFormControl }): Reac
           label="Deductible"
           term="deductible"
           hint="For one person, in network"
-          warning={isAboveMaximum ? 'This is above your maximum. Are they swapped?' : undefined}
+          warning={checkDeductible(parseAmount(deductible), parseAmount(oopMax))}
         />
         <MoneyField
           control={control}
@@ -53,11 +49,7 @@ export function EssentialFields({ control }: { control: PlanFormControl }): Reac
           label="Coinsurance"
           term="coinsurance"
           hint="The share you pay"
-          warning={
-            isPlanShare
-              ? `Is that what your plan pays? Then your share is ${100 - percent}%.`
-              : undefined
-          }
+          warning={checkCoinsurance(percentSchema.safeParse(coinsurance).data ?? null)}
         />
         <MoneyField
           control={control}

@@ -7,7 +7,13 @@ import { SummaryCard } from '@/components/ui/summary-card';
 import { Text } from '@/components/ui/text';
 import { getRemainingLimits } from '@/domain/cost-share';
 import { formatMoneyShort } from '@/domain/money';
-import { getCostShareTerms, NO_MAXIMUM_CENTS, type Plan, type PlanLimits } from '@/domain/plan';
+import {
+  getCostShareTerms,
+  getPrimaryLimits,
+  NO_MAXIMUM_CENTS,
+  type Plan,
+  type PlanLimits,
+} from '@/domain/plan';
 import { getPlanStatus } from '@/domain/plan-year';
 import { useToday } from '@/hooks/clock';
 
@@ -49,7 +55,7 @@ function describeStanding(plan: Plan, isEnded: boolean): { figure: string; suffi
 
 export function PlanProgressCard({ plan }: { plan: Plan }): ReactElement {
   const status = getPlanStatus(plan, useToday());
-  const limits = plan.family && !plan.family.isEmbedded ? plan.family : plan;
+  const limits = getPrimaryLimits(plan);
   const deductibleLimits = selectDeductibleLimits(plan);
   return (
     <SummaryCard

@@ -1,3 +1,4 @@
+import { HELP_LINES } from '../help-lines';
 import type { AppealDraft } from './appeal';
 import { getRegime } from './levels';
 
@@ -6,7 +7,7 @@ export type Contact = { name: string; description: string } & ({ phone: string }
 const LABOR_DEPARTMENT: Contact = {
   name: 'U.S. Department of Labor',
   description: 'Free help with a plan from a private employer or union',
-  phone: '866-444-3272',
+  phone: HELP_LINES.laborDepartment,
 };
 const STATE_DEPARTMENT: Contact = {
   name: 'Your state insurance department',
@@ -16,17 +17,17 @@ const STATE_DEPARTMENT: Contact = {
 const MEDICARE: Contact = {
   name: 'Medicare',
   description: 'Help with appeals, and complaints about a plan',
-  phone: '800-633-4227',
+  phone: HELP_LINES.medicare,
 };
 const MARKETPLACE: Contact = {
   name: 'Health Insurance Marketplace',
   description: 'Fixes enrollment and premium records',
-  phone: '800-318-2596',
+  phone: HELP_LINES.marketplace,
 };
 const NO_SURPRISES: Contact = {
   name: 'No Surprises Help Desk',
   description: 'Emergency and surprise out-of-network bills',
-  phone: '800-985-3059',
+  phone: HELP_LINES.noSurprises,
 };
 
 /** State insurance law does not reach a self-funded plan (29 USC 1144(b)(2)(B)). */

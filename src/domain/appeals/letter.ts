@@ -128,7 +128,7 @@ export function findLetterGaps(appeal: AppealDraft, profile: Profile): LetterGap
 
 /**
  * Returns the copy to store when `appeal` is marked as sent. Returns null when no letter can have
- * gone out yet: the appeal was made by phone, or the letter has gaps, which block sharing.
+ * been sent: the appeal was made by phone, or the letter has gaps, which block sharing.
  */
 export function createSentLetter(appeal: AppealDraft, context: LetterContext): Letter | null {
   const isLetterSent =

@@ -32,6 +32,8 @@ const SERVICE_PATTERNS = [
   /\bthe ((?:[\w-]+ ){1,4})you (?:had|received|requested)\b/i,
 ];
 
+const SALUTATION_PATTERN = /^Dear (?!(?:Mrs?|Ms|Mx|Miss|Dr)\b)(\S+) ([^\s,:]+)[,:]/m;
+
 const NON_SERVICE_PATTERN =
   /\b(?:appeal|review|reconsideration|hearing|coverage|payment|benefits|information|authorization|services?|this|these)\b/i;
 
@@ -47,8 +49,8 @@ function findService(noticeText: string): string {
     .replace(/^([^(]*)\)$/, '$1');
 }
 
-/** Compares first names, since a notice may add an initial or a suffix. */
-function isSamePerson(firstName: string, secondName: string): boolean {
+/** Compares given names, since a notice may add an initial or a suffix. */
+function isSamePerson(leftName: string, rightName: string): boolean {
   const getGivenName = (name: string) =>
     name
       .normalize('NFD')
@@ -56,7 +58,13 @@ function isSamePerson(firstName: string, secondName: string): boolean {
       .trim()
       .split(/\s+/)[0]
       ?.toLowerCase();
-  return getGivenName(firstName) === getGivenName(secondName);
+  return getGivenName(leftName) === getGivenName(rightName);
+}
+
+/** Returns the name in the salutation if it has the patient's surname, which "Dear Plan Member" lacks. */
+function findAddressee(noticeText: string, patientName: string): string {
+  const [, givenName, surname] = SALUTATION_PATTERN.exec(noticeText) ?? [];
+  return surname && patientName.endsWith(` ${surname}`) ? `${givenName} ${surname}` : '';
 }
 
 /** Prefers a plan whose insurer the notice names, then the plan year that contains `date`. */
@@ -82,7 +90,8 @@ export function prefillAppeal({ document, bill, plans, profile }: PrefillSources
     plans.find(({ id }) => id === (document?.planId ?? bill?.planId)) ??
     findPlan(plans, text, serviceDate ?? notice.denialDate);
   const { patientName = '' } = notice;
-  const isOtherPatient = patientName && profile.name && !isSamePerson(patientName, profile.name);
+  const userName = profile.name || findAddressee(text, patientName);
+  const isOtherPatient = patientName && userName && !isSamePerson(patientName, userName);
 
   return {
     ...createEmptyAppeal(''),

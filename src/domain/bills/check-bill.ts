@@ -1,5 +1,4 @@
 import type { LineItemDraft } from '../bill';
-import { sumCents } from '../money';
 import type { PlanDraft } from '../plan';
 import { checkDuplicates } from './duplicates';
 import type { BillFinding, CheckedBill } from './finding';
@@ -28,21 +27,4 @@ export function checkBill(
   return SEVERITY_ORDER.flatMap((severity) =>
     findings.filter((finding) => finding.severity === severity),
   );
-}
-
-/**
- * Returns what `findings` could save, at most `owedCents`. A line's error is often the cause of
- * the gap between the bill and the EOB, so the larger of the two counts, not their sum.
- */
-export function estimateSavings(
-  findings: readonly BillFinding[],
-  owedCents: number | null,
-): number {
-  const sumSavings = (isEobGap: boolean): number =>
-    sumCents(
-      findings
-        .filter((finding) => (finding.kind === 'above_eob') === isEobGap)
-        .map((finding) => finding.savingsCents),
-    );
-  return Math.min(Math.max(sumSavings(true), sumSavings(false)), owedCents ?? Infinity);
 }

@@ -1,4 +1,4 @@
-export { checkBill, estimateSavings } from './check-bill';
+export { checkBill } from './check-bill';
 export { groupDuplicateLines } from './duplicates';
 export { getLineName, type BillFinding, type FindingKind } from './finding';
 export { getSignedCents, listActiveLines, sumLineAmounts } from './line-amounts';

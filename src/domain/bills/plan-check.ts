@@ -1,6 +1,6 @@
 import { calculateCostShare } from '../cost-share';
 import { formatMoney, formatMoneyShort } from '../money';
-import type { PlanDraft } from '../plan';
+import { getPrimaryLimits, type PlanDraft } from '../plan';
 import { getPlanStatus } from '../plan-year';
 import { TOLERANCE_CENTS, type BillFinding, type CheckedBill } from './finding';
 import { sumLineAmounts, type IndexedLine } from './line-amounts';
@@ -17,7 +17,7 @@ export function calculateHighestShare(
   copayCount = 1,
 ): number {
   const isMetBeforeService = plan.amountsMetDate !== null && plan.amountsMetDate < serviceDate;
-  const limits = plan.family && !plan.family.isEmbedded ? plan.family : plan;
+  const limits = getPrimaryLimits(plan);
   const terms = {
     coinsurancePct: plan.coinsurancePct,
     deductibleCents: limits.deductibleCents,

@@ -14,6 +14,5 @@ export {
 export * from './steps';
 export type { CoverageWarning, WarningSeverity } from './warning';
 export { getCoverageWarnings } from './warnings';
-export { findUnsupportedAmounts } from './explanation';
 export * from './firm-price';
 export * from './headline';

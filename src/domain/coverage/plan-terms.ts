@@ -1,14 +1,9 @@
 import { addCalendarDays, getYear, type CalendarDate } from '../calendar-date';
-import type { PlanDraft, PlanLimits } from '../plan';
+import { getPrimaryLimits, type PlanDraft, type PlanLimits } from '../plan';
 import { createRenewedPlan, getPlanPeriod, getPlanStatus } from '../plan-year';
 import type { CoverageQuery, PlanYearChoice } from './query';
 
 export type AmountsMet = Pick<PlanLimits, 'deductibleMetCents' | 'oopMetCents'>;
-
-/** Returns the limits that a person's care counts toward first: the family's when aggregate. */
-export function getPrimaryLimits(plan: PlanDraft): PlanLimits {
-  return plan.family && !plan.family.isEmbedded ? plan.family : plan;
-}
 
 /** Returns `plan` with the given amounts of `getPrimaryLimits` replaced, as of `date`. */
 export function applyAmountsMet(

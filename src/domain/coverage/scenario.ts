@@ -1,6 +1,12 @@
 import { getService, type CatalogService } from '../catalog';
 import { calculateCostShare, type CostShare, type CostShareService } from '../cost-share';
-import { getCopayTerms, getCostShareTerms, isPrivateCoverage, type PlanDraft } from '../plan';
+import {
+  getCopayTerms,
+  getCostShareTerms,
+  hasClosedNetwork,
+  isPrivateCoverage,
+  type PlanDraft,
+} from '../plan';
 import { getPlanStatus } from '../plan-year';
 import { applyAmountsMet, getPlanYears } from './plan-terms';
 import type {
@@ -94,8 +100,7 @@ export function getExclusion(scenario: Scenario): Exclusion | null {
   if (answers.approval === 'excluded') return 'excluded_benefit';
   const isDrug = query.category === 'generic_drug' || query.category === 'brand_drug';
   if (plan.coverageSource === 'part_d' && !isDrug) return 'drug_only_plan';
-  const isClosedNetwork = (plan.type === 'hmo' || plan.type === 'epo') && !plan.outOfNetwork;
-  return isClosedNetwork && scenario.network === 'out' && !isUnplanned(scenario)
+  return hasClosedNetwork(plan) && scenario.network === 'out' && !isUnplanned(scenario)
     ? 'closed_network'
     : null;
 }

@@ -1,6 +1,7 @@
 import { getHsaLimit } from '../hsa';
 import { formatMoneyShort } from '../money';
 import { PAYMENTS_PER_YEAR, type PayFrequency } from '../plan';
+import { checkCoinsurance, checkDeductible } from '../plan-questions';
 import { getYearlyLimits } from '../yearly-limits';
 
 const PLAUSIBLE_ANNUAL_PREMIUM_CENTS = { selfOnly: 24_000_00, family: 48_000_00 };
@@ -78,16 +79,12 @@ function checkHsaDeductible(terms: TypedTerms, { year, isFamily }: TermContext) 
 export function findTermQuestions(terms: TypedTerms, context: TermContext): TermQuestions {
   const { deductibleCents, oopMaxCents, coinsurancePct } = terms;
   const family = context.isFamily ? terms.family : null;
-  const swapped = 'This is above the out-of-pocket maximum. Are the two swapped?';
   const belowPerson = 'is below one person’s. Are the two swapped?';
   return {
     premium: checkPremium(terms.premiumCents, context),
-    deductible: checkOrder(deductibleCents, oopMaxCents, swapped),
+    deductible: checkDeductible(deductibleCents, oopMaxCents),
     oopMax: checkLegalCap(oopMaxCents, context.year, context.isFamily && !family),
-    coinsurance:
-      coinsurancePct !== null && coinsurancePct > 50
-        ? `Is ${coinsurancePct}% the plan’s share? Yours would be ${100 - coinsurancePct}%.`
-        : undefined,
+    coinsurance: checkCoinsurance(coinsurancePct),
     employerHsa:
       checkEmployerHsa(terms.employerHsaCents, context) ?? checkHsaDeductible(terms, context),
     ...(family && {

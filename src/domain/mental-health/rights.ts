@@ -1,3 +1,4 @@
+import { HELP_LINES } from '../help-lines';
 import type { LegalRight } from '../legal-right';
 import type { CoverageSource, PlanDraft } from '../plan';
 
@@ -121,11 +122,12 @@ export function getHelpContact({ coverageSource, funding }: PlanCoverage): HelpC
     case 'medicare_advantage':
     case 'part_d':
     case 'original_medicare':
-      return { name: 'Medicare', phone: '800-633-4227' };
+      return { name: 'Medicare', phone: HELP_LINES.medicare };
     case 'medicaid':
       return { name: 'your state’s Medicaid office', phone: null };
     case 'employer':
-      if (funding !== 'insured') return { name: 'the Labor Department', phone: '866-444-3272' };
+      if (funding !== 'insured')
+        return { name: 'the Labor Department', phone: HELP_LINES.laborDepartment };
       return { name: 'your state’s insurance department', phone: null };
     case 'individual':
     case 'other':

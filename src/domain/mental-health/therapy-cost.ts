@@ -1,7 +1,7 @@
 import { addAmountsMet } from '../amounts-met';
 import { calculateCostShare, type CostShare } from '../cost-share';
 import { sumCents } from '../money';
-import { getCopayTerms, getCostShareTerms, type BenefitCategory, type PlanDraft } from '../plan';
+import { getCopayTerms, getCostShareTerms, hasClosedNetwork, type PlanDraft } from '../plan';
 
 /** The assumed price of one therapy visit until the user enters their therapist's. */
 export const DEFAULT_VISIT_CENTS = 150_00;
@@ -17,21 +17,16 @@ export type TherapyCost = {
   outOfNetworkVisit: CostShare | null;
 };
 
-/** Calculates one in-network visit of `category` at the plan's current amounts met. */
-export function calculateVisitCost(
-  plan: PlanDraft,
-  category: BenefitCategory,
-  allowedCents: number,
-): CostShare {
+/** Calculates one in-network therapy visit at the plan's current amounts met. */
+function calculateVisitCost(plan: PlanDraft, allowedCents: number): CostShare {
   return calculateCostShare(getCostShareTerms(plan), {
     allowedCents,
-    ...getCopayTerms(plan.copays, category),
+    ...getCopayTerms(plan.copays, 'mental_health'),
   });
 }
 
 function calculateOutOfNetworkVisit(plan: PlanDraft, allowedCents: number): CostShare | null {
-  const isNetworkOnly = plan.type === 'hmo' || plan.type === 'epo';
-  if (!plan.outOfNetwork && !isNetworkOnly) return null;
+  if (!plan.outOfNetwork && !hasClosedNetwork(plan)) return null;
   return calculateCostShare(plan, {
     allowedCents,
     network: 'out',
@@ -44,7 +39,7 @@ export function calculateTherapyCost(plan: PlanDraft, allowedCents: number): The
   const visitCostsCents: number[] = [];
   let currentPlan = plan;
   while (visitCostsCents.length < COURSE_VISIT_COUNT) {
-    const share = calculateVisitCost(currentPlan, 'mental_health', allowedCents);
+    const share = calculateVisitCost(currentPlan, allowedCents);
     visitCostsCents.push(share.youOweCents);
     currentPlan = addAmountsMet(currentPlan, {
       deductibleCents: share.deductibleCents,
@@ -52,7 +47,7 @@ export function calculateTherapyCost(plan: PlanDraft, allowedCents: number): The
     });
   }
   return {
-    nextVisit: calculateVisitCost(plan, 'mental_health', allowedCents),
+    nextVisit: calculateVisitCost(plan, allowedCents),
     visitCostsCents,
     courseCents: sumCents(visitCostsCents),
     outOfNetworkVisit: calculateOutOfNetworkVisit(plan, allowedCents),

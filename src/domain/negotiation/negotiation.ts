@@ -1,5 +1,4 @@
-import { removeUnlistedCitations } from '../model-text';
-import { findPrintedAmounts } from '../printed-amounts';
+import { findUnsupportedAmounts, removeUnlistedCitations } from '../model-text';
 import { findProtections, type Protection } from './protections';
 import { buildScript } from './script';
 import { calculateTarget } from './target';
@@ -8,20 +7,16 @@ import type { NegotiationAdvice, NegotiationCase, NegotiationTarget, ScriptStep 
 export type Negotiation = NegotiationTarget & { protections: Protection[]; steps: ScriptStep[] };
 
 /** A reply is read aloud, so it may hold no citation and no amount that the script lacks. */
-function isSupportedByScript(reply: string, scriptAmounts: ReadonlySet<number>): boolean {
-  const hasUnknownAmount = [...findPrintedAmounts(reply)].some(
-    (cents) => !scriptAmounts.has(cents),
-  );
-  return !hasUnknownAmount && removeUnlistedCitations(reply) === reply.trim();
+function isSupportedByScript(reply: string, script: readonly string[]): boolean {
+  const hasCitation = removeUnlistedCitations(reply) !== reply.trim();
+  return !hasCitation && findUnsupportedAmounts(reply, script).length === 0;
 }
 
 function addModelPushback(steps: ScriptStep[], advice: NegotiationAdvice): ScriptStep[] {
-  const scriptAmounts = findPrintedAmounts(steps.map(({ say }) => say).join(' '));
+  const script = steps.map(({ say }) => say);
   return steps.map((step) => {
     const modelPushback = advice.pushback
-      .filter(
-        ({ stepId, reply }) => stepId === step.id && isSupportedByScript(reply, scriptAmounts),
-      )
+      .filter(({ stepId, reply }) => stepId === step.id && isSupportedByScript(reply, script))
       .map(({ objection, reply }) => ({ objection, reply, isFromModel: true }));
     return { ...step, pushback: [...step.pushback, ...modelPushback] };
   });

@@ -1,3 +1,4 @@
+import { HELP_LINES } from '../help-lines';
 import type { LegalRight } from '../legal-right';
 import { isPrivateCoverage } from '../plan';
 import type { NegotiationCase } from './types';
@@ -13,9 +14,9 @@ export type Protection = LegalRight & {
 };
 
 /** The least excess over a good-faith estimate that can be disputed under 45 CFR 149.620. */
-export const ESTIMATE_DISPUTE_CENTS = 400_00;
+const ESTIMATE_DISPUTE_CENTS = 400_00;
 
-const HELP_DESK = 'The No Surprises Help Desk is 800-985-3059.';
+const HELP_DESK = `The No Surprises Help Desk is ${HELP_LINES.noSurprises}.`;
 
 /** The No Surprises Act covers private plans. An unknown plan is assumed to be one. */
 function mayFaceSurpriseBill({ insuranceStatus, plan }: NegotiationCase): boolean {

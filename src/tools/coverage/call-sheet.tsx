@@ -14,13 +14,12 @@ import {
   APPROVAL_STATUS_LABELS,
   getCallScript,
   getPlanYears,
-  getPrimaryLimits,
   NETWORK_LABELS,
   type CallAnswers,
   type Contact,
   type Scenario,
 } from '@/domain/coverage';
-import type { PlanLimits } from '@/domain/plan';
+import { getPrimaryLimits, type PlanLimits } from '@/domain/plan';
 import { useToday } from '@/hooks/clock';
 
 import { answersSchema, toAnswerValues, type AnswerValues, type ParsedAnswers } from './answers';

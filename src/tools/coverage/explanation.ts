@@ -1,4 +1,4 @@
-import { findUnsupportedAmounts } from '@/domain/coverage';
+import { findUnsupportedAmounts } from '@/domain/model-text';
 import { formatMoneyShort } from '@/domain/money';
 
 import { getCurrentQuery } from './analysis';
@@ -16,7 +16,7 @@ export function checkExplanation(run: CoverageRun): ExplanationCaveat | null {
   const unsupportedCents = findUnsupportedAmounts(
     text,
     [input.procedure, sent.rule, ...sent.calculation, ...sent.warnings],
-    [deductibleCents, deductibleMetCents, oopMaxCents, oopMetCents],
+    [0, deductibleCents, deductibleMetCents, oopMaxCents, oopMetCents],
   );
   if (unsupportedCents.length > 0) {
     return {

@@ -6,7 +6,7 @@ import {
   type ComparisonInput,
   type PlanOutcome,
 } from '@/domain/enrollment';
-import { BENEFIT_CATEGORY_LABELS } from '@/domain/plan';
+import { BENEFIT_CATEGORY_LABELS, getPrimaryLimits } from '@/domain/plan';
 
 import { markText } from '../run/outgoing';
 import type { RequestDraft } from '../run/types';
@@ -32,7 +32,7 @@ export function restorePlanNames(text: string, { candidates }: ComparisonInput):
 function toPlanInput(outcome: PlanOutcome): Request['inputs']['plans'][number] {
   const { plan, costs } = outcome;
   const { family } = plan;
-  const limits = family && !family.isEmbedded ? family : plan;
+  const limits = getPrimaryLimits(plan);
   const familyKind = family?.isEmbedded ? 'embedded' : 'aggregate';
   return {
     letter: getPlanLetter(outcome.planIndex),

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { AmountSheet } from '@/components/forms/amount-sheet';
 import { TextButton } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Section } from '@/components/ui/section';
@@ -10,7 +11,6 @@ import { isUnfinished } from '@/domain/tool';
 import type { EobAnalysis } from './analysis';
 import { LineSheet } from './line-sheet';
 import { LineTable } from './line-table';
-import { TotalSheet } from './total-sheet';
 import type { EobRun } from './types';
 import { formatAmount, UNVERIFIED_NOTE } from './wording';
 
@@ -87,7 +87,10 @@ export function LinesSection({ run, analysis, isAccepted }: Props): ReactElement
         />
       )}
       {edited === 'total' && (
-        <TotalSheet
+        <AmountSheet
+          title="What you owe"
+          label="Total on your EOB"
+          hint="Look for “you owe” or “patient responsibility”."
           cents={statement.youOweCents}
           onSave={(youOweCents) => saveEdits({ youOweCents })}
           onClose={() => setEdited(null)}

@@ -1,6 +1,6 @@
 import type { Checklist } from '@/components/checklist/checklist-section';
 import { getRemainingLimits } from '@/domain/cost-share';
-import { getCostShareTerms, type PlanDraft } from '@/domain/plan';
+import { getCostShareTerms, getPrimaryLimits, type PlanDraft } from '@/domain/plan';
 import {
   calculateCurrentCost,
   comparePrescription,
@@ -25,7 +25,7 @@ function toDrugCoverage(plan: PlanDraft): DrugCoverage {
   return {
     coverageSource: plan.coverageSource,
     deductibleRemainingCents: getRemainingLimits(getCostShareTerms(plan)).deductibleCents,
-    oopMaxCents: (plan.family?.isEmbedded === false ? plan.family : plan).oopMaxCents,
+    oopMaxCents: getPrimaryLimits(plan).oopMaxCents,
   };
 }
 

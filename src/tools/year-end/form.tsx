@@ -14,7 +14,7 @@ import type { WriteContext } from '@/db/database';
 import { updatePlan } from '@/db/plans';
 import { formatLongDate } from '@/domain/calendar-date';
 import { formatMoneyShort } from '@/domain/money';
-import type { Plan } from '@/domain/plan';
+import { getPrimaryLimits, type Plan } from '@/domain/plan';
 import { getPlanPeriod, getPlanStatus } from '@/domain/plan-year';
 import { findYearEndPlan, getHsaTaxYear } from '@/domain/year-end';
 import { useToday } from '@/hooks/clock';
@@ -50,7 +50,7 @@ function PlanProgress({ plan }: { plan: Plan }): ReactElement {
       />
     );
   }
-  const limits = plan.family?.isEmbedded === false ? plan.family : plan;
+  const limits = getPrimaryLimits(plan);
   return (
     <ListCard>
       <ListRow

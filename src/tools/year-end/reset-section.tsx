@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { AmountSheet } from '@/components/forms/amount-sheet';
 import { ProgressBar } from '@/components/ui/bars';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
@@ -9,7 +10,6 @@ import { formatDate } from '@/domain/calendar-date';
 import { formatMoneyShort } from '@/domain/money';
 import { compareAcrossReset, type YearEndOutlook } from '@/domain/year-end';
 
-import { AmountSheet } from './amount-sheet';
 import type { YearEndRun } from './types';
 import { describeResetDifference, RESET_BASIS, RESET_TITLE } from './wording';
 

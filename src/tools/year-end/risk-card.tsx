@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { AmountSheet } from '@/components/forms/amount-sheet';
 import { Badge } from '@/components/ui/badge';
 import { TextButton } from '@/components/ui/button';
 import { Separator } from '@/components/ui/card';
@@ -9,8 +10,6 @@ import { SummaryCard } from '@/components/ui/summary-card';
 import { formatMoneyShort } from '@/domain/money';
 import { formatTimeLeft, summarizeOutlook, type YearEndOutlook } from '@/domain/year-end';
 import { spacing } from '@/libs/theme';
-
-import { AmountSheet } from './amount-sheet';
 
 type Props = { outlook: YearEndOutlook; onBalanceChange: (cents: number) => void };
 

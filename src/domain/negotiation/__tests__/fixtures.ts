@@ -1,4 +1,3 @@
-import type { LineItemDraft } from '../../bill';
 import { createEmptyPlan, type PlanDraft } from '../../plan';
 import type { NegotiationAdvice, NegotiationCase } from '..';
 
@@ -8,23 +7,6 @@ export const PLAN: PlanDraft = {
   oopMaxCents: 6_000_00,
   coinsurancePct: 20,
 };
-
-export function createLine(overrides: Partial<LineItemDraft> = {}): LineItemDraft {
-  return {
-    code: '80053',
-    modifier: null,
-    description: 'Metabolic panel',
-    serviceDate: null,
-    units: 1,
-    billedCents: 186_00,
-    allowedCents: null,
-    planPaidCents: null,
-    youOweCents: null,
-    isCredit: false,
-    flag: null,
-    ...overrides,
-  };
-}
 
 /** A $9,400 emergency bill whose EOB says $1,420. */
 export function createCase(overrides: Partial<NegotiationCase> = {}): NegotiationCase {

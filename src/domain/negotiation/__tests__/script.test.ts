@@ -6,7 +6,8 @@ import {
   type ScriptStep,
   type StepId,
 } from '..';
-import { createAdvice, createCase, createLine, createSelfPayCase, PLAN } from './fixtures';
+import { createLine } from '../../__tests__/fixtures';
+import { createAdvice, createCase, createSelfPayCase, PLAN } from './fixtures';
 
 function findStep(negotiationCase: NegotiationCase, id: StepId): ScriptStep | undefined {
   return prepareNegotiation(negotiationCase, null).steps.find((step) => step.id === id);

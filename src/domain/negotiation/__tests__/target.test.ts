@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 
 import { CARE_SETTINGS, INSURANCE_STATUSES, prepareNegotiation, type Negotiation } from '..';
+import { createLine } from '../../__tests__/fixtures';
 import { sumCents } from '../../money';
-import { createAdvice, createCase, createLine, createSelfPayCase, PLAN } from './fixtures';
+import { createAdvice, createCase, createSelfPayCase, PLAN } from './fixtures';
 
 function listSavings({ issues }: Negotiation): [string, number][] {
   return issues.map(({ kind, savingsCents }) => [kind, savingsCents]);

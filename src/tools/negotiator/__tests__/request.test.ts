@@ -1,4 +1,5 @@
-import { createCase, createLine } from '@/domain/negotiation/__tests__/fixtures';
+import { createLine } from '@/domain/__tests__/fixtures';
+import { createCase } from '@/domain/negotiation/__tests__/fixtures';
 import { EMPTY_PROFILE } from '@/domain/profile';
 
 import { prepareRequest } from '../../run/prepare-request';
