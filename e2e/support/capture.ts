@@ -54,9 +54,10 @@ async function setLargeText(page: Page, isLarge: boolean): Promise<void> {
       element.style.fontSize = `${size * scale}px`;
       element.style.lineHeight = `${height * scale}px`;
     }
-    // `TileRow` widens its tiles by the system font scale, which a browser always reports as 1.
-    for (const tile of document.querySelectorAll<HTMLElement>('[data-testid="tile"]')) {
-      tile.style.flexBasis = `${parseFloat(tile.style.flexBasis) * (shouldScale ? 2 : 0.5)}px`;
+    // `TileRow` and `FieldRow` widen their cells by the font scale, which a browser reports as 1.
+    const cellSelector = '[data-testid="tile"], [data-testid="field-cell"]';
+    for (const { style } of document.querySelectorAll<HTMLElement>(cellSelector)) {
+      style.flexBasis = `${parseFloat(style.flexBasis) * (shouldScale ? 2 : 0.5)}px`;
     }
   }, isLarge);
 }

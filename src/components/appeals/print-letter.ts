@@ -52,16 +52,14 @@ function renderLetter(letter: Letter): Html {
     <div class="unbroken">
       ${letter.paragraphs.slice(-1).map(renderParagraph)}
       <p>Sincerely,<span class="signature">${letter.signature}</span></p>
-    </div>
-    ${
-      enclosures.length > 0 &&
-      html`<div class="unbroken">
-        <b>Enclosures</b>
-        <ol>
-          ${enclosures}
-        </ol>
-      </div>`
-    }`;
+      ${
+        enclosures.length > 0 &&
+        html`<b>Enclosures</b>
+          <ol>
+            ${enclosures}
+          </ol>`
+      }
+    </div>`;
 }
 
 export function toPrintDocument(letter: Letter): PrintDocument {

@@ -31,7 +31,7 @@ function OwedSummary({ totals }: { totals: BillTotals }): ReactElement {
   ];
   return (
     <SummaryCard
-      label="On open bills"
+      label="Not yet resolved"
       figure={formatMoney(owedCents)}
       caption={caption.filter(Boolean).join(' · ')}
     />

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import type { TermId } from '@/domain/terms';
 import { radius, sizes, spacing, useColors } from '@/libs/theme';
@@ -77,10 +77,15 @@ export function InputBox({ hasError, isFocused, style, ...props }: InputBoxProps
 
 /** Lays fields side by side, and stacks them when they do not fit. */
 export function FieldRow({ children }: { children: [ReactNode, ReactNode] }): ReactElement {
+  const cellStyle = [styles.cell, { flexBasis: MIN_FIELD_WIDTH * useWindowDimensions().fontScale }];
   return (
     <View style={styles.row}>
-      <View style={styles.cell}>{children[0]}</View>
-      <View style={styles.cell}>{children[1]}</View>
+      <View testID="field-cell" style={cellStyle}>
+        {children[0]}
+      </View>
+      <View testID="field-cell" style={cellStyle}>
+        {children[1]}
+      </View>
     </View>
   );
 }
@@ -99,5 +104,5 @@ const styles = StyleSheet.create({
     borderCurve: 'continuous',
   },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  cell: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_FIELD_WIDTH },
+  cell: { flexGrow: 1, flexShrink: 1 },
 });

@@ -61,7 +61,7 @@ function isSamePerson(leftName: string, rightName: string): boolean {
   return getGivenName(leftName) === getGivenName(rightName);
 }
 
-/** Returns the name in the salutation if it has the patient's surname, which "Dear Plan Member" lacks. */
+/** Returns the salutation's name if it has the patient's surname, unlike "Dear Plan Member". */
 function findAddressee(noticeText: string, patientName: string): string {
   const [, givenName, surname] = SALUTATION_PATTERN.exec(noticeText) ?? [];
   return surname && patientName.endsWith(` ${surname}`) ? `${givenName} ${surname}` : '';

@@ -9,13 +9,13 @@ export const PRINT_STYLESHEET = `
 @supports not (-webkit-touch-callout: none) { @page { margin: 0.75in; } }
 body { margin: 0; color: ${text}; font: 10pt/1.35 -apple-system, Roboto, Helvetica, Arial, sans-serif;
   overflow-wrap: break-word; -webkit-print-color-adjust: exact; }
-body.letter { margin: 0 0.25in; font: 11pt/1.4 Georgia, 'Noto Serif', 'Times New Roman', serif; }
+body.letter { margin: 0 0.25in; font: 11pt/1.3 Georgia, 'Noto Serif', 'Times New Roman', serif; }
 header { display: flex; justify-content: space-between; align-items: baseline; gap: 12pt;
   border-bottom: 1.5pt solid ${text}; padding-bottom: 5pt; margin-bottom: 10pt; }
 header h1 { margin: 0; font-size: 17pt; }
 h1, h2, h3 { margin: 10pt 0 3pt; font-size: 11.5pt; break-after: avoid; }
 p { margin: 0 0 5pt; orphans: 2; widows: 2; }
-.letter p { margin-bottom: 10pt; }
+.letter p { margin-bottom: 9pt; }
 ul, ol { margin: 0 0 5pt; padding-left: 16pt; }
 table { width: 100%; border-collapse: collapse; margin-bottom: 6pt; }
 tr, li, .summary, .notice { break-inside: avoid; }

@@ -8,10 +8,10 @@ function createPlan(year: number): Plan {
   return { ...createEmptyPlan(year), ...timestamps, id: `plan-${year}`, insurer: 'Lakeside' };
 }
 
-function prefillFromText(ocrText: string, plans: Plan[] = []) {
+function prefillFromText(ocrText: string, plans: Plan[] = [], profile = PROFILE) {
   const links = { planId: null, billId: null, imagePaths: [], createdAt: '' };
   const document: SavedDocument = { ...links, id: 'notice', kind: 'denial', title: '', ocrText };
-  return prefillAppeal({ document, plans, profile: PROFILE });
+  return prefillAppeal({ document, plans, profile });
 }
 
 describe('prefillAppeal', () => {
@@ -72,6 +72,16 @@ describe('prefillAppeal', () => {
       patientRelation: 'other',
       patientName: 'Mia Rivera',
     });
+  });
+
+  it.each([
+    ['Dear Jordan Rivera,', 'other'],
+    ['Dear Mia Rivera,', 'self'],
+    ['Dear Ms. Rivera,', 'self'],
+    ['Dear Plan Member,', 'self'],
+  ])('without a profile name, compares the patient with "%s"', (salutation, expected) => {
+    const text = `Patient name: Mia Rivera\n${salutation}`;
+    expect(prefillFromText(text, [], { ...PROFILE, name: '' }).patientRelation).toBe(expected);
   });
 
   it('recognizes the user’s name without its accent', () => {
