@@ -10,18 +10,21 @@ function createDatePattern(labelSource: string): RegExp {
 }
 
 const SERVICE_DATE_PATTERN = new RegExp(
-  String.raw`\b(?:dates?(?:\(s\))? of (?:service|visit|care|admission)s?|(?:service|visit|admit|admission|encounter|fill|treatment|procedure) dates?(?:\(s\))?|date filled|dos|visit|admitted|services? (?:(?:provided|received|rendered) )?on|you (?:had|received) on)[\s:.-]{0,4}(?:on |from )?(${DATE_SOURCE})(?:\s?(?:-|to|through|thru|,|and|discharged?(?: date)?:?)\s?(${DATE_SOURCE}))?`,
+  String.raw`\b(?:dates?(?:\(s\))? of (?:service|visit|care|admission|exam|surgery|call|transport)s?|(?:service|visit|admit|admission|encounter|fill|treatment|procedure|exam|surgery|collection|transport) dates?(?:\(s\))?|date filled|dos|visit|admitted|services? (?:(?:provided|received|rendered) )?on|you (?:had|received) on)(?<!(?:next|last|previous|follow-up) \w+(?: date)?)[\s:.-]{0,4}(?:on |from )?(${DATE_SOURCE})(?:\s?(?:-|to|through|thru|,|and|discharged?(?: date)?:?)\s?(${DATE_SOURCE}))?`,
   'i',
 );
 const NOTICE_DATE_PATTERN = createDatePattern(
-  String.raw`\b(?:date of (?:this |the )?(?:notice|denial|letter|determination|decision|notification|mailing)|(?:notice|denial|letter|determination|decision|notification|mail(?:ing)?|issue) date|date (?:issued|mailed|denied|sent)|(?:this )(?:notice|letter) (?:is )?dated|denied on)`,
+  String.raw`\b(?<!(?:original|initial|previous|prior) )(?:date of (?:this |the )?(?:notice|denial|letter|determination|decision|notification|mailing)|(?:notice|denial|letter|determination|decision|notification|mail(?:ing)?|issue) date|date (?:issued|mailed|denied|sent)|(?:this )(?:notice|letter) (?:is )?dated)`,
 );
+const EMAIL_DATE_PATTERN = createDatePattern(String.raw`^(?:sent|date):(?: [a-z]{3,9},)?`);
+/** In the answer to an appeal, this is the earlier denial. */
+const DENIED_ON_PATTERN = createDatePattern(String.raw`\bdenied on`);
 const STATEMENT_DATE_PATTERN = createDatePattern(
-  String.raw`\b(?:(?:statement|bill(?:ing)?|invoice|eob|print) date|date (?:of (?:statement|bill|invoice)|printed))`,
+  String.raw`\b(?:(?:statement|bill(?:ing)?|invoice|eob|print) date|date (?:of (?:statement|bill|invoice)|printed)|printed)`,
 );
 /** "Date:" that no other word qualifies. */
 const BARE_DATE_PATTERN = createDatePattern(
-  String.raw`(?<!(?:service|birth|due|visit|effective|received|request|admit|admission|discharge|start|end|paid|payment|claim|fill|termination|submission|deadline|appeal|procedure|to) |(?:service|birth|due|effective|visit)\n)\bdated?(?=:)|(?<!(?:service|birth|due|effective)\n)^dated?(?= )`,
+  String.raw`(?<!(?:service|birth|due|visit|effective|received|request|admit|admission|discharge|start|end|paid|payment|claim|fill|termination|submission|deadline|appeal|procedure|to|denial|exam|order|[a-z]{3}ion|surgery|injury|delivery) |(?:service|birth|due|effective|visit)\n)\bdated?(?=:)|(?<!(?:service|birth|due|effective)\n)^dated?(?= )`,
 );
 /** A date alone on its line, unless the line above is its label or an unfinished sentence. */
 const UNLABELED_DATE_PATTERN = new RegExp(
@@ -62,8 +65,10 @@ export function findNoticeDate(text: string): CalendarDate | undefined {
     NOTICE_DATE_PATTERN,
     STATEMENT_DATE_PATTERN,
     BARE_DATE_PATTERN,
+    EMAIL_DATE_PATTERN,
     UNLABELED_DATE_PATTERN,
     LETTERHEAD_DATE_PATTERN,
+    DENIED_ON_PATTERN,
     PROCESSED_DATE_PATTERN,
   ]);
 }

@@ -3,7 +3,8 @@ import { findFirstCapture, type Source } from './text/source';
 import type { ClaimFields } from './types';
 
 const CLAIM_NUMBER_PATTERN =
-  /\b(?:claim|clm)(?: (?:reference|ref|control))?\.? ?(?:number|num|nbr|no|[il1]d|#)?[\s:#.]{0,4}(?!\d{4}-\d\d-\d\d\b)((?=[a-z-]{0,12}\d)[a-z\d][a-z\d-]{3,28}[a-z\d](?: \d{3,8}(?![\w.,/-]| [a-z])){0,3})(?![\w]|[.,]\d)/i;
+  /\b(?:claim|clm|icn)(?: (?:reference|ref|control))?\.? ?(?:number(?:\(s\))?|num|nbr|no|[il1]d|#)?[\s:#.]{0,4}(?!\d{4}-\d\d-\d\d\b)((?=[a-z-]{0,12}\d)[a-z\d][a-z\d-]{3,28}[a-z\d](?: \d{3,8}(?![\w.,/-]| [a-z])){0,3})(?![\w]|[.,]\d)/i;
+const STACKED_LABEL_PATTERN = /^(?:[a-z]+ ){1,2}(?:name|number|no\.?|id|#):?$/i;
 const PROVIDER_PATTERN =
   /(?:^|\b(?:care|rendering|servicing|billing|treating|requesting|service) |(?<=\d ))(?:provider|facility|physician|doctor|hospital|pharmacy)(?: name)?:\s?(.{2,120})/im;
 const INSURER_PATTERN =
@@ -77,6 +78,25 @@ function findPatientName(text: string): string | undefined {
   return lastName ? `${givenNames} ${lastName}` : name;
 }
 
+/** Reads a column of labels that text recognition returned before its column of values. */
+function findStackedClaimNumber(text: string): string | undefined {
+  const lines = text.split('\n');
+  const labelIndex = lines.findIndex((line) => /^claim (?:number|no\.?|id|#):?$/i.test(line));
+  if (labelIndex < 0) return undefined;
+  const isLabel = (index: number): boolean => STACKED_LABEL_PATTERN.test(lines[index] ?? '');
+  let startIndex = labelIndex;
+  while (isLabel(startIndex - 1)) startIndex--;
+  let endIndex = labelIndex + 1;
+  while (isLabel(endIndex)) endIndex++;
+  const values = lines.slice(endIndex, endIndex * 2 - startIndex);
+  // A name among the numbers, or a number among the names, shows that the columns are misaligned.
+  const isAligned = values.every(
+    (value, index) => /\d/.test(value) !== /name:?$/i.test(lines[startIndex + index]!),
+  );
+  const value = isAligned ? values[labelIndex - startIndex] : undefined;
+  return value && CLAIM_NUMBER_PATTERN.exec(`Claim ${value}`)?.[1]?.toUpperCase();
+}
+
 function findClaimNumber(text: string): string | undefined {
   const match = CLAIM_NUMBER_PATTERN.exec(text);
   if (!match) return undefined;
@@ -91,7 +111,7 @@ function findClaimNumber(text: string): string | undefined {
 export function readClaimFields(source: Source): ClaimFields {
   const text = source.frontMatter;
   return {
-    claimNumber: findClaimNumber(text),
+    claimNumber: findClaimNumber(text) ?? findStackedClaimNumber(text),
     provider:
       cleanValue(PROVIDER_PATTERN.exec(text)?.[1]) ??
       findLetterhead(source, PROVIDER_WORD_PATTERN, INSURER_WORD_PATTERN),

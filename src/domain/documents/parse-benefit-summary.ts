@@ -1,11 +1,7 @@
 import type { PlanType } from '../plan';
 import { readCostSharing } from './benefits/cost-sharing';
-import {
-  areAnswersDisplaced,
-  DEDUCTIBLE_PATTERNS,
-  OOP_MAX_PATTERNS,
-  readLimit,
-} from './benefits/limits';
+import { areAnswersDisplaced, readDisplacedLimits } from './benefits/displaced-answers';
+import { DEDUCTIBLE_PATTERNS, OOP_MAX_PATTERNS, readLimit } from './benefits/limits';
 import { findInsurer, toNameCase } from './claim-fields';
 import { findDates } from './text/dates';
 import { createSource, findFirstCapture, type Source } from './text/source';
@@ -43,9 +39,12 @@ export function parseBenefitSummary(rawText: string): ParsedBenefitSummary {
   // Limits have no cents, so `findAmounts` would not take `S500` for `$500`.
   const text = source.text.replace(/\bS(?=\d[\dO,]{2})/gi, '$').toLowerCase();
   const frontMatter = text.slice(0, source.frontMatter.length);
-  const limitText = areAnswersDisplaced(text) ? '' : text;
-  const deductible = readLimit(limitText, DEDUCTIBLE_PATTERNS);
-  const oopMax = readLimit(limitText, OOP_MAX_PATTERNS);
+  const { deductible, oopMax } = areAnswersDisplaced(text)
+    ? readDisplacedLimits(text)
+    : {
+        deductible: readLimit(text, DEDUCTIBLE_PATTERNS),
+        oopMax: readLimit(text, OOP_MAX_PATTERNS),
+      };
   // A maximum includes the deductible, so one of the two is misread.
   const isContradictory = (deductible.individualCents ?? 0) > (oopMax.individualCents ?? Infinity);
   const [coverageStartDate, coverageEndDate] = findDates(

@@ -1,7 +1,8 @@
 import { DATE_SOURCE } from './dates';
 import type { NormalizedText } from './normalize';
 import type { IdentifierKind } from './placeholders';
-import { findPatternSpans, getMatchSpan, type Span } from './span';
+import { findPatternSpans, getMatchSpan, matchAtIndexes, type Span } from './span';
+import type { Word } from './words';
 
 /** Labels that announce an identifier by themselves. */
 const LABEL_SOURCES: [IdentifierKind, string][] = [
@@ -22,18 +23,22 @@ export const ID_LABEL_SOURCE = LABEL_SOURCES.map(([, source]) => source).join('|
 /** Labels that a procedure code or a dose follows as often as an identifier does. */
 const WEAK_LABEL_SOURCE = 'auth(?:orization)?|appeal|contract|certificate|csn|fin|har|mr|rx';
 const WEAK_LABEL_PATTERN = new RegExp(`^(?:${WEAK_LABEL_SOURCE})$`);
-const NUMBER_WORD = '(?:number|num|nbr|no\\b|[il1]\\.?d\\b|identification|#)';
+const NUMBER_WORD_SOURCE = 'number|num|nbr|no\\b|[il1]\\.?d\\b|identification';
 
 /** Space-separated groups, as in `LMH 882 410 573`, but not a following amount, date or count. */
 const TRAILING_GROUP =
   ' (?:\\d{2,4}|\\d[a-z\\d]{1,3}|[a-z]{1,2}\\d{1,2})(?![a-z\\d%]|[-/.,]\\d| (?:day|month|year|visit|unit|mg|of |jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec))';
 /** A group as long as a procedure code counts only where it ends the field. */
 const FINAL_GROUP = ' \\d{5,9}(?= ?(?:[\\n|]|[.,](?!\\d)|$|[a-z ]{2,20}[:#]))';
-const VALUE = `(?:[a-z]{1,4} (?=\\d))?(?:[a-z]{1,8}[-*/]){0,2}[a-z]{0,8}\\d[a-z\\d]{0,30}(?:(?:[-_*/]| [-/] )[a-z]{0,8}\\d[a-z\\d]{0,30}|\\.\\d{3,8}|-[a-z]{1,4}\\b){0,6}(?:${TRAILING_GROUP}){0,5}(?:${FINAL_GROUP})?`;
+const VALUE = `(?:[a-z]{1,4} (?=\\d))?(?:[a-z]{1,8}[-*/]){0,3}[a-z]{0,8}\\d[a-z\\d]{0,30}(?:(?:[-_*/]| [-/] )[a-z]{0,8}\\d[a-z\\d]{0,30}|\\.\\d{3,8}|-[a-z]{1,4}\\b){0,6}(?:${TRAILING_GROUP}){0,5}(?:${FINAL_GROUP})?`;
 const LABELLED_ID_PATTERN = new RegExp(
-  `(?:\\b(?=[a-z1])(?:(${ID_LABEL_SOURCE}|${WEAK_LABEL_SOURCE})\\.?|(?=${NUMBER_WORD}))|(?=#))` +
-    `((?:[ \\n]?${NUMBER_WORD}\\.?){0,2}(?: is| was| ?\\([a-z ]{1,24}\\))?[ \\n:#|=(*-]{0,6})(${VALUE})`,
-  'g',
+  `(?:(${ID_LABEL_SOURCE}|${WEAK_LABEL_SOURCE})|${NUMBER_WORD_SOURCE}|#)\\.?` +
+    `((?:[ \\n]?(?:${NUMBER_WORD_SOURCE}|#)\\.?){0,2}(?: is| was| ?\\([a-z ]{1,24}\\))?[ \\n:#|=(*-]{0,6})(${VALUE})`,
+  'y',
+);
+/** A word at which `LABELLED_ID_PATTERN` can match. A single character starts `I.D.` */
+const LABEL_START_PATTERN = new RegExp(
+  `^(?:${ID_LABEL_SOURCE}|${WEAK_LABEL_SOURCE}|${NUMBER_WORD_SOURCE}|[il1]$)`,
 );
 /** Short words that can stand between a label and a number without being a prefix of it. */
 const NON_PREFIX_PATTERN =
@@ -42,9 +47,11 @@ const CODE_LABEL_PATTERN = /(?:code|cpt|hcpcs|icd|ndc|drg|procedure|rev|form|lin
 const GROUP_THERAPY_CODE_PATTERN = /^(?:9085\d|90849|97150|92508)$/;
 
 /** At least seven characters, one of them a digit. */
-const CANDIDATE_PATTERN = /\b(?=[a-z\d-]{7})[a-z]{0,12}-?\d[a-z\d]*(?:-[a-z\d]+)*/g;
+const CANDIDATE_PATTERN = /(?=[a-z\d-]{7})[a-z]{0,12}-?\d[a-z\d]*(?:-[a-z\d]+)*/y;
+const MIN_CANDIDATE_LENGTH = 7;
 const MIN_UNLABELLED_DIGIT_COUNT = 5;
 const MIN_WEAK_VALUE_LENGTH = 5;
+const MAX_COMMA_GROUP_LENGTH = 4;
 const PROCEDURE_CODE = '(?:cpt|hcpcs)?-?[a-z\\d]\\d{3}[a-z\\d](?:-?[a-z][a-z\\d]|-\\d\\d?){0,3}';
 const MONTH_AND_DAY = '(?:0\\d|1[0-2])[0-3]\\d';
 const COMPACT_DATE = `(?:20\\d\\d${MONTH_AND_DAY}|${MONTH_AND_DAY}20[23]\\d)`;
@@ -79,7 +86,10 @@ function getLabelKind(label: string): IdentifierKind {
 /** Whether the number at `span` is part of an amount, a percentage or a slash-separated date. */
 export function isQuantity(text: string, { start, end }: Span): boolean {
   const before = text.slice(Math.max(0, start - 2), start);
-  return /\$ ?$|\d[.,/]$/.test(before) || /^(?:[.,/][\do]|%)/.test(text.slice(end, end + 2));
+  const after = text.slice(end, end + 2);
+  if (/\$ ?$|\d[./]$/.test(before) || /^(?:[./][\do]|%)/.test(after)) return true;
+  // Beside a longer value, a comma separates fields rather than thousands or cents.
+  return end - start <= MAX_COMMA_GROUP_LENGTH && (/\d,$/.test(before) || /^,[\do]/.test(after));
 }
 
 /** Whether a procedure code, a description and an amount start at `index`. */
@@ -95,14 +105,17 @@ function isLabelledId(text: string, match: RegExpExecArray): boolean {
     return false;
   }
   if (value.length < 3) return false;
-  if (WEAK_LABEL_PATTERN.test(label ?? '') && !/[a-z#]/.test(separator)) {
+  const isWeakLabel = WEAK_LABEL_PATTERN.test(label ?? '');
+  // The label is only the start of a word: `LDL 162`, `Final2026`.
+  if (label && separator === '' && (isWeakLabel ? /^[a-z]/ : /^[a-z]+ /).test(value)) return false;
+  if (isWeakLabel && !/[a-z#]/.test(separator)) {
     return (
       value.length >= MIN_WEAK_VALUE_LENGTH &&
       !value.includes(' ') &&
       !MEANINGFUL_NUMBER_PATTERN.test(value)
     );
   }
-  if (/[a-z:#]/.test(separator)) return true;
+  if (label === undefined || /[a-z:#]/.test(separator)) return true;
   if (separator.includes('\n') && isLineItem(text, index + match[0].length - value.length)) {
     return false;
   }
@@ -110,8 +123,29 @@ function isLabelledId(text: string, match: RegExpExecArray): boolean {
   return value.length >= 4 && !/^20\d\d$/.test(value) && !GROUP_THERAPY_CODE_PATTERN.test(value);
 }
 
-function findLabelledIds(text: string): Span[] {
-  return Array.from(text.matchAll(LABELLED_ID_PATTERN))
+/** Returns the indexes at which a label or a candidate can start, so that no pattern scans the text. */
+function listStartIndexes(
+  text: string,
+  words: Word[],
+): { labelIndexes: number[]; candidateIndexes: number[] } {
+  const labelIndexes: number[] = [];
+  const candidateIndexes: number[] = [];
+  const isLabelByKey = new Map<string, boolean>();
+  let previousStart = 0;
+  words.forEach(({ key, wordClass, start, gap }) => {
+    if (gap === '-') candidateIndexes.push(previousStart);
+    if (wordClass === 'number' && key.length >= MIN_CANDIDATE_LENGTH) candidateIndexes.push(start);
+    let isLabel = isLabelByKey.get(key);
+    if (isLabel === undefined) isLabelByKey.set(key, (isLabel = LABEL_START_PATTERN.test(key)));
+    if (isLabel) labelIndexes.push(start);
+    previousStart = start;
+  });
+  for (const { index } of text.matchAll(/#/g)) labelIndexes.push(index);
+  return { labelIndexes: labelIndexes.sort((left, right) => left - right), candidateIndexes };
+}
+
+function findLabelledIds(text: string, indexes: number[]): Span[] {
+  return matchAtIndexes(text, LABELLED_ID_PATTERN, indexes)
     .filter((match) => isLabelledId(text, match))
     .map((match) => getMatchSpan(match, getLabelKind(match[1] ?? ''), match[3]));
 }
@@ -123,21 +157,22 @@ function isUnlabelledId(value: string): boolean {
   );
 }
 
-function findUnlabelledIds(text: string): Span[] {
-  return Array.from(text.matchAll(CANDIDATE_PATTERN))
+function findUnlabelledIds(text: string, indexes: number[]): Span[] {
+  return matchAtIndexes(text, CANDIDATE_PATTERN, indexes)
     .filter((match) => isUnlabelledId(match[0]))
     .filter(({ index }) => !/ndc[ :#]*$/.test(text.slice(Math.max(0, index - 6), index)))
     .map((match) => getMatchSpan(match, 'ID'));
 }
 
 /** Finds member, group, claim, account, record and Medicare numbers, with or without a label. */
-export function findIdNumbers({ lowerCaseText: text }: NormalizedText): Span[] {
+export function findIdNumbers({ lowerCaseText: text }: NormalizedText, words: Word[]): Span[] {
+  const { labelIndexes, candidateIndexes } = listStartIndexes(text, words);
   return [
     ...Array.from(text.matchAll(MEDICARE_NUMBER_PATTERN), (match) =>
       getMatchSpan(match, 'MEDICARE_ID'),
     ),
     ...findPatternSpans(text, LAST_DIGITS_PATTERN, 'ACCOUNT'),
-    ...findLabelledIds(text),
-    ...findUnlabelledIds(text),
+    ...findLabelledIds(text, labelIndexes),
+    ...findUnlabelledIds(text, candidateIndexes),
   ].filter((span) => !isQuantity(text, span));
 }

@@ -83,6 +83,9 @@ function isIntroducedName({ first, fullWords, previous, next }: NameContext): bo
   if (first.letterCase === 'title' || first.wordClass === 'surname') return true;
   // Capitals stand out only where the surrounding text has none.
   if (first.letterCase === 'upper' && previous?.letterCase !== 'upper') return fullWords.length > 1;
+  const isUnlistedPair =
+    fullWords.length > 1 && fullWords.every(({ wordClass }) => isDistinctive(wordClass));
+  if (isUnlistedPair && first.letterCase === 'upper') return true;
   if (first.gap.includes(',') && next?.gap.includes(',')) return true;
   // `your doctor (max allowed)`
   if (first.gap.includes('(') && next?.gap === ' ') return false;
@@ -144,6 +147,8 @@ export function isName(context: NameContext): boolean {
   const { cue, first, fullWords, initialCount, after, previous, next } = context;
   if (cue === 'person') return fullWords.length > 0 || initialCount > 1;
   if (fullWords.length === 0) return false;
+  // `Provider May Bill You`
+  if (AUXILIARY_NAMES.has(first.key) && fullWords[1]?.key === 'bill') return false;
   if (CREDENTIAL_PATTERN.test(after)) return first.letterCase !== 'lower' || fullWords.length > 1;
   if (cue === undefined && EPONYM_PATTERN.test(after)) return false;
   if (isListedFullName(context)) return true;

@@ -4,6 +4,8 @@ import type { NormalizedText } from './normalize';
 import type { Span } from './span';
 import { isLineStart, type Word } from './words';
 
+/** One more word, then the end of the line or a credential. */
+const NAME_END_PATTERN = /^ [a-z]+(?:\n|$|, (?:m\.?d|d\.?o|np|pa|dds)\b)/;
 const CONTEXT_LENGTH = 48;
 const MIN_DOCUMENT_LINE_COUNT = 3;
 
@@ -11,9 +13,17 @@ const MIN_DOCUMENT_LINE_COUNT = 3;
 function includesNextWord({ cue, first, fullWords, next, after }: NameContext): boolean {
   if (!next || !/^,? $/.test(next.gap)) return false;
   if (GENERATION_SUFFIXES.has(next.key)) return true;
-  const isLastOnLine = /^ [a-z]+(?:\n|$)/.test(after) && next.wordClass === 'common';
+  const isLastOnLine = NAME_END_PATTERN.test(after) && next.wordClass === 'common';
   const isNameLine = cue === 'person' || isLineStart(first);
   return isNameLine && fullWords.length === 1 && isLastOnLine && next.letterCase !== 'lower';
+}
+
+/** Includes a short first name that is also an abbreviation, as in `Pa Houa Xiong`. */
+function getNameStart({ cue, first, previous }: NameContext): number {
+  if (cue || !previous || first.gap !== ' ' || !isLineStart(previous)) return first.start;
+  const isShortName =
+    previous.wordClass === 'common' && previous.letterCase === 'title' && previous.key.length === 2;
+  return isShortName ? previous.start : first.start;
 }
 
 /** Classifies the words inside `spans` as numbers, so that `Austin, TX` is not read as a name. */
@@ -66,7 +76,7 @@ export function findNames(
     };
     if (!isName(context)) continue;
     const end = next && includesNextWord(context) ? next.end : last.end;
-    spans.push({ start: first.start, end, kind: 'NAME' });
+    spans.push({ start: getNameStart(context), end, kind: 'NAME' });
     nameWords.push(...fullWords);
   }
   return { spans, nameWords };

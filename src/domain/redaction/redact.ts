@@ -34,7 +34,7 @@ function analyzeText(source: string, knownValues: KnownValue[]): Analysis {
     ...findAddresses(normalized, words),
     ...findBirthDates(normalized),
     ...findContactDetails(normalized),
-    ...findIdNumbers(normalized),
+    ...findIdNumbers(normalized, words),
     ...findTableValues(normalized),
   ];
   const { spans: nameSpans, nameWords } = findNames(normalized, words, mergeSpans(valueSpans));

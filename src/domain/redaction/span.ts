@@ -14,6 +14,25 @@ export function findPatternSpans(text: string, pattern: RegExp, kind: Identifier
   return Array.from(text.matchAll(pattern), (match) => getMatchSpan(match, kind, match[1]));
 }
 
+/** Returns the matches of sticky `pattern` that start at ascending `indexes` and do not overlap. */
+export function matchAtIndexes(
+  text: string,
+  pattern: RegExp,
+  indexes: number[],
+): RegExpExecArray[] {
+  const matches: RegExpExecArray[] = [];
+  let endIndex = 0;
+  for (const index of indexes) {
+    if (index < endIndex) continue;
+    pattern.lastIndex = index;
+    const match = pattern.exec(text);
+    if (!match) continue;
+    matches.push(match);
+    endIndex = pattern.lastIndex;
+  }
+  return matches;
+}
+
 /** Sorts `spans` and unites those that overlap. Of two equal spans, the first gives the kind. */
 export function mergeSpans(spans: Span[]): Span[] {
   const merged: Span[] = [];

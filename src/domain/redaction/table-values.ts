@@ -33,7 +33,7 @@ function findTables(text: string): Table[] {
   let start = 0;
   lines.forEach((line, index) => {
     if (isHeadingLine(line)) {
-      headingLines = [...headingLines.slice(1 - MAX_HEADING_LINE_COUNT), line];
+      if (headingLines.push(line) > MAX_HEADING_LINE_COUNT) headingLines.shift();
     } else if (headingLines.length > 0) {
       const labelFlags = headingLines.map(isLabelLine);
       if (labelFlags.includes(true)) {

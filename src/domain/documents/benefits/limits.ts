@@ -14,7 +14,10 @@ const TIER_PATTERN =
   /(family|families)|individual|person|single|self[- ]?only|employee[- ]only|(?:per|each) ?member/g;
 const NETWORK_PATTERN =
   /(out[- ]{0,2}of[- ]{0,2}network|non[- ]{0,2}(?:network|participating|preferred|plan|ppo)|\boon\b)|network|participating|preferred|plan ?providers?/g;
-const ANSWER_END_PATTERN = /are\s?there|what\s?is\s?(?:not|the)|is\s?there|will\s?you/;
+export const ANSWER_END_PATTERN = /are\s?there|what\s?is\s?(?:not|the)|is\s?there|will\s?you/;
+const NO_LIMIT_ANSWER_PATTERN = /^\s*(?:none|no|not applicable|unlimited)[.\n]/;
+const NO_LIMIT_PATTERN =
+  /^[\s:?]*(?:none|no deductible|th(?:is|e) plan (?:does not have a|has no) deductible)\b/;
 /** A separate tier for tribal providers, which is not the plan's general limit. */
 const TRIBAL_TIER_PATTERN = /\$0 (?:at|for) (?:an )?(?:indian health|ihcp)/;
 const SEGMENT_END_PATTERN = new RegExp(
@@ -27,11 +30,15 @@ const MAX_UNSIGNED_LIMIT_CENTS = 30_000_00;
 const SEGMENT_LENGTH = 500;
 const MAX_MENTIONS = 40;
 
-export const DEDUCTIBLE_PATTERNS = {
+/** `noneCents` is what "None" means: no deductible is $0, but no maximum is not. */
+type LimitPatterns = { question: RegExp; label: RegExp; noneCents?: number };
+
+export const DEDUCTIBLE_PATTERNS: LimitPatterns = {
+  noneCents: 0,
   question: /what ?is ?the ?overall(?:\s?deductible\??)?/,
   label: /deductibles?/g,
 };
-export const OOP_MAX_PATTERNS = {
+export const OOP_MAX_PATTERNS: LimitPatterns = {
   question: new RegExp(
     String.raw`(?:what ?is ?the|is ?there ?an)\s?out[- ]{0,2}of[-\s]{0,2}(?:pocket)?(?:\s?limit)?(?:\s?(?:for\s?this\s?plan|on\s?my\s?expenses)\??)?`,
   ),
@@ -64,7 +71,11 @@ function assignMarkers(indexes: number[], markers: Marker[]): (boolean | undefin
 }
 
 /** `heading` is the line of column headings above the segment, if there is one. */
-function readSegment(segment: string, heading: string): LimitAmounts {
+export function readSegment(
+  segment: string,
+  heading: string,
+  noneCents: number | undefined,
+): LimitAmounts {
   // In "$640 of $1,500", only the second amount is the limit.
   const amounts = findAmounts(segment).filter(
     ({ endIndex }) =>
@@ -72,10 +83,10 @@ function readSegment(segment: string, heading: string): LimitAmounts {
         segment.slice(endIndex, endIndex + 12),
       ),
   );
-  if (amounts.length === 0)
-    return /^[\s:?]*(?:none|no deductible)\b/.test(segment.replace(/^.*?deductible/, ''))
-      ? { individualCents: 0 }
-      : {};
+  if (amounts.length === 0) {
+    const isNone = NO_LIMIT_PATTERN.test(segment.replace(/^.*?deductible/, ''));
+    return isNone ? { individualCents: noneCents } : {};
+  }
   const indexes = amounts.map(({ startIndex }) => startIndex);
   const assign = (pattern: RegExp): (boolean | undefined)[] => {
     const own = findMarkers(segment, pattern);
@@ -128,22 +139,15 @@ function findHeading(text: string, index: number): string {
   );
 }
 
-/** True when the form's answers were extracted before or after all its questions, not beside them. */
-export function areAnswersDisplaced(text: string): boolean {
-  const question = DEDUCTIBLE_PATTERNS.question.exec(text);
-  if (!question) return false;
-  const before = text.slice(Math.max(0, question.index - 100), question.index);
-  const after = text.slice(question.index + question[0].length).trimStart();
-  return /\$\d/.test(before) || after.search(ANSWER_END_PATTERN) === 0;
-}
-
 /** Reads one limit from lower-case `text`: from the federal form's question, or else its labels. */
-export function readLimit(text: string, patterns: typeof DEDUCTIBLE_PATTERNS): LimitAmounts {
+export function readLimit(text: string, patterns: LimitPatterns): LimitAmounts {
   const question = patterns.question.exec(text);
   if (question) {
     const endIndex = question.index + question[0].length;
     const answer = text.slice(endIndex, endIndex + SEGMENT_LENGTH).split(ANSWER_END_PATTERN)[0]!;
-    return readSegment(answer.replace(TRIBAL_TIER_PATTERN, ''), '');
+    // Amounts after "None." belong to the explanation beside the answer.
+    const [value = ''] = NO_LIMIT_ANSWER_PATTERN.exec(answer) ?? [answer];
+    return readSegment(value.replace(TRIBAL_TIER_PATTERN, ''), '', patterns.noneCents);
   }
   // On an EOB, a bare "Deductible" is this claim's part of it.
   const isClaim = /\bclaim (?:number|no|id|#)|explanation of benefits/.test(text);
@@ -173,7 +177,11 @@ export function readLimit(text: string, patterns: typeof DEDUCTIBLE_PATTERNS): L
       (!isAmountFirst && /\d%|copay/.test(label))
     )
       continue;
-    const found = readSegment(segment, findHeading(text, match.index - before.length));
+    const found = readSegment(
+      segment,
+      findHeading(text, match.index - before.length),
+      patterns.noneCents,
+    );
     limit.individualCents ??= found.individualCents;
     limit.familyCents ??= found.familyCents;
     limit.outOfNetworkCents ??= found.outOfNetworkCents;

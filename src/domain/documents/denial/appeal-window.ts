@@ -9,7 +9,7 @@ export type AppealTerms = {
   appealDeadline?: CalendarDate;
 };
 
-type Candidate = AppealTerms & { rank: number };
+type Term = AppealTerms & { startIndex: number; endIndex: number };
 
 const NUMBERS_BY_WORD: Record<string, number> = {
   four: 4,
@@ -23,8 +23,11 @@ const NUMBERS_BY_WORD: Record<string, number> = {
   'hundred twenty': 120,
   'hundred eighty': 180,
 };
-const TERM_PATTERN = new RegExp(
-  String.raw`\b(?:([1-9l][\dol]{0,2})\)?|(hundred (?:and )?(?:twenty|eighty)|forty[- ]five|sixty[- ]five|four|six|twelve|thirty|sixty|ninety))[\s-]?(?:calendar[\s-])?(day|month)s?\b|\b(?:by|before|than|until|deadline(?: to appeal)?(?: is)?|due):?\s(${DATE_SOURCE})`,
+/** Starts at the unit and looks back for the count, which is several times faster than the reverse. */
+const WINDOW_PATTERN =
+  /(day|month)(?<=\b((?:([1-9l][\dol]{0,2})\)?|(hundred (?:and )?(?:twenty|eighty)|forty[- ]five|sixty[- ]five|four|six|twelve|thirty|sixty|ninety))[\s-]?(?:calendar[\s-])?)(?:day|month))s?\b/g;
+const DEADLINE_PATTERN = new RegExp(
+  String.raw`\b(?:by|before|than|until|deadline(?: to appeal)?(?: is)?|due):?\s(${DATE_SOURCE})`,
   'g',
 );
 const APPEAL_PATTERN =
@@ -33,8 +36,11 @@ const FILING_PATTERN =
   /\b(?:file|filed|submit\w*|request\w*|write|send|ask|received?|deadline|you have|do so)\b/;
 /** The plan's time to answer, and windows for something other than the appeal. */
 const OTHER_WINDOW_PATTERN =
-  /\b(?:we|plan|insurer) (?:will|must|shall|have|has|usually|normally|generally)\b(?! (?:receive|get|accept))|\b(?:decid\w+|respon[ds]\w*|answer\w*|notif(?:y|ied)|resolved?|completed?|reviewed|processed|takes?|copies|copy|pay|payment due|resubmit\w*|corrected claim|peer|supply|return|lawsuit|civil action|continue|continuation|keep (?:getting|receiving|your)|extend\w*|extension|claims? (?:must|was|were))\b|(?<!appeal |review |of |with )\b(?:a|our|its) (?:\w+ )?decision (?:\w+ ){0,4}(?:within|in) ?$|\b(?:last|past|previous|every|first) $|decision will|decisions? (?:is|are) (?:made|issued)/;
+  /\b(?:we|plan|insurer) (?:will|must|shall|have|has|usually|normally|generally)\b(?! (?:receive|get|accept))|\b(?:decid\w+|respon[ds]\w*|acknowledg\w+|answer\w*|notif(?:y|ied)|resolved?|completed?|reviewed|processed|takes?|copies|copy|pay|payment due|resubmit\w*|corrected claim|peer|supply|return|lawsuit|civil action|continue|continuation|keep (?:getting|receiving|your)|extend\w*|extension|claims? (?:must|was|were))\b|(?<!appeal |review |of |with )\b(?:a|our|its) (?:\w+ )?decision (?:\w+ ){0,4}(?:within|in) ?$|\b(?:last|past|previous|every|first) $|decision will|decisions? (?:is|are) (?:made|issued)/;
 const LATER_LEVEL_PATTERN = /second[- ]level|level (?:2|two|ii)\b|second appeal/;
+/** These windows count only when the notice prints none for a member's standard appeal. */
+const SPECIAL_APPEAL_PATTERN =
+  /^(?:\w+ )?(?:providers?|physicians?|doctors?) (?:must|may|can|ha(?:s|ve))|^(?!.*standard).*\b(?:expedited|fast|urgent) appeal/;
 const EXTERNAL_PATTERN = /external|independent|fair hearing|state hearing/;
 const CONTEXT_LENGTH = 200;
 const MAX_TERMS = 200;
@@ -61,33 +67,41 @@ function rankContext(before: string, after: string): number | undefined {
   )
     return undefined;
   if (LATER_LEVEL_PATTERN.test(sentence) && !/first[- ]level/.test(clause)) return 2;
-  if (APPEAL_PATTERN.test(sentence)) return 0;
+  if (APPEAL_PATTERN.test(sentence)) return SPECIAL_APPEAL_PATTERN.test(clause) ? 2 : 0;
   return FILING_PATTERN.test(sentence) && APPEAL_PATTERN.test(before) ? 1 : undefined;
 }
 
-function readTerm([, digits, words, unit, date]: RegExpMatchArray): AppealTerms {
-  if (date) return isCalendarDate(date) ? { appealDeadline: date } : {};
+function readWindow(match: RegExpExecArray): Term {
+  const { 1: unit, 2: prefix = '', 3: digits, 4: words, index } = match;
+  const range = { startIndex: index - prefix.length, endIndex: index + match[0].length };
   const count = digits
     ? Number(repairDigits(digits))
     : NUMBERS_BY_WORD[words!.replace(/-| and /, ' ')];
-  if (unit === 'month') return { appealWindowMonths: count };
-  return count && count >= 10 && count <= 730 ? { appealWindowDays: count } : {};
+  if (unit === 'month') return { ...range, appealWindowMonths: count };
+  return count && count >= 10 && count <= 730 ? { ...range, appealWindowDays: count } : range;
+}
+
+function readDeadline({ 0: matchedText, 1: date = '', index }: RegExpExecArray): Term {
+  const endIndex = index + matchedText.length;
+  const appealDeadline = isCalendarDate(date) ? date : undefined;
+  return { startIndex: endIndex - date.length, endIndex, appealDeadline };
 }
 
 /** Finds the time that the user has to appeal, among the other deadlines that a notice prints. */
 export function findAppealTerms(source: Source): AppealTerms {
   const text = source.text.toLowerCase();
   if (!APPEAL_PATTERN.test(text)) return {};
-  const candidates: Candidate[] = [];
-  for (const match of [...text.matchAll(TERM_PATTERN)].slice(0, MAX_TERMS)) {
-    const endIndex = match.index + match[0].length;
+  const terms = [
+    ...[...text.matchAll(WINDOW_PATTERN)].slice(0, MAX_TERMS).map(readWindow),
+    ...[...text.matchAll(DEADLINE_PATTERN)].slice(0, MAX_TERMS).map(readDeadline),
+  ];
+  const candidates = terms.flatMap((term) => {
     const rank = rankContext(
-      text.slice(Math.max(0, match.index - CONTEXT_LENGTH), match.index) +
-        (match[4] ? match[0].slice(0, -10) : ''),
-      text.slice(endIndex, endIndex + CONTEXT_LENGTH),
+      text.slice(Math.max(0, term.startIndex - CONTEXT_LENGTH), term.startIndex),
+      text.slice(term.endIndex, term.endIndex + CONTEXT_LENGTH),
     );
-    if (rank !== undefined) candidates.push({ ...readTerm(match), rank });
-  }
+    return rank === undefined ? [] : { ...term, rank };
+  });
   candidates.sort((first, second) => first.rank - second.rank);
   const window = candidates.find((term) => term.appealWindowDays ?? term.appealWindowMonths);
   return {

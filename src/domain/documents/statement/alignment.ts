@@ -3,7 +3,7 @@ import type { Role } from './roles';
 
 export type Cells = Partial<Record<Role, Amount>>;
 
-const MAX_ALIGNMENTS = 60;
+const MAX_ALIGNMENTS = 70;
 const MAX_ROW_AMOUNTS = 20;
 
 function getMagnitude(cells: Cells, role: Role): number {
@@ -15,7 +15,11 @@ function assignRoles(roles: readonly Role[], amounts: readonly Amount[]): Cells 
   roles.forEach((role, index) => {
     const amount = amounts[index]!;
     const earlier = cells[role];
-    // Of two charge columns the later is the extended price; other repeated columns add up.
+    // Of two charge columns the smaller is a unit price or a fee schedule; most others add up.
+    if (earlier && role === 'billedCents' && Math.abs(earlier.cents) > Math.abs(amount.cents))
+      return;
+    // A plan's benefit and its payment are one amount printed twice.
+    if (role === 'planPaidCents' && earlier?.cents === amount.cents) return;
     const isSummed =
       earlier && role !== 'billedCents' && role !== 'allowedCents' && role !== 'youOweCents';
     cells[role] = isSummed
@@ -109,12 +113,25 @@ function isPaidInFull(cells: Cells): boolean {
   );
 }
 
+/** True when the patient's share is present, and no less than its parts. */
+function hasConsistentShare(cells: Cells): boolean {
+  return (
+    cells.youOweCents !== undefined &&
+    (sumCostShare(cells) ?? 0) <= getMagnitude(cells, 'youOweCents')
+  );
+}
+
 /** Aligns a row that has blank cells or extra columns. Only the arithmetic can place its amounts. */
 function alignUnequal(roles: Role[], amounts: Amount[]): Cells {
   if (amounts.length > MAX_ROW_AMOUNTS) return {};
+  // One missing cell may be any that the scan lost. Several are blank, which a charge never is.
+  const isSparse = roles.length - amounts.length > 1;
+  const fixedRoles = isSparse && roles[0] === 'billedCents' ? roles.slice(0, 1) : [];
   const candidates =
     amounts.length < roles.length
-      ? listSubsequences(roles, amounts.length).map((kept) => assignRoles(kept, amounts))
+      ? listSubsequences(roles.slice(fixedRoles.length), amounts.length - fixedRoles.length).map(
+          (kept) => assignRoles(fixedRoles.concat(kept), amounts),
+        )
       : listSubsequences(amounts, roles.length).map((kept) => assignRoles(roles, kept));
   const largestCents = Math.max(...amounts.map(({ cents }) => Math.abs(cents)));
   // The cell that is missing may be the charge itself, when the rest adds up without it.
@@ -126,7 +143,12 @@ function alignUnequal(roles: Role[], amounts: Amount[]): Cells {
     (cells) =>
       isChargePossible(cells) && isPlausible(cells) && (isBalanced(cells) || isPaidInFull(cells)),
   );
-  if (balanced.length > 0 && candidates.length <= MAX_ALIGNMENTS) return intersectCells(balanced);
+  if (balanced.length > 0 && candidates.length <= MAX_ALIGNMENTS) {
+    // In a sparse row, the share is blank only when the plan paid everything.
+    const withShare =
+      isSparse && !balanced.some(isPaidInFull) ? balanced.filter(hasConsistentShare) : [];
+    return intersectCells(withShare.length > 0 ? withShare : balanced);
+  }
 
   const [first, second] = amounts;
   const isLargest = Math.abs(first!.cents) === largestCents;

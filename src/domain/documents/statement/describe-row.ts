@@ -1,11 +1,11 @@
-import type { CalendarDate } from '../../calendar-date';
+import { countDaysBetween, type CalendarDate } from '../../calendar-date';
 import { findRowRemarkCodes } from '../remarks';
 import { findProcedureCodes } from '../text/codes';
 import { findDates, findYearlessDate, removeDates } from '../text/dates';
 import type { StatementLine } from '../types';
 import type { Row } from './reader-state';
 
-export type RowDescription = Pick<
+type RowDescription = Pick<
   StatementLine,
   'code' | 'modifier' | 'description' | 'serviceDate' | 'units' | 'remarkCodes' | 'isDenied'
 > & {
@@ -13,7 +13,10 @@ export type RowDescription = Pick<
   isIdentified: boolean;
 };
 
+export type ServiceRow = Row & { details: RowDescription };
+
 const MAX_DESCRIPTION_LENGTH = 120;
+const MAX_POSTING_DELAY_DAYS = 730;
 const NOISE_PATTERN =
   /\b(?:rev(?:enue)?(?: code)?:? ?\d{3,4}|0\d{3}|\d{6}|cpt|procedure:|service(?: received| \d+)?:|on ?$|hcpcs|cdt|(?:procedure )?code:|description:|(?:date of )?service:|dos:?|date:|(?:amount )?(?:billed|charged?):? ?$|(?:CO|PR|OA|PI)-\d+|(?:paid|denied|approved|processed) ?$)(?!\w)|\*\w{1,4}/gi;
 const UNITS_PATTERN =
@@ -21,10 +24,10 @@ const UNITS_PATTERN =
 
 function cleanDescription(text: string): string {
   return text
-    .replace(/\s+/g, ' ')
+    .replace(/ {2,}/g, ' ')
     .replace(NOISE_PATTERN, ' ')
-    .replace(/\([\s:]*\)/g, ' ')
-    .replace(/\s+/g, ' ')
+    .replace(/\([ :]*\)/g, ' ')
+    .replace(/ {2,}/g, ' ')
     .replace(
       /^(?:[\s/:,.•*#)-]|(?:line |item )?\d{1,2}[.):]? (?!(?:mg|ml|hr|cm|min|views?|days?|hours?)\b))+/i,
       '',
@@ -38,6 +41,13 @@ function findUnits(text: string, hasUnitsColumn: boolean): RegExpExecArray | nul
   const labeled = UNITS_PATTERN.exec(text);
   if (labeled || !hasUnitsColumn) return labeled;
   return /(?:^|\s)([1-9]\d{0,2})\s*$/.exec(text) ?? /^\s*([1-9]\d{0,2})\s/.exec(text);
+}
+
+/** A posting date or the end of a range is never before the service, but a birth date is. */
+function selectServiceDate(dates: CalendarDate[]): CalendarDate | undefined {
+  if (dates.length < 2) return dates[0];
+  const latestDate = dates.sort()[dates.length - 1]!;
+  return dates.find((date) => countDaysBetween(date, latestDate) <= MAX_POSTING_DELAY_DAYS);
 }
 
 /** Reads everything in `row` but its amounts. `anchorDate` supplies a year that is not printed. */
@@ -55,8 +65,7 @@ export function describeRow(row: Row, anchorDate: CalendarDate | undefined): Row
   const words = units
     ? uncodedText.slice(0, units.index) + uncodedText.slice(units.index + units[0].length)
     : uncodedText;
-  // A posting date or the end of a date range is never before the service.
-  const ownDate = dates.sort()[0] ?? yearless?.date;
+  const ownDate = selectServiceDate(dates) ?? yearless?.date;
   return {
     code: code?.code,
     modifier: code?.modifier,

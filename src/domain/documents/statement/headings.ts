@@ -14,6 +14,7 @@ export type Header = {
 
 const MAX_HEADING_LENGTH = 300;
 const MAX_HEADING_LINES = 40;
+const MAX_TITLE_WORDS = 5;
 const DESCRIPTION_COLUMN_PATTERN =
   /\b(?:desc\w*|services?|procedures?|proc|(?<!remark |reason )code|cpt|hcpcs|item|dos|drug|medication|treatment|activity|details?|(?<!due |statement )date)\b/;
 const COST_SHARE_ROLES: Role[] = ['copayCents', 'deductibleCents', 'coinsuranceCents'];
@@ -22,21 +23,37 @@ const COST_SHARE_ROLES: Role[] = ['copayCents', 'deductibleCents', 'coinsuranceC
 export function isHeadingLine(text: string): boolean {
   if (
     text.length > MAX_HEADING_LENGTH ||
-    /\d\d(?!%)|: ?[a-z\d]|[a-z]{3}\.$(?<!amt\.|amts\.|adj\.|ins\.|resp\.)/i.test(text)
+    /\d\d(?!%)|:(?<!\b(?:from|to):) ?[a-z\d]|[a-z]{3}\.$(?<!amt\.|amts\.|adj\.|ins\.|resp\.)/i.test(
+      text,
+    )
   )
     return false;
   const words = splitWords(text).filter((word) => !/^\d/.test(word));
   return words.length > 0 && words.filter(isLabelWord).length >= words.length * 0.7;
 }
 
+/** Keeps a percent sign as a word, since "Co-Pay %" heads no amounts. */
+function getHeadingPhrase(text: string): string {
+  return splitWords(text.replace(/(?<!\d) ?%/g, ' percent')).join(' ');
+}
+
+/** A column of pending or earlier amounts is often empty, or a caption rather than a column. */
+function addReadingWithoutIgnored(roles: Role[]): Role[][] {
+  return roles.includes('ignored') ? [roles.filter((role) => role !== 'ignored'), roles] : [roles];
+}
+
+function countClaimRoles(roles: Role[]): number {
+  return new Set(roles).size - Number(roles.includes('ignored'));
+}
+
 /** A generic word such as "Amount" is a column only when no other word names the charge. */
 function resolveGenericRoles(roles: Role[]): Role[] {
-  const specific = roles.filter((role) => role !== 'generic' && role !== 'ignored');
+  const specific = roles.filter((role) => role !== 'generic' && role !== 'text');
   if (specific.includes('billedCents')) return specific;
   const index = roles.indexOf('generic', roles.indexOf('unitPrice') + 1);
   return roles.flatMap((role, roleIndex) => {
     if (roleIndex === index) return ['billedCents' as const];
-    return role === 'generic' || role === 'ignored' ? [] : [role];
+    return role === 'generic' || role === 'text' ? [] : [role];
   });
 }
 
@@ -52,7 +69,7 @@ function separateCharges(phrase: string): string {
 
 /** Reads headings in running order. "Copay/Deductible" may head one column or two. */
 function readSequence(text: string): Role[][] {
-  const phrase = separateCharges(splitWords(text.replace(/ ?[/&+] ?/g, ' and ')).join(' '));
+  const phrase = separateCharges(getHeadingPhrase(text.replace(/ ?[/&+] ?/g, ' and ')));
   const matches = findRoles(phrase);
   const merged: Role[] = [];
   matches.forEach(({ role, startIndex }, index) => {
@@ -80,7 +97,7 @@ function readSequence(text: string): Role[][] {
 function readCells(cells: string[]): Role[] {
   return resolveGenericRoles(
     cells.flatMap((cell) => {
-      const roles = findRoles(splitWords(cell).join(' ')).map(({ role }) => role);
+      const roles = findRoles(getHeadingPhrase(cell)).map(({ role }) => role);
       return roles.find((role) => role !== 'generic') ?? roles.slice(0, 1);
     }),
   );
@@ -153,16 +170,17 @@ export function readHeader(headingLines: SourceLine[]): Header | undefined {
   if (roles.length === 0) return undefined;
 
   const fullReadings = listReadings(lines);
-  const roleCount = Math.max(...fullReadings.map((reading) => new Set(reading).size));
+  const roleCount = Math.max(...fullReadings.map(countClaimRoles));
   // The first line may be a title that only repeats a heading, such as "Charges".
-  const untitledReadings = lines.length > 1 ? listReadings(lines.slice(1)) : [];
+  const mayHaveTitle = lines.length > 1 && splitWords(lines[0]!.text).length <= MAX_TITLE_WORDS;
+  const untitledReadings = mayHaveTitle ? listReadings(lines.slice(1)) : [];
   const candidates = [
     ...fullReadings,
-    ...untitledReadings.filter((reading) => new Set(reading).size >= roleCount),
-  ];
+    ...untitledReadings.filter((reading) => countClaimRoles(reading) >= roleCount),
+  ].flatMap(addReadingWithoutIgnored);
   // Joined headings, such as "Copay/Deductible", make a reading up to two roles shorter.
   const isComplete = (reading: Role[]): boolean =>
-    new Set(reading).size >= Math.max(roleCount - 2, Math.min(roleCount, 2));
+    countClaimRoles(reading) >= Math.max(roleCount - 2, Math.min(roleCount, 2));
   const readings = [
     ...new Map(candidates.filter(isComplete).map((reading) => [reading.join(), reading])).values(),
   ];

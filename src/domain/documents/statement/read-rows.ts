@@ -1,4 +1,6 @@
+import type { CalendarDate } from '../../calendar-date';
 import { findServiceDateRange } from '../claim-dates';
+import { DATE_SOURCE, findDates } from '../text/dates';
 import { readHeader } from './headings';
 import { readInlineLabels, readStackedLabels } from './read-labels';
 import { readTableBlock } from './read-table';
@@ -9,10 +11,15 @@ import {
   type ReaderState,
   type StatementContent,
 } from './reader-state';
-import { extendPreviousRow } from './row-text';
+import { extendPreviousRow, startsWithDate } from './row-text';
 import type { ScannedLine } from './scan-lines';
 
 const MAX_DATE_SEARCH_LINES = 40;
+const MAX_ROW_CELL_LINES = 3;
+const MEDICARE_CLAIM_DATE_PATTERN = new RegExp(
+  String.raw`(?<!notice\n)^(${DATE_SOURCE})(?:\n(?!${DATE_SOURCE}).*){1,4}\nservice provided`,
+  'im',
+);
 /** A coverage percentage in a cell of its own, which would split its row. */
 const PERCENT_CELL_PATTERN = /^\d{1,3} ?%$/;
 
@@ -60,10 +67,22 @@ function consumeHeader(state: ReaderState, lead: ScannedLine[]): ScannedLine[] {
   return lead;
 }
 
+/** A Medicare Summary Notice heads each claim with its date of service alone on a line. */
+function findMedicareClaimDate(text: string): CalendarDate | undefined {
+  return findDates(MEDICARE_CLAIM_DATE_PATTERN.exec(text)?.[1] ?? '')[0];
+}
+
 function updateSectionDate(state: ReaderState, lead: ScannedLine[]): void {
-  if (lead.length === 0) return;
-  const range = findServiceDateRange(joinText(lead.slice(-MAX_DATE_SEARCH_LINES)));
+  // A row that starts with its own date needs none from a label.
+  if (
+    lead.length === 0 ||
+    (lead.length <= MAX_ROW_CELL_LINES && startsWithDate(lead[0]!.text) && state.isTableOpen)
+  )
+    return;
+  const text = joinText(lead.slice(-MAX_DATE_SEARCH_LINES));
+  const range = findServiceDateRange(text);
   if (range) state.sectionDate = range.startDate === range.endDate ? range.startDate : undefined;
+  else if (/service\sapproved/i.test(text)) state.sectionDate = findMedicareClaimDate(text);
 }
 
 function addLabeledAmounts(state: ReaderState, found: LabeledAmount[]): void {

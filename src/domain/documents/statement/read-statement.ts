@@ -4,12 +4,15 @@ import { classifyDenialCode, classifyDenialText } from '../denial/reason';
 import { readRemarks } from '../remarks';
 import type { Source } from '../text/source';
 import type { LineAmounts, ParsedStatement, Remark, StatementLine } from '../types';
+import type { Cells } from './alignment';
+import type { ServiceRow } from './describe-row';
 import { groupLabeledRows } from './labeled-rows';
 import { readRows } from './read-rows';
+import type { LabeledAmount } from './reader-state';
 import { reconcileTotals } from './reconcile';
 import { moveLabelsAboveAmounts } from './reorder-labels';
 import { scanLines } from './scan-lines';
-import { selectServiceRows, type ServiceRow } from './select-rows';
+import { selectServiceRows } from './select-rows';
 import { transposeColumns } from './transpose';
 
 const AMOUNT_KEYS: (keyof LineAmounts)[] = [
@@ -24,6 +27,9 @@ const AMOUNT_KEYS: (keyof LineAmounts)[] = [
   'notCoveredCents',
   'youOweCents',
 ];
+/** Without one of these, a bare "Paid" on a receipt is the patient's own payment. */
+const INSURER_PAYMENT_PATTERN =
+  /\b(?:eob|explanation|not a bill|claim|allow\w*|approved|discounts?|adj\w*|deductible|owes?|responsibility|benefits?|plan|medica(?:re|id)|payer|carrier|primary|we pa\w+|ins\w*\W{1,3}(?:has |will )?(?:pa[iy]\w*|pd|pmts?|portion|share|covered)|(?:by|from) (?:your |the )?ins\w*)\b/i;
 const NETWORK_PATTERN = /\b(?:network(?: status)?|provider status): ?(in|out|non)\b/i;
 
 function isDenialRemark({ code, text = '' }: Remark): boolean {
@@ -79,6 +85,16 @@ function createLine({ cells, details }: ServiceRow, denialCodes: Set<string>): S
   return line;
 }
 
+function assignPaymentsToPatient(cellRows: Cells[], labeledAmounts: LabeledAmount[]): void {
+  for (const cells of cellRows) {
+    if (cells.planPaidCents) cells.credit ??= cells.planPaidCents;
+    delete cells.planPaidCents;
+  }
+  for (const labeled of labeledAmounts) {
+    if (labeled.role === 'planPaidCents') labeled.role = 'credit';
+  }
+}
+
 /** Reads the lines, totals and claim fields of `source`. */
 export function readStatement(source: Source): ParsedStatement {
   const fields = readClaimFields(source);
@@ -86,10 +102,12 @@ export function readStatement(source: Source): ParsedStatement {
   const scannedLines = moveLabelsAboveAmounts(transposeColumns(scanLines(source)));
   const content = groupLabeledRows(readRows(scannedLines));
   const { rows, labeledAmounts } = selectServiceRows(content, fields.serviceDate ?? statementDate);
-  const totals = reconcileTotals(
-    rows.map(({ cells }) => cells),
-    labeledAmounts,
-  );
+  const cellRows = rows.map(({ cells }) => cells);
+  const isReceipt =
+    !cellRows.some((cells) => cells.allowedCents ?? cells.youOweCents) &&
+    !INSURER_PAYMENT_PATTERN.test(source.frontMatter);
+  if (isReceipt) assignPaymentsToPatient(cellRows, labeledAmounts);
+  const totals = reconcileTotals(cellRows, labeledAmounts);
   const remarks = readRemarks(
     source,
     rows.flatMap(({ details }) => details.remarkCodes),

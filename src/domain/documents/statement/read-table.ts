@@ -1,5 +1,5 @@
 import { findProcedureCodes } from '../text/codes';
-import { alignAmountBlock, alignAmounts, type Cells } from './alignment';
+import { alignAmountBlock, alignAmounts, isBalanced, type Cells } from './alignment';
 import type { Header } from './headings';
 import type { Block, ReaderState, Row } from './reader-state';
 import { classifyLabel, type Label, type Role } from './roles';
@@ -52,6 +52,9 @@ function readSeveralRows(state: ReaderState, block: Block): boolean {
   const texts = line.isAmountOnly
     ? splitRowTexts(lead, cellRows.length)
     : [readRowText(state, block).text];
+  // Amounts below one service's text are several rows only if each adds up: a heading may be unread.
+  const isOneService = texts.length === 1 && findProcedureCodes(texts[0]!).length === 1;
+  if (isOneService && !cellRows.every(isBalanced)) return false;
   cellRows.forEach((cells, index) =>
     addRow(state, { cells, amounts: Object.values(cells), text: texts[index] ?? '', noteText: '' }),
   );
@@ -59,8 +62,14 @@ function readSeveralRows(state: ReaderState, block: Block): boolean {
 }
 
 function classifyRowLabel({ line, lead }: Block): Label | undefined {
-  const text = line.isAmountOnly ? (lead[lead.length - 1]?.text ?? '') : line.gaps[0]!;
-  const isService = startsWithDate(text) || findProcedureCodes(text).length > 0;
+  const lineAbove = lead[lead.length - 1];
+  const text = line.isAmountOnly ? (lineAbove?.text ?? '') : line.gaps[0]!;
+  // With one cell per line, a description follows its code.
+  const followsCode =
+    line.isAmountOnly &&
+    !lineAbove?.isHeading &&
+    /^\w\d{4}$/.test(lead[lead.length - 2]?.text ?? '');
+  const isService = followsCode || startsWithDate(text) || findProcedureCodes(text).length > 0;
   return isService ? undefined : classifyLabel(text);
 }
 

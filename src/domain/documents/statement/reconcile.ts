@@ -195,11 +195,12 @@ export function reconcileTotals(cellRows: Cells[], labeledAmounts: LabeledAmount
   };
   const isOrderMisread = (allowed.cents ?? 0) > (billed.cents ?? Infinity);
   if (isOrderMisread) billed.cents = allowed.cents = undefined;
+  const isBilledPrinted = listPrintedTotals(labeledAmounts, 'billedCents').length > 0;
   const isOwedPrinted = labeledAmounts.some(
     ({ role }) => role === 'amountDue' || role === 'youOweCents',
   );
   return {
-    totalBilledCents: getTotal('billedCents', billed.cents, printedBilled !== undefined),
+    totalBilledCents: getTotal('billedCents', billed.cents, isBilledPrinted),
     totalAllowedCents: getTotal('allowedCents', allowed.cents, false),
     totalPlanPaidCents: getTotal('planPaidCents', planPaid.cents, false),
     youOweCents: getTotal('youOweCents', owed.cents, isOwedPrinted),

@@ -1,7 +1,10 @@
 import { isLabelWord } from '../text/vocabulary';
 import type { LineAmounts } from '../types';
 
-/** What an amount means. The roles beyond `LineAmounts` are read only to check the arithmetic. */
+/**
+ * What an amount means. The roles beyond `LineAmounts` are read only to check the arithmetic.
+ * `ignored` is an amount that is not part of this claim; `text` heads a column without amounts.
+ */
 export type Role =
   | keyof LineAmounts
   | 'amountDue'
@@ -10,28 +13,33 @@ export type Role =
   | 'credit'
   | 'unitPrice'
   | 'ignored'
+  | 'text'
   | 'generic';
 
 /** The roles that reduce a charge. */
 export const CREDIT_ROLES: Role[] = ['planPaidCents', 'otherPaidCents', 'discountCents', 'credit'];
 
-const INSURER = String.raw`(?:(?:health )?plan|ins(?:urance|urer)?|medicare|medicaid|payer|carrier|benefits?|primary|we)(?: s)?`;
+const INSURER = String.raw`(?:(?:health )?plan|ins(?:urance|urer)?|medicare|medicaid|tricare|aetna|anthem|cigna|humana|bcbs\w*|delta dental|payer|carrier|benefits?|primary|we)(?: s)?`;
 const PATIENT = String.raw`(?:patient|pat|pt|member|you|your|my|i)(?: s)?`;
 const PAID = String.raw`(?:paid|pd|pays?|payments?|pmts?)`;
 
 /** At each position the first matching entry wins, so a phrase comes before the words in it. */
 const ROLE_SOURCES: [Role, string][] = [
   [
+    'text',
+    String.raw`(?:date|dates) (?:paid|billed|due|submitted)(?= |$)(?! (?:amount|charges))|(?:due|payment|paid) date|service approved|(?:adj|adjustment|charge|chg|denied) (?:codes?|reason|description|status)|(?:co ?pay|coins\w*|paid) percent|pay to`,
+  ],
+  [
     'ignored',
-    String.raw`(?:date|dates) (?:paid|billed|due|submitted)(?= |$)(?! (?:amount|charges))|(?:due|payment|paid) date|service approved|${INSURER} (?:pending|balance|due)|pending(?: ins\w*)?|due from ins\w*|billed to ins\w*|(?:adj|adjustment|charge|denied) (?:codes?|reason|description)`,
+    String.raw`${INSURER} (?:pending|balance|due|owes)|ins\w* (?:resp|responsibility|liability)|pending(?! (?:or|and) not)(?: ins\w*)?|(?:(?:amount|balance) )?due from ins\w*|(?:billed|balance) to ins\w*|(?:previous|prior|beginning|opening) balance|balance forward`,
   ],
   [
     'youOweCents',
-    String.raw`(?:maximum )?you (?:may|can|might|will) be (?:billed|charged)|(?:provider|doctor) (?:may|can) bill(?: you)?|${PATIENT} (?:(?:may|might|will|should|total|estimated|est|net|are|need|have|to) ){0,3}(?:owes?|owed|pay|pays|resp|responsibility|responsible|liability|share|portion|costs?(?: share)?|out of pocket|amount(?! (?:paid|due))|total)|owed?|owes|responsibility|liability`,
+    String.raw`(?:maximum )?you (?:may|can|might|will) be (?:billed|charged)|(?:provider|doctor) (?:may|can) bill(?: you)?|${PATIENT} (?:(?:may|might|will|should|total|estimated|est|net|are|need|have|to) ){0,3}(?:owes?|owed|pay|pays|resp|responsibility|responsible|liability|share|portion|costs?(?: share)?|out of pocket|amount(?! (?:paid|due))|total)|patient payment(?= pay to)|owed?|owes|responsibility|liability`,
   ],
   [
     'amountDue',
-    String.raw`(?:amount|amt|balance|bal|total|payment|patient|pt) (?:now )?due|(?:please )?pay this amount|please pay|due now|${PATIENT} (?:balance|bal)|due from (?:patient|you)`,
+    String.raw`(?:amount|amt|balance|bal|total|payment|patient|pt) (?:now )?due|(?:please )?pay this amount|please pay|due now|debt now|${PATIENT} (?:balance|bal)|due from (?:patient|you)`,
   ],
   [
     'otherPaidCents',
@@ -46,7 +54,7 @@ const ROLE_SOURCES: [Role, string][] = [
   ['deductibleCents', String.raw`ded(?:uct(?:ible)?)?`],
   [
     'planPaidCents',
-    String.raw`(?:paid|covered|payments?) (?:by|from) (?:your |the )?${INSURER}|${INSURER} (?:has |will )?(?:${PAID}|share|portion|covered)|benefit amount|provider paid|payable|paid|pd|pays`,
+    String.raw`(?:paid|covered|payments?) (?:by|from) (?:your |the )?${INSURER}|${INSURER} (?:has |will )?(?:${PAID}|share|portion|covered|responsibility)|payment(?= patient payment pay to)|benefit amount|provider paid|payable|paid|pd|pays`,
   ],
   [
     'notCoveredCents',
@@ -73,7 +81,7 @@ const ROLE_SOURCES: [Role, string][] = [
   ['generic', String.raw`amounts?|amts?|totals?|subtotal|ext(?:ended)?`],
 ];
 const ROLE_PATTERN = new RegExp(
-  String.raw`\b(?:${ROLE_SOURCES.map(([, source]) => `(${source})`).join('|')})\b`,
+  String.raw`\b(?=[a-z])(?:${ROLE_SOURCES.map(([, source]) => `(${source})`).join('|')})\b`,
   'g',
 );
 
@@ -110,17 +118,18 @@ export type Label = {
 
 /** Amounts that belong to the plan year, an earlier statement or an offer, not to this claim. */
 const UNRELATED_LABEL_PATTERN =
-  /\b(?:ytd|year|annual|met|remaining (?:ded|out)\w*|limit|lifetime|pocket max\w*|oop|previous|prior (?:bal|state|amount)\w*|forward|last (?:payment|statement)|minimum|min due|past due|overdue|enclosed|monthly|installment|if (?:you )?pa(?:y|id)|prompt pay|finance|interest|late fee|(?:over|\d+) \d+ days)\b|^(?:individual|family)(?: in| out|$)|network$/;
+  /\b(?:ytd|year|annual|met|remaining (?:ded|out)\w*|limit|lifetime|pocket max\w*|oop|previous|prior (?:bal|state|amount)\w*|forward|last (?:payment|statement)|minimum|min due|past due|overdue|enclosed|monthly|installment|if (?:you )?pa(?:y|id)|prompt pay|you owed|due after|not (?:owe|responsible)|(?:hsa|fsa|hra) (?:account )?bal\w*|finance|interest|late fee|(?:over|\d+) \d+ days)\b|^(?:individual|family)(?: in| out|$)|network$/;
 /** Services whose names contain the words of labels. */
 const SERVICE_NAME_PATTERN =
   /\btotal (?:knee|hip|shoulder|joint|body|protein|bili\w*|cholesterol|t[34]|psa|iron|\w+(?:ectomy|plasty))\b|\b(?:chiro\w*|spinal) adjust|\bannual (?:\w+ )?(?:visit|exam|physical)|^(?:facility|hospital|doctor|drug|medication) (?:fees?|charges?)$|\bdisc \w+y$/;
 /** These roles are named by words that descriptions use too, as in "Room charges". */
 const AMBIGUOUS_ROLES: Role[] = ['billedCents', 'generic', 'unitPrice', 'balance'];
+const SUBTOTAL_PATTERN = /sub ?total|^(?:medical|hospital|facility|doctor|drug) total$/;
 const MAX_LABEL_LENGTH = 80;
 
 function selectLabelRole(roles: Role[]): Role | undefined {
+  if (roles.includes('ignored') || roles.includes('text')) return 'ignored';
   if (roles.length === 1) return roles[0];
-  if (roles.includes('ignored')) return 'ignored';
   const role =
     roles.find((found) => found === 'amountDue' || found === 'youOweCents') ??
     roles.find((found) => found !== 'generic') ??
@@ -147,7 +156,7 @@ export function classifyLabel(text: string): Label | undefined {
   const role = selectLabelRole(findRoles(phrase).map((match) => match.role));
   if (role === undefined) return undefined;
   const isTotal = words.includes('total') || words.includes('totals');
-  const isSubtotal = phrase.includes('subtotal') || phrase.includes('sub total');
+  const isSubtotal = SUBTOTAL_PATTERN.test(phrase);
   if (!AMBIGUOUS_ROLES.includes(role) || words.every(isLabelWord) || phrase.endsWith('balance')) {
     return { role, isTotal, isSubtotal };
   }

@@ -1,4 +1,5 @@
 import { findAmounts, type Amount } from '../text/amounts';
+import { memoize } from '../text/memoize';
 import type { Source, SourceLine } from '../text/source';
 import { isHeadingLine } from './headings';
 
@@ -13,6 +14,7 @@ export type ScannedLine = SourceLine & {
 
 /** A longer line is a paragraph, not a table row or a label. */
 const MAX_LINE_LENGTH = 600;
+const MAX_BLANK_CELL_LENGTH = 3;
 const BLANK_CELL_PATTERN = /(?<=^| )(?:0|--?|n\/a)(?= |$)/gi;
 const TRAILING_INTEGERS_PATTERN = /(?: \d{1,4}){1,8}$/;
 const TOTAL_LABEL_PATTERN = /\b(?:total|due|owe|billed|charges|paid|allowed):? \d{1,4}$/i;
@@ -67,7 +69,7 @@ function listAmounts(text: string, previous: ScannedLine | undefined, isTyped: b
   if (text.length > MAX_LINE_LENGTH) return [];
   const amounts = findAmounts(text);
   if (amounts.length > 0) return addBlankCells(text, amounts);
-  if (text.length <= 3) {
+  if (text.length <= MAX_BLANK_CELL_LENGTH) {
     const isBlankCell = previous?.isAmountOnly && /^(?:0|--?|n\/a)$/i.test(text);
     return isBlankCell ? [{ ...createAmount(0, 0, text.length), isInferred: text !== '0' }] : [];
   }
@@ -81,6 +83,16 @@ function listAmounts(text: string, previous: ScannedLine | undefined, isTyped: b
 export function scanLine(line: SourceLine, previous?: ScannedLine, isTyped = false): ScannedLine {
   const text = line.layout.includes('|') ? fillEmptyCells(line) : line.text;
   const amounts = listAmounts(text, previous, isTyped);
+  if (amounts[0]?.startIndex === 0 && amounts[0].endIndex === text.length) {
+    return {
+      text,
+      layout: line.layout,
+      amounts,
+      gaps: ['', ''],
+      isAmountOnly: true,
+      isHeading: false,
+    };
+  }
   const gaps: string[] = [];
   let isAmountOnly = amounts.length > 0;
   for (let index = 0; index <= amounts.length; index++) {
@@ -95,6 +107,11 @@ export function scanLine(line: SourceLine, previous?: ScannedLine, isTyped = fal
 export function scanLines(source: Source): ScannedLine[] {
   const lines: ScannedLine[] = [];
   const isTyped = !/\$|\d\.\d\d/.test(source.text) && /\btotal:? \d/i.test(source.text);
-  for (const line of source.lines) lines.push(scanLine(line, lines[lines.length - 1], isTyped));
+  const scanOnce = memoize((line: SourceLine) => scanLine(line, undefined, isTyped));
+  for (const line of source.lines) {
+    // Only a blank cell depends on the line above it.
+    const isShort = line.text.length <= MAX_BLANK_CELL_LENGTH;
+    lines.push(isShort ? scanLine(line, lines[lines.length - 1], isTyped) : scanOnce(line));
+  }
   return lines;
 }

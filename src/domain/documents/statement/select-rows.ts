@@ -1,15 +1,13 @@
 import type { CalendarDate } from '../../calendar-date';
 import { sumCents } from '../../money';
 import { isMisreadOf, type Amount } from '../text/amounts';
-import { describeRow, type RowDescription } from './describe-row';
-import type { LabeledAmount, Row, StatementContent } from './reader-state';
-import { classifyLabel, CREDIT_ROLES, type Role } from './roles';
+import { describeRow, type ServiceRow } from './describe-row';
+import { removeLedgerEntries, removeUnmatchedCredits } from './ledger';
+import type { LabeledAmount, StatementContent } from './reader-state';
+import { CREDIT_ROLES, type Role } from './roles';
 import { listPrintedTotals, sumColumn } from './totals';
 
-export type ServiceRow = Row & { details: RowDescription };
-
 const INFERRED_ROLES: Role[] = ['billedCents', 'allowedCents', 'planPaidCents', 'youOweCents'];
-const LEDGER_WORD_PATTERN = /pay|pmt|paid|adj|discount|write|balance|credit|contractual/i;
 
 function sumCharges(rows: ServiceRow[]): number | undefined {
   return sumColumn(
@@ -28,13 +26,6 @@ function hasMisreadAmount(rows: ServiceRow[], total: Amount): boolean {
       isMisreadOf(cells.billedCents!, cells.billedCents!.cents - excessCents),
     )
   );
-}
-
-/** True for a payment, an adjustment or a balance that is listed among the charges. */
-function isLedgerEntry({ details }: ServiceRow): boolean {
-  if (details.code || !LEDGER_WORD_PATTERN.test(details.description)) return false;
-  const role = classifyLabel(details.description)?.role;
-  return role !== undefined && role !== 'billedCents';
 }
 
 /** Without readable headings, a column gets the role of the printed total that only its sum equals. */
@@ -76,16 +67,19 @@ function applyExtendedPrice({ cells, amounts, details }: ServiceRow): void {
     cells.billedCents = extended;
 }
 
-/** Moves a last row that has no text and equals the sum of the others to the totals. */
+/** Moves a last row that names no service and equals the sum of the others to the totals. */
 function extractUnlabeledTotals(rows: ServiceRow[], labeledAmounts: LabeledAmount[]): void {
   const last = rows[rows.length - 1];
-  if (
-    !last?.cells.billedCents ||
-    last.details.isIdentified ||
-    !/^(?:totals?)?$/i.test(last.details.description)
-  )
-    return;
-  const others = rows.slice(0, -1);
+  if (!last?.cells.billedCents || last.details.isIdentified) return;
+  const tableRows = rows.slice(0, -1).filter(({ header }) => header === last.header);
+  // Laboratories print a footer on the line of totals, which alone fills every column.
+  const isFooter =
+    tableRows.length > 0 &&
+    tableRows.every(
+      ({ details, amounts }) => details.isIdentified && amounts.length < last.amounts.length,
+    );
+  if (!isFooter && !/^(?:totals?)?$/i.test(last.details.description)) return;
+  const others = isFooter ? tableRows : rows.slice(0, -1);
   if (others.length === 0 && labeledAmounts.some(({ role }) => role === 'billedCents')) return;
   if (others.length > 0 && sumCharges(others) !== last.cells.billedCents.cents) return;
   rows.pop();
@@ -134,9 +128,9 @@ export function selectServiceRows(
   anchorDate: CalendarDate | undefined,
 ): { rows: ServiceRow[]; labeledAmounts: LabeledAmount[] } {
   const labeledAmounts = relabelFinalTotal(content.labeledAmounts);
-  const rows = content.rows
-    .map((row) => Object.assign(row, { details: describeRow(row, anchorDate) }))
-    .filter((row) => !isLedgerEntry(row));
+  const rows = removeLedgerEntries(
+    content.rows.map((row) => Object.assign(row, { details: describeRow(row, anchorDate) })),
+  );
   inferRoles(
     rows.filter(({ header, cells, amounts }) =>
       header
@@ -151,7 +145,7 @@ export function selectServiceRows(
   // Other text with an amount counts as a line only when the printed total confirms it.
   const printed = listPrintedTotals(labeledAmounts, 'billedCents').map(({ amount }) => amount);
   const selections = [
-    listCertainRows(rows),
+    removeUnmatchedCredits(listCertainRows(rows)),
     rows,
     rows.filter(({ details }) => details.isIdentified),
     rows.filter(({ details }) => details.code),

@@ -1,5 +1,6 @@
 import { repairDigits } from './ocr-repair';
 
+const CODE_LENGTH = 5;
 const PROCEDURE_CODE = String.raw`(\d{4}[\dFTU]|[A-EGHJ-MP-V][\dO]{4}|\d[\dOIl]{4})`;
 const LABELED_CODE_PATTERN = new RegExp(
   String.raw`\b(?:cpt|hcpcs|cdt|procedure|proc)(?:/hcpcs)?(?: codes?)?[\s:#(]{0,4}${PROCEDURE_CODE}\b`,
@@ -22,6 +23,7 @@ const DIAGNOSIS_CODE_PATTERN =
 export type ProcedureCode = { code: string; modifier?: string; matchedText: string };
 
 function repairCode(printed: string): string {
+  if (/^\d+$/.test(printed)) return printed;
   return (
     printed[0]!.toUpperCase() + repairDigits(printed.slice(1).replace(/[iL]/g, 'l')).toUpperCase()
   );
@@ -30,10 +32,11 @@ function repairCode(printed: string): string {
 /** Returns the CPT, HCPCS and dental codes in `text`, in printed order. */
 export function findProcedureCodes(text: string): ProcedureCode[] {
   const codes: ProcedureCode[] = [];
+  if (text.length < CODE_LENGTH) return codes;
   if (!/\d/.test(text)) return codes;
   for (let match = CODE_PATTERN.exec(text); match; match = CODE_PATTERN.exec(text)) {
     const before = text.slice(Math.max(0, match.index - 12), match.index);
-    const after = text.slice(match.index + 5, match.index + 45);
+    const after = text.slice(match.index + CODE_LENGTH, match.index + 45);
     if (NON_CODE_PREFIX_PATTERN.test(before) || STREET_PATTERN.test(after)) continue;
     if (!/\d.*\d.*\d/.test(match[0])) continue;
     const modifier = MODIFIER_PATTERN.exec(after);

@@ -1,5 +1,6 @@
 import { normalizeDates } from './dates';
 import { pairDateLabels } from './label-rows';
+import { memoize } from './memoize';
 import { repairWords } from './vocabulary';
 
 /** Names, numbers and dates are searched for in this many leading characters: about three pages. */
@@ -7,6 +8,9 @@ const FRONT_MATTER_LENGTH = 8_000;
 
 /** In `$3,60064`, the thousands separator shows where the decimal point was. */
 const LOST_POINT_PATTERN = /(\$\d{1,3}(?:,\d{3}){1,2})(\d\d)\b(?![.,]\d)/g;
+
+/** An amount, a code or a date alone on its line, which needs no repair. */
+const NUMBER_CELL_PATTERN = /^\$?\d+(?:[.,-]\d+){0,3}$/;
 
 export type SourceLine = {
   /** Trimmed, with single spaces and no table rules. */
@@ -34,17 +38,24 @@ function normalizeCharacters(text: string): string {
     .replace(LOST_POINT_PATTERN, '$1.$2');
 }
 
+/** Returns null for a line that is empty or only a rule. */
+function createLine(rawLine: string): SourceLine | null {
+  if (NUMBER_CELL_PATTERN.test(rawLine)) return { text: rawLine, layout: rawLine };
+  if (!/[a-z\d]|^\s{0,80}--?\s{0,80}$/i.test(rawLine)) return null;
+  const layout = repairWords(rawLine);
+  const hasLeaders = layout.includes('...') || layout.includes('__');
+  const text = (hasLeaders ? layout.replace(/\.{3,}|_{2,}/g, ' ') : layout)
+    .replace(/[\s|]{2,}|[\t|]/g, ' ')
+    .trim();
+  return { text, layout };
+}
+
 /** Normalizes the spelling of `rawText`, so that each parser handles one spelling. */
 export function createSource(rawText: string): Source {
-  const lines: SourceLine[] = [];
-  for (const layout of normalizeDates(repairWords(normalizeCharacters(rawText))).split('\n')) {
-    if (!/[a-z\d]|^\s{0,80}--?\s{0,80}$/i.test(layout)) continue;
-    const hasLeaders = layout.includes('...') || layout.includes('__');
-    const text = (hasLeaders ? layout.replace(/\.{3,}|_{2,}/g, ' ') : layout)
-      .replace(/[\s|]{2,}|[\t|]/g, ' ')
-      .trim();
-    lines.push({ text, layout });
-  }
+  const lines = normalizeDates(normalizeCharacters(rawText))
+    .split('\n')
+    .map(memoize(createLine))
+    .filter((line) => line !== null);
   const text = lines.map((line) => line.text).join('\n');
   const frontLines = text.slice(0, FRONT_MATTER_LENGTH).split('\n');
   return { lines, text, frontMatter: pairDateLabels(frontLines).join('\n') };

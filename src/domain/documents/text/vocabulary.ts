@@ -2,24 +2,26 @@ import { getConfusionKey } from './ocr-repair';
 
 /** The words of which column headings and the labels of totals are made. */
 const LABEL_WORDS = new Set(
-  `a account acct activity adj adjust adjusted adjustment adjustments adjs after agreed all allow
-  allowable allowance allowed already amount amounts amt amts and annual applied approved are at
-  bal balance be been benefit benefits bill billed billing by can carrier cdt charge charged
-  charges chg chgs claim claims co cob code codes coins coinsurance contract contracted
-  contractual copay copayment copayments copays cost costs cov coverage covered cpt credit credits
-  current date dates days ded deduct deductible denied desc description detail details diagnosis
-  disallowed disc discount discounts doctor dos dr drug due dx each eligible est estimated excluded
-  expenses ext extended facility fee fees final for from grand gross has have hcpcs health hospital
-  i icd id in ineligible ins insurance insurer is it item items its liability line may maximum me
-  medicaid medical medicare medication member message might mod modifier modifiers my name ndc
-  need negotiated net network new no non noncovered not note notes now number of off on or other our
+  `a account acct activity adj adjs adjust adjusted adjustment adjustments aetna after agreed all
+  allow allowable allowance allowed already amount amounts amt amts and annual anthem applied
+  approved are area at bal balance bcbs be been benefit benefits bill billed billing by can
+  carrier cdt charge charged charges chg chgs cigna claim claims co cob code codes coins
+  coinsurance contract contracted contractual copay copayment copayments copays cost costs cov
+  coverage covered cpt credit credits current date dates days ded deduct deductible delta denied
+  dental dentist desc description detail details diagnosis disallowed disc discount discounts
+  doctor dos dr drug due dx each eligible est estimated excluded expenses ext extended facility
+  fee fees final for from grand gross has have hcpcs health hospital humana i icd id in
+  ineligible ins insurance insurer is it item items its less liability line maximum may me medicaid
+  medical medicare medication member message might mod modifier modifiers my name ndc need
+  negotiated net network new no non noncovered not note notes now number of off on or other our
   out outstanding over owe owed owes paid pat patient pay payable payer payment payments pays pd
   pending per place plan please pmt pmts pocket portion pos post posted price primary proc
-  procedure procedures prov provided provider providers pt qty quantity rate reason received reduction
-  reductions ref reference remaining remark remarks rendered resp responsibility responsible rev
-  revenue rmk rx s saved savings secondary see service services share should statement status
-  submitted subtotal summary svc that the this through thru to tooth total totals treatment type
-  unit units upon us usd visit was we were what will write writeoff you your`.split(/\s+/),
+  procedure procedures prov provided provider providers pt qty quantity rate reason received
+  reduction reductions ref reference remaining remark remarks rendered resp responsibility
+  responsible rev revenue rmk rx s saved savings secondary see service services share should
+  statement status submitted subtotal summary surface svc that the this through thru to tooth
+  total totals treatment tricare type unit units upon us usd visit was we were what will write
+  writeoff you your`.split(/\s+/),
 );
 
 /** Words outside tables whose misspelling would hide a field. */
@@ -32,18 +34,18 @@ const WORDS_BY_KEY = new Map(
     .map((word) => [getConfusionKey(word), word]),
 );
 
-/** A word with a digit for a letter, `I` for `l`, or `l` for `i`. */
-const MISREAD_WORD_PATTERN =
-  /\b(?:[A-Za-z]{1,13}[015]|[05][A-Za-z]|[A-Za-z]{0,12}[a-z]I|[A-Z]II[a-z]|[A-Z]{1,12}l[A-Z]|lns|Bll|[Cc]lalm|[Pp]ald)[A-Za-z015]{0,13}\b/g;
+/** A digit for a letter, `I` for `l`, or `l` for `i`. */
+const MISREAD_LETTER_PATTERN =
+  /[A-Za-z][015]|[05][A-Za-z]|[a-z]I|II[a-z]|[A-Z]l[A-Z]|lns|Bll|lalm|[Pp]ald/;
 
 export function isLabelWord(word: string): boolean {
   return LABEL_WORDS.has(word);
 }
 
-/** Corrects misread label words, such as `0we` and `T0TAL`. Other words are left alone. */
-export function repairWords(text: string): string {
-  return text.replace(
-    MISREAD_WORD_PATTERN,
-    (word) => WORDS_BY_KEY.get(getConfusionKey(word)) ?? word,
+/** Corrects misread label words in `line`, such as `0we` and `T0TAL`. Other words are left alone. */
+export function repairWords(line: string): string {
+  if (!MISREAD_LETTER_PATTERN.test(line)) return line;
+  return line.replace(/\w+/g, (word) =>
+    MISREAD_LETTER_PATTERN.test(word) ? (WORDS_BY_KEY.get(getConfusionKey(word)) ?? word) : word,
   );
 }

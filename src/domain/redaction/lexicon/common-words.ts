@@ -34,7 +34,7 @@ export const GENERAL_WORDS = `
   description desk detach detail determine different difficult direct director disagree discuss
   dispute district division dmd document dollar dpm dpt dr due duplicate early easy effective
   electronic email emergent employee employer enclose enclosure end english enter entire error esq
-  essential establish estate estimada estimado estimate evening evidence exact example exceed
+  essential est establish estate estimada estimado estimate evening evidence exact example exceed
   excess exclude exist expect expedite expense expensive expire explain express extend external
   extra fact fail fair family far fast father fax feb february fecha federal fee feel fell felt
   female fiance fiancee figure file fill final finance financial find fine first five fix floor fnp
@@ -91,7 +91,7 @@ export const INSURANCE_WORDS = `
   horizon hra hsa humana icd ineligible ins insurance insured insurer investigational itemized
   kaiser liab liability marketplace mbi medicaid medicare medigap mid modifier mrn mutual ndc
   network noncovered nonparticipating npi oop optum overcharge parity participating payer payment
-  payor permanente plan platinum pmt pmts pocket policy policyholder pos ppo preauthorization
+  payor permanente plan platinum plus pmt pmts pocket policy policyholder pos ppo preauthorization
   precertification premera premium prov provider pt pymt regence reimburse remittance resp
   responsibility rev revenue rx rxbin rxgrp rxpcn service shield ssn subscriber subsidy supplement
   supplemental svc tier tricare uhc unitedhealthcare walgreens walmart wellcare wellmark

@@ -1,0 +1,31 @@
+import { ANSWER_END_PATTERN, DEDUCTIBLE_PATTERNS, readSegment, type LimitAmounts } from './limits';
+
+/** The last question, at most a column heading, then the answers up to "What is not included". */
+const ANSWERS_PATTERN = /^[^$]{0,900}\?\s(?:answers\s)?(\$[^?]{1,700}?)\bpremiums\b/;
+const OTHER_DEDUCTIBLE_PATTERN = /deductible|drug|prescription|pharmacy|dental|services/;
+
+/** True when the form's answers were extracted before or after all its questions, not beside them. */
+export function areAnswersDisplaced(text: string): boolean {
+  const question = DEDUCTIBLE_PATTERNS.question.exec(text);
+  if (!question) return false;
+  const before = text.slice(Math.max(0, question.index - 100), question.index);
+  const after = text.slice(question.index + question[0].length).trimStart();
+  return /\$\d/.test(before) || after.search(ANSWER_END_PATTERN) === 0;
+}
+
+/** Reads the limits of a form whose questions all precede their answers, in the same order. */
+export function readDisplacedLimits(text: string): {
+  deductible: LimitAmounts;
+  oopMax: LimitAmounts;
+} {
+  const questions = text.slice(text.search(DEDUCTIBLE_PATTERNS.question));
+  const [first = '', ...others] =
+    ANSWERS_PATTERN.exec(questions)?.[1]?.split(/\b(?:yes|no)\b/) ?? [];
+  const maximums = others.filter(
+    (answer) => answer.includes('$') && !OTHER_DEDUCTIBLE_PATTERN.test(answer),
+  );
+  return {
+    deductible: others.length > 0 ? readSegment(first, '', undefined) : {},
+    oopMax: maximums.length === 1 ? readSegment(maximums[0]!, '', undefined) : {},
+  };
+}

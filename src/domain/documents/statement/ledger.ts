@@ -1,0 +1,40 @@
+import { classifyLabel } from './roles';
+import type { ServiceRow } from './describe-row';
+
+const LEDGER_WORD_PATTERN = /pay|pmt|paid|adj|discount|write|balance|credit|contractual/i;
+const TRANSFER_PATTERN =
+  /^(?:balance )?transfer(?:red)? (?:to|from) (?:pat|pt|ins|guarantor|self)|\brefund\b/i;
+
+function hasLedgerDescription({ details: { description } }: ServiceRow): boolean {
+  if (TRANSFER_PATTERN.test(description)) return true;
+  if (!LEDGER_WORD_PATTERN.test(description)) return false;
+  const role = classifyLabel(description)?.role;
+  return role !== undefined && role !== 'billedCents';
+}
+
+/** True when the row's two amounts are a credit and the running balance that it lowers. */
+function lowersBalance({ amounts, header }: ServiceRow, previous: ServiceRow | undefined): boolean {
+  const previousBalance = previous?.amounts[previous.amounts.length - 1];
+  if (amounts.length !== 2 || !previousBalance || amounts[0]!.cents <= 0) return false;
+  const hasBalanceColumn = header?.readings.some((roles) => roles.includes('balance')) ?? false;
+  return hasBalanceColumn && previousBalance.cents - amounts[0]!.cents === amounts[1]!.cents;
+}
+
+/** Removes the payments, adjustments and balances that are listed among the charges. */
+export function removeLedgerEntries(rows: ServiceRow[]): ServiceRow[] {
+  return rows.filter(
+    (row, index) =>
+      row.details.code !== undefined ||
+      !(hasLedgerDescription(row) || lowersBalance(row, rows[index - 1])),
+  );
+}
+
+/** Removes the negative rows that reverse no service: payments under a payer's name. */
+export function removeUnmatchedCredits(rows: ServiceRow[]): ServiceRow[] {
+  const isCredit = ({ cells }: ServiceRow): boolean => (cells.billedCents?.cents ?? 0) < 0;
+  if (!rows.some(isCredit)) return rows;
+  const charges = new Set(rows.map(({ cells }) => cells.billedCents?.cents));
+  return rows.filter(
+    (row) => !isCredit(row) || row.details.code || charges.has(-row.cells.billedCents!.cents),
+  );
+}
