@@ -17,7 +17,8 @@ import { useDiscardGuard } from '@/hooks/discard-guard';
 import { useDocument, useDocuments } from '@/hooks/documents';
 import { useNewRecord } from '@/hooks/new-record';
 import { usePlan, useSavePlan } from '@/hooks/plans';
-import { showFailure, showSuccess } from '@/libs/toast';
+import { playSuccessHaptic } from '@/libs/haptics';
+import { showFailure } from '@/libs/toast';
 
 import { CopayFields } from './copay-fields';
 import { AccountFields, CoverageKindFields, DetailFields } from './detail-fields';
@@ -57,7 +58,7 @@ export function PlanEditorScreen(): ReactElement {
       { id: plan?.id, draft: dateAmountsMet(draft, plan, today), documentId },
       {
         onSuccess() {
-          showSuccess('Plan saved');
+          playSuccessHaptic();
           leaveScreen();
         },
       },
@@ -82,7 +83,8 @@ export function PlanEditorScreen(): ReactElement {
         </ListCard>
       ) : (
         <Notice
-          tone="blue"
+          tone="primary"
+          icon="scan"
           title="Read from your summary"
           message="Check each number before you save. What we couldn’t read is left for you."
         />

@@ -50,7 +50,7 @@ function describeStanding(plan: Plan, isEnded: boolean): { figure: string; suffi
     const owner = selectDeductibleLimits(plan) === plan ? 'your' : 'the family';
     return { figure: formatMoneyShort(deductibleCents), suffix: `left on ${owner} deductible` };
   }
-  return { figure: `${plan.coinsurancePct}%`, suffix: 'is your share, with no deductible left' };
+  return { figure: `${plan.coinsurancePct}%`, suffix: 'is your share now' };
 }
 
 export function PlanProgressCard({ plan }: { plan: Plan }): ReactElement {

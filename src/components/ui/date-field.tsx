@@ -18,15 +18,18 @@ type DateSelectProps = PickerFieldProps & {
 
 export function DateSelect({ value, onChange, onClear, ...field }: DateSelectProps): ReactElement {
   const { DatePicker } = useServices().controls;
+  const canClear = onClear !== undefined && value !== null;
+  // A half-width field has no room for both the icon and the clear button.
+  const icon = canClear ? undefined : 'calendar';
   return (
     <PickerFieldFrame {...field}>
       <Row gap="xxs" align="flex-start">
         <Column fill>
           <DatePicker label={field.label} value={value} onChange={onChange}>
-            <ValueBox {...field} text={value ? formatDate(value) : undefined} icon="calendar" />
+            <ValueBox {...field} text={value ? formatDate(value) : undefined} icon={icon} />
           </DatePicker>
         </Column>
-        {onClear && value !== null && (
+        {canClear && (
           <IconButton
             label={`Clear ${field.label}`}
             icon="close-circle"

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { spacing, type SpacingName } from '@/libs/theme';
 
@@ -13,7 +13,7 @@ type Props = ViewProps & {
 
 export function Column({ gap = 'md', align, justify, fill, style, ...props }: Props): ReactElement {
   const layout = { gap: spacing[gap], alignItems: align, justifyContent: justify };
-  return <View style={[layout, fill && { flex: 1 }, style]} {...props} />;
+  return <View style={StyleSheet.flatten([layout, fill && { flex: 1 }, style])} {...props} />;
 }
 
 export function Row({

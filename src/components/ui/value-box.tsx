@@ -15,7 +15,7 @@ export type PickerFieldProps = FieldLabelProps & {
   error?: string;
 };
 
-type ValueBoxProps = PickerFieldProps & { text: string | undefined; icon: IconName };
+type ValueBoxProps = PickerFieldProps & { text: string | undefined; icon?: IconName };
 
 /** The visible part of a date or picker field. */
 export function ValueBox({
@@ -49,7 +49,7 @@ export function ValueBox({
       <Text variant="input" color={text ? 'text' : 'secondaryText'} style={styles.value}>
         {text ?? placeholder}
       </Text>
-      <Icon name={icon} color="secondaryText" size="smallIcon" />
+      {icon && <Icon name={icon} color="secondaryText" size="smallIcon" />}
     </InputBox>
   );
 }
