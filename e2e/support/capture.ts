@@ -54,8 +54,8 @@ async function setLargeText(page: Page, isLarge: boolean): Promise<void> {
       element.style.fontSize = `${size * scale}px`;
       element.style.lineHeight = `${height * scale}px`;
     }
-    // `TileRow` and `FieldRow` widen their cells by the font scale, which a browser reports as 1.
-    const cellSelector = '[data-testid="tile"], [data-testid="field-cell"]';
+    // `TileRow` and `WrapCell` widen by the font scale, which a browser reports as 1.
+    const cellSelector = '[data-testid="tile"], [data-testid="wrap-cell"]';
     for (const { style } of document.querySelectorAll<HTMLElement>(cellSelector)) {
       style.flexBasis = `${parseFloat(style.flexBasis) * (shouldScale ? 2 : 0.5)}px`;
     }

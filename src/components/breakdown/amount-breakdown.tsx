@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { LegendDot, StackedBar } from '@/components/ui/bars';
 import { Card } from '@/components/ui/card';
-import { Column, Row } from '@/components/ui/layout';
+import { Row, WrapCell } from '@/components/ui/layout';
 import { Term } from '@/components/ui/term';
 import { Caption, Text } from '@/components/ui/text';
 import { formatMoney } from '@/domain/money';
@@ -35,11 +35,11 @@ export function LegendRow({
     <Row>
       <LegendDot color={color} />
       <Row fill wrap style={styles.content}>
-        <Column gap="xxs" style={styles.titles}>
+        <WrapCell>
           {term ? <Term id={term}>{titleText}</Term> : titleText}
           {detail !== undefined && <Caption>{detail}</Caption>}
           {badge}
-        </Column>
+        </WrapCell>
         {amountText !== '' && <Text variant="amount">{amountText ?? formatMoney(cents)}</Text>}
       </Row>
     </Row>
@@ -70,5 +70,4 @@ export function AmountBreakdown({
 
 const styles = StyleSheet.create({
   content: { rowGap: spacing.xxs },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
 });

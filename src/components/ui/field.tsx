@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import type { TermId } from '@/domain/terms';
 import { radius, sizes, spacing, useColors } from '@/libs/theme';
 
-import { Column } from './layout';
+import { Column, Row, WrapCell } from './layout';
 import { Term } from './term';
 import { Caption, Text } from './text';
 
@@ -77,16 +77,11 @@ export function InputBox({ hasError, isFocused, style, ...props }: InputBoxProps
 
 /** Lays fields side by side, and stacks them when they do not fit. */
 export function FieldRow({ children }: { children: [ReactNode, ReactNode] }): ReactElement {
-  const cellStyle = [styles.cell, { flexBasis: MIN_FIELD_WIDTH * useWindowDimensions().fontScale }];
   return (
-    <View style={styles.row}>
-      <View testID="field-cell" style={cellStyle}>
-        {children[0]}
-      </View>
-      <View testID="field-cell" style={cellStyle}>
-        {children[1]}
-      </View>
-    </View>
+    <Row wrap align="flex-start">
+      <WrapCell baseWidth={MIN_FIELD_WIDTH}>{children[0]}</WrapCell>
+      <WrapCell baseWidth={MIN_FIELD_WIDTH}>{children[1]}</WrapCell>
+    </Row>
   );
 }
 
@@ -103,6 +98,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.input,
     borderCurve: 'continuous',
   },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  cell: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,5 +1,11 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
 
 import { spacing, type SpacingName } from '@/libs/theme';
 
@@ -25,3 +31,27 @@ export function Row({
   const layout: ViewStyle = { flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' };
   return <Column align={align} style={[layout, style]} {...props} />;
 }
+
+/** Room for one long word of a row's title, at the default text size. */
+const DEFAULT_CELL_WIDTH = 110;
+
+/**
+ * A child of a wrapping `Row`. Its `baseWidth` grows with the system text size, so that the row
+ * wraps before a word breaks.
+ */
+export function WrapCell({
+  baseWidth = DEFAULT_CELL_WIDTH,
+  children,
+}: {
+  baseWidth?: number;
+  children: ReactNode;
+}): ReactElement {
+  const flexBasis = baseWidth * useWindowDimensions().fontScale;
+  return (
+    <Column gap="xxs" testID="wrap-cell" style={[styles.cell, { flexBasis }]}>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ cell: { flexGrow: 1, flexShrink: 1, minWidth: 0 } });

@@ -5,7 +5,7 @@ import { playSelectionHaptic } from '@/libs/haptics';
 import { sizes, spacing, type ColorName, type Tone } from '@/libs/theme';
 
 import { Icon, IconTile, type IconName } from './icon';
-import { Column, Row } from './layout';
+import { Column, Row, WrapCell } from './layout';
 import { Caption, Text } from './text';
 import { Touchable } from './touchable';
 
@@ -50,7 +50,7 @@ export function ListRow({
     <Row style={styles.row}>
       {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
       <Row fill wrap style={styles.content}>
-        <Column gap="xxs" style={styles.titles}>
+        <WrapCell>
           <Text variant="rowTitle" color={titleColor}>
             {title}
           </Text>
@@ -60,7 +60,7 @@ export function ListRow({
               {badge}
             </Row>
           )}
-        </Column>
+        </WrapCell>
         {amount !== undefined && (
           <Column gap="xs" align="flex-end">
             <Text variant="amount">{amount}</Text>
@@ -108,6 +108,5 @@ export function CheckRow({ title, subtitle, isChecked, onChange }: CheckRowProps
 const styles = StyleSheet.create({
   row: { minHeight: sizes.control, paddingVertical: spacing.md },
   content: { rowGap: spacing.xxs },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: '45%', minWidth: 0 },
   subtitle: { columnGap: spacing.sm, rowGap: spacing.xs },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/card';
-import { Column, Row } from '@/components/ui/layout';
+import { Column, Row, WrapCell } from '@/components/ui/layout';
 import { Caption, Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { NETWORK_LABELS, type CoverageControls } from '@/domain/coverage';
@@ -27,26 +27,27 @@ export function ComparisonTable({ analysis, onSelect }: Props): ReactElement {
               const isSelected = planYear === scenario.planYear && network === scenario.network;
               const networkLabel = networks.length > 1 ? NETWORK_LABELS[network] : 'You would pay';
               return (
-                <Touchable
-                  key={network}
-                  role="radio"
-                  aria-label={`${label}, ${networkLabel}: ${text}`}
-                  aria-checked={isSelected}
-                  style={[
-                    styles.cell,
-                    {
-                      backgroundColor: colors[isSelected ? 'primaryTint' : 'fill'],
-                      borderColor: colors[isSelected ? 'primary' : 'fill'],
-                    },
-                  ]}
-                  onPress={() => {
-                    playSelectionHaptic();
-                    onSelect({ network, planYear });
-                  }}
-                >
-                  <Caption>{networkLabel}</Caption>
-                  <Text variant={estimate.pricing ? 'amount' : 'bodyStrong'}>{text}</Text>
-                </Touchable>
+                <WrapCell key={network}>
+                  <Touchable
+                    role="radio"
+                    aria-label={`${label}, ${networkLabel}: ${text}`}
+                    aria-checked={isSelected}
+                    style={[
+                      styles.cell,
+                      {
+                        backgroundColor: colors[isSelected ? 'primaryTint' : 'fill'],
+                        borderColor: colors[isSelected ? 'primary' : 'fill'],
+                      },
+                    ]}
+                    onPress={() => {
+                      playSelectionHaptic();
+                      onSelect({ network, planYear });
+                    }}
+                  >
+                    <Caption>{networkLabel}</Caption>
+                    <Text variant={estimate.pricing ? 'amount' : 'bodyStrong'}>{text}</Text>
+                  </Touchable>
+                </WrapCell>
               );
             })}
           </Row>
@@ -60,8 +61,6 @@ export function ComparisonTable({ analysis, onSelect }: Props): ReactElement {
 const styles = StyleSheet.create({
   cell: {
     flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: '40%',
     justifyContent: 'flex-start',
     gap: spacing.xxs,
     paddingHorizontal: spacing.md,
