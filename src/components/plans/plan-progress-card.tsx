@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Badge } from '@/components/ui/badge';
 import { ProgressBar } from '@/components/ui/bars';
-import { Column, Row } from '@/components/ui/layout';
+import { Column, Row, WrapCell } from '@/components/ui/layout';
 import { SummaryCard } from '@/components/ui/summary-card';
 import { Text } from '@/components/ui/text';
 import { getRemainingLimits } from '@/domain/cost-share';
@@ -23,12 +23,14 @@ type LimitProgressProps = { label: string; suffix: string; metCents: number; lim
 
 function LimitProgress({ label, suffix, metCents, limitCents }: LimitProgressProps): ReactElement {
   return (
-    <Column fill gap="xs">
-      <ProgressBar label={label} value={metCents} total={limitCents} color="onSummary" />
-      <Text variant="caption" color="onSummary">
-        {formatMoneyShort(metCents)} of {formatMoneyShort(limitCents)} {suffix}
-      </Text>
-    </Column>
+    <WrapCell>
+      <Column gap="xs">
+        <ProgressBar label={label} value={metCents} total={limitCents} color="onSummary" />
+        <Text variant="caption" color="onSummary">
+          {formatMoneyShort(metCents)} of {formatMoneyShort(limitCents)} {suffix}
+        </Text>
+      </Column>
+    </WrapCell>
   );
 }
 
@@ -63,7 +65,7 @@ export function PlanProgressCard({ plan }: { plan: Plan }): ReactElement {
       accessory={status === 'upcoming' && <Badge label="Not started" tone="onSummary" />}
       {...describeStanding(plan, status === 'ended')}
     >
-      <Row gap="lg" align="flex-start">
+      <Row wrap gap="lg" align="flex-start">
         <LimitProgress
           label="Deductible"
           suffix="met"
