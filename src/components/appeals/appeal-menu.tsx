@@ -39,7 +39,11 @@ export function AppealMenu({ appeal, result, onDelete }: Props): ReactElement {
   const actions: (MenuAction | false | undefined)[] = [
     { label: 'Copy letter', icon: 'copy', onPress: copyLetter },
     { label: 'Print letter', icon: 'print', onPress: printLetter },
-    { label: 'Edit denial details', icon: 'options', onPress: () => openAppealForm(appeal.id) },
+    !appeal.sentLetter && {
+      label: 'Edit denial details',
+      icon: 'options',
+      onPress: () => openAppealForm(appeal.id),
+    },
     appeal.sentDate
       ? {
           label: 'Change how it was sent',

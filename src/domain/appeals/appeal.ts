@@ -1,4 +1,5 @@
 import type { CalendarDate } from '../calendar-date';
+import { capitalizeText } from '../capitalize';
 import { DENIAL_REASONS } from '../denial-reason';
 import type { CoverageSource, Funding } from '../plan';
 
@@ -198,8 +199,7 @@ export function createEmptyAppeal(denialDate: CalendarDate): AppealDraft {
 
 /** Returns the name of an appeal in lists and headers. */
 export function getAppealTitle(appeal: AppealDraft): string {
-  const title = appeal.service || appeal.provider || 'Denied claim';
-  return title.charAt(0).toUpperCase() + title.slice(1);
+  return capitalizeText(appeal.service || appeal.provider || 'Denied claim');
 }
 
 export function getAppealPath(appealId: string): `/appeals/${string}` {

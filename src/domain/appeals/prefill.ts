@@ -2,7 +2,7 @@ import type { Bill } from '../bill';
 import type { CalendarDate } from '../calendar-date';
 import type { SavedDocument } from '../document';
 import { parseDenial } from '../documents';
-import type { CoverageSource, Plan } from '../plan';
+import { isPrivateCoverage, type CoverageSource, type Plan } from '../plan';
 import { findPlanForDate } from '../plan-year';
 import type { Profile } from '../profile';
 import { redactText } from '../redaction';
@@ -79,6 +79,12 @@ function findPlan(
   return (date ? findPlanForDate(candidates, date) : undefined) ?? namedPlans[0];
 }
 
+/** For a date outside every plan year, the latest plan counts only if it shortens the window. */
+function getFallbackCoverageSource([latestPlan]: readonly Plan[]): CoverageSource {
+  const source = latestPlan?.coverageSource ?? 'other';
+  return isPrivateCoverage(source) ? 'other' : source;
+}
+
 /** Reads what it can from the notice, then from the bill, the plan and the profile. */
 export function prefillAppeal({ document, bill, plans, profile }: PrefillSources): AppealPrefill {
   const text = document?.ocrText ?? '';
@@ -100,7 +106,7 @@ export function prefillAppeal({ document, bill, plans, profile }: PrefillSources
     coverageSource:
       COVERAGE_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ??
       plan?.coverageSource ??
-      'other',
+      getFallbackCoverageSource(plans),
     funding: plan?.funding ?? 'unknown',
     documentId: document?.id ?? null,
     billId: bill?.id ?? document?.billId ?? null,

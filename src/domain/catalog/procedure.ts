@@ -1,3 +1,4 @@
+import { capitalizeText } from '../capitalize';
 import type { BenefitCategory } from '../plan';
 import { matchService } from './search';
 
@@ -30,7 +31,7 @@ export function formatProcedureTitle({ procedure }: Procedure): string {
   const words = procedure
     .replace(/\s+/g, ' ')
     .replace(ACRONYM_PATTERN, (word) => word.toUpperCase());
-  const text = words.charAt(0).toUpperCase() + words.slice(1);
+  const text = capitalizeText(words);
   if (text.length <= MAX_TITLE_LENGTH) return text;
   return `${text.slice(0, MAX_TITLE_LENGTH).replace(/ \S*$/, '')}…`;
 }

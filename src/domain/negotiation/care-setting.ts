@@ -1,8 +1,8 @@
 import type { LineItemDraft } from '../bill';
-import type { CareSetting } from './types';
+import type { BillCareSetting } from './types';
 
 /** Ordered from the most specific: an ambulance bill often says "emergency" too. */
-const SETTING_PATTERNS: readonly [CareSetting, RegExp][] = [
+const SETTING_PATTERNS: readonly [BillCareSetting, RegExp][] = [
   ['air_ambulance', /\bair (?:ambulance|medical)|\b(?:rotary|fixed) wing|\bA043[0156]\b/i],
   ['ground_ambulance', /\bambulance|\bA042[5-9]\b|\bA043[34]\b/i],
   ['emergency', /\bemerg|\bE[RD] (?:visit|level|room|physician)|\b9928[1-5]\b|\b045[0-9]\b/i],
@@ -13,7 +13,7 @@ const SETTING_PATTERNS: readonly [CareSetting, RegExp][] = [
 export function suggestCareSetting(
   provider: string,
   lines: readonly Pick<LineItemDraft, 'code' | 'description'>[],
-): CareSetting {
+): BillCareSetting {
   const text = [provider, ...lines.map((line) => `${line.code ?? ''} ${line.description}`)].join(
     '\n',
   );

@@ -2,14 +2,15 @@ import type { LineItemDraft } from '../bill';
 import type { CalendarDate } from '../calendar-date';
 import type { PlanDraft } from '../plan';
 
-export const CARE_SETTINGS = [
+/** The settings with distinct billing protections. The catalog's `CareSetting` is for prices. */
+export const BILL_CARE_SETTINGS = [
   'emergency',
   'hospital',
   'office',
   'ground_ambulance',
   'air_ambulance',
 ] as const;
-export type CareSetting = (typeof CARE_SETTINGS)[number];
+export type BillCareSetting = (typeof BILL_CARE_SETTINGS)[number];
 
 /** `self_pay` means that no insurance was used; the others give the provider's network status. */
 export const INSURANCE_STATUSES = ['in', 'out', 'unknown', 'self_pay'] as const;
@@ -27,7 +28,7 @@ export type NegotiationCase = {
   serviceDate: CalendarDate | null;
   lines: LineItemDraft[];
   plan: PlanDraft | null;
-  careSetting: CareSetting;
+  careSetting: BillCareSetting;
   insuranceStatus: InsuranceStatus;
   budget: Budget | null;
 };

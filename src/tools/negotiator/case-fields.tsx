@@ -10,7 +10,7 @@ import { Caption } from '@/components/ui/text';
 import { MoneyField } from '@/components/ui/text-field';
 
 import type { NegotiatorOutput, NegotiatorValues } from './form-values';
-import { CARE_SETTING_LABELS, INSURANCE_STATUS_LABELS } from './wording';
+import { BILL_CARE_SETTING_LABELS, INSURANCE_STATUS_LABELS } from './wording';
 
 const BUDGET_OPTIONS = toOptions({ monthly: 'Each month', lump_sum: 'One payment' });
 
@@ -39,7 +39,7 @@ export function CaseFields({ control }: Props): ReactElement {
           name="careSetting"
           label="Place of care"
           variant="row"
-          options={toOptions(CARE_SETTING_LABELS)}
+          options={toOptions(BILL_CARE_SETTING_LABELS)}
         />
         <SelectField
           control={control}

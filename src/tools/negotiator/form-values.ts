@@ -5,7 +5,7 @@ import { mergeStatement } from '@/domain/bills';
 import type { ParsedStatement } from '@/domain/documents';
 import {
   BUDGET_KINDS,
-  CARE_SETTINGS,
+  BILL_CARE_SETTINGS,
   INSURANCE_STATUSES,
   suggestCareSetting,
 } from '@/domain/negotiation';
@@ -18,7 +18,7 @@ export const negotiatorSchema = z.object({
   billId: z.string().min(1, 'Add the bill that you want to lower'),
   askedCents: moneySchema,
   eobOwedCents: optionalMoneySchema,
-  careSetting: z.enum(CARE_SETTINGS),
+  careSetting: z.enum(BILL_CARE_SETTINGS),
   insuranceStatus: z.enum(INSURANCE_STATUSES),
   budgetCents: optionalMoneySchema,
   budgetKind: z.enum(BUDGET_KINDS),

@@ -1,12 +1,12 @@
 import { formatMoney } from '@/domain/money';
 import type {
-  CareSetting,
+  BillCareSetting,
   InsuranceStatus,
   Negotiation,
   NegotiationCase,
 } from '@/domain/negotiation';
 
-export const CARE_SETTING_LABELS: Record<CareSetting, string> = {
+export const BILL_CARE_SETTING_LABELS: Record<BillCareSetting, string> = {
   emergency: 'Emergency room',
   hospital: 'Hospital or surgery center',
   office: 'Office, clinic or lab',

@@ -1,3 +1,4 @@
+import { capitalizeText } from '@/domain/capitalize';
 import { formatMoney } from '@/domain/money';
 import { COVERAGE_SOURCE_LABELS, PLAN_TYPE_LABELS } from '@/domain/plan';
 
@@ -24,10 +25,6 @@ function toWords(identifier: string): string {
     .split(/_|(?=[A-Z])/)
     .map((word) => WORDS[word.toLowerCase()] ?? word.toLowerCase())
     .join(' ');
-}
-
-function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 function formatValue(key: string, value: unknown): string {

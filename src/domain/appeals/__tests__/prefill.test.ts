@@ -46,6 +46,17 @@ describe('prefillAppeal', () => {
   });
 
   it.each([
+    ['medicare_advantage', 'medicare_advantage'],
+    ['employer', 'other'],
+  ] as const)(
+    'after a %s plan has ended, defaults to the coverage %s',
+    (coverageSource, expected) => {
+      const plan = { ...createPlan(2026), coverageSource };
+      expect(prefillFromText('Date of notice: 01/08/2027', [plan]).coverageSource).toBe(expected);
+    },
+  );
+
+  it.each([
     ['Evergreen is a Medicare Advantage plan.', 'medicare_advantage'],
     ['Medicare Summary Notice', 'original_medicare'],
     ['Your Medicaid health plan', 'medicaid'],

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { CARE_SETTINGS, INSURANCE_STATUSES, prepareNegotiation, type Negotiation } from '..';
+import { BILL_CARE_SETTINGS, INSURANCE_STATUSES, prepareNegotiation, type Negotiation } from '..';
 import { createLine } from '../../__tests__/fixtures';
 import { sumCents } from '../../money';
 import { createAdvice, createCase, createSelfPayCase, PLAN } from './fixtures';
@@ -132,7 +132,7 @@ describe('the target of any bill', () => {
       eobOwedCents: fc.option(cents),
       estimateCents: fc.option(cents),
       lines: fc.array(line, { maxLength: 6 }),
-      careSetting: fc.constantFrom(...CARE_SETTINGS),
+      careSetting: fc.constantFrom(...BILL_CARE_SETTINGS),
       insuranceStatus: fc.constantFrom(...INSURANCE_STATUSES),
     })
     .map(createCase);
