@@ -63,7 +63,7 @@ const MEANINGFUL_NUMBER_PATTERN = new RegExp(
     `${COMPACT_DATE}(?:-${COMPACT_DATE})?`,
     '[a-z]\\d{2}[a-z\\d]{3}[ads]', // ICD-10 code without its period
     '0[a-z\\d][a-z][a-z\\d]{4}', // ICD-10 procedure code
-    '\\d{4,5}-\\d{3,4}-\\d\\d?', // national drug code
+    '(?:0\\d{3}|\\d{5})-\\d{3,4}-\\d\\d?', // national drug code
     '\\d{1,4}0-\\d{1,4}0|20\\d\\d-20\\d\\d', // range of amounts or years
     'cms-\\d+', // federal form
     '\\d{1,3}0{5}', // round amount
@@ -157,10 +157,18 @@ function isUnlabelledId(value: string): boolean {
   );
 }
 
+/** A drug code after its label, or a procedure code and its modifier after a revenue code. */
+function isCodeInContext(value: string, before: string): boolean {
+  if (/ndc[ :#]*$/.test(before)) return true;
+  return /\b0\d{3}\s$/.test(before) && /^\d{5}(?:2[567]|5\d|7[3-9]|91)$/.test(value);
+}
+
 function findUnlabelledIds(text: string, indexes: number[]): Span[] {
   return matchAtIndexes(text, CANDIDATE_PATTERN, indexes)
     .filter((match) => isUnlabelledId(match[0]))
-    .filter(({ index }) => !/ndc[ :#]*$/.test(text.slice(Math.max(0, index - 6), index)))
+    .filter(
+      ({ 0: value, index }) => !isCodeInContext(value, text.slice(Math.max(0, index - 6), index)),
+    )
     .map((match) => getMatchSpan(match, 'ID'));
 }
 

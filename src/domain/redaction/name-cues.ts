@@ -37,7 +37,7 @@ const CUE_SOURCES: Record<NameCue, string[]> = {
     '(?:spoke|talked) (?:with|to) ',
     '(?:signed|reviewed|ordered|referred|seen|performed) by ',
     '(?:sincerely|regards|respectfully|cordially|truly|yours|thanks|thank you|best)(?:,[ \\n]|\\n)',
-    '(?:c/o|s/|attn\\.?|prepared for|statement for|bill to|ship to) ',
+    '(?:c/o|s/|attn\\.?|(?:prepared|statement|summary|notice) for|bill to|ship to) ',
   ],
   subject: ['(?:re|to|from|for) ?:[ \\n]?'],
   prose: [

@@ -43,6 +43,12 @@ describe('a summary of benefits', () => {
     expect(parseBenefitSummary(text).oopMaxCents).toBeUndefined();
   });
 
+  it('is read when an answer starts one line above its question', () => {
+    const text =
+      'Answers\nNetwork: $1,750 Individual /\nWhat is the overall $3,500 Family\ndeductible?';
+    expect(parseBenefitSummary(text).deductibleCents).toBe(1_750_00);
+  });
+
   it('is read when all the questions precede the answers', () => {
     const text = `What is the overall deductible?
 Are there other deductibles for specific services?

@@ -64,6 +64,10 @@ Keep this invoice $150.00 $120.00 $30.00`;
     expect(listCharges(text)).toEqual([100_00, 50_00]);
   });
 
+  it('exclude an amount below its due date', () => {
+    expect(listCharges('Pay by Mar 15, 2026\n$482.10\nThank you')).toEqual([]);
+  });
+
   it('are not the fee schedule printed beside them', () => {
     expect(listCharges('Code Description Charge Medicaid Fee\n99213 Visit 150.00 80.00')).toEqual([
       150_00,

@@ -1,4 +1,10 @@
-import { ANSWER_END_PATTERN, DEDUCTIBLE_PATTERNS, readSegment, type LimitAmounts } from './limits';
+import {
+  ANSWER_END_PATTERN,
+  DEDUCTIBLE_PATTERNS,
+  findAnswerStart,
+  readSegment,
+  type LimitAmounts,
+} from './limits';
 
 /** The last question, at most a column heading, then the answers up to "What is not included". */
 const ANSWERS_PATTERN = /^[^$]{0,900}\?\s(?:answers\s)?(\$[^?]{1,700}?)\bpremiums\b/;
@@ -7,7 +13,7 @@ const OTHER_DEDUCTIBLE_PATTERN = /deductible|drug|prescription|pharmacy|dental|s
 /** True when the form's answers were extracted before or after all its questions, not beside them. */
 export function areAnswersDisplaced(text: string): boolean {
   const question = DEDUCTIBLE_PATTERNS.question.exec(text);
-  if (!question) return false;
+  if (!question || findAnswerStart(text, question)) return false;
   const before = text.slice(Math.max(0, question.index - 100), question.index);
   const after = text.slice(question.index + question[0].length).trimStart();
   return /\$\d/.test(before) || after.search(ANSWER_END_PATTERN) === 0;

@@ -139,6 +139,14 @@ function findHeading(text: string, index: number): string {
   );
 }
 
+/** Returns the start of an answer that is printed one line higher than its question, or else ''. */
+export function findAnswerStart(text: string, question: RegExpExecArray): string {
+  const endIndex = question.index + question[0].length;
+  if (!/^ \$[\d,]+ ?\/? ?family/.test(text.slice(endIndex, endIndex + 20))) return '';
+  const before = text.slice(Math.max(0, question.index - SEGMENT_LENGTH), question.index);
+  return /\n([a-z :-]{0,30}\$[\d,]+ ?\/? ?(?:individual|person))[^\n$]*\n$/.exec(before)?.[1] ?? '';
+}
+
 /** Reads one limit from lower-case `text`: from the federal form's question, or else its labels. */
 export function readLimit(text: string, patterns: LimitPatterns): LimitAmounts {
   const question = patterns.question.exec(text);
@@ -147,7 +155,12 @@ export function readLimit(text: string, patterns: LimitPatterns): LimitAmounts {
     const answer = text.slice(endIndex, endIndex + SEGMENT_LENGTH).split(ANSWER_END_PATTERN)[0]!;
     // Amounts after "None." belong to the explanation beside the answer.
     const [value = ''] = NO_LIMIT_ANSWER_PATTERN.exec(answer) ?? [answer];
-    return readSegment(value.replace(TRIBAL_TIER_PATTERN, ''), '', patterns.noneCents);
+    const answerStart = findAnswerStart(text, question);
+    return readSegment(
+      answerStart + value.replace(TRIBAL_TIER_PATTERN, ''),
+      '',
+      patterns.noneCents,
+    );
   }
   // On an EOB, a bare "Deductible" is this claim's part of it.
   const isClaim = /\bclaim (?:number|no|id|#)|explanation of benefits/.test(text);

@@ -50,7 +50,7 @@ const REASON_PATTERNS: [DenialReason, RegExp][] = [
   ],
   [
     'medical_necessity',
-    /(?:not|n't)\b(?: \w+){0,5} medically (?:necessary|needed|appropriate|indicated)|medical necessity|medically unnecessary|not support the need|not reasonable and necessary|not meet\b.{0,40}\b(?:criteria|guidelines|medical policy)|criteria (?:\w+ ){0,3}not (?:been )?met/,
+    /(?:not|n't)\b(?: \w+){0,5} medically (?:necessary|needed|appropriate|indicated)|medical necessity|medically unnecessary|not support the need|not reasonable and necessary|not meet\b.{0,40}\b(?:criteria|guidelines?|medical policy)|criteria (?:\w+ ){0,3}not (?:been )?met/,
   ],
   [
     'out_of_network',

@@ -34,7 +34,7 @@ export function isHeadingLine(text: string): boolean {
 
 /** Keeps a percent sign as a word, since "Co-Pay %" heads no amounts. */
 function getHeadingPhrase(text: string): string {
-  return splitWords(text.replace(/(?<!\d) ?%/g, ' percent')).join(' ');
+  return splitWords(text.replace(/%(?<!\d%)/g, ' percent')).join(' ');
 }
 
 /** A column of pending or earlier amounts is often empty, or a caption rather than a column. */
@@ -63,6 +63,7 @@ function removeRepeats(roles: Role[]): Role[] {
 
 /** "Allowed Charges" is two headings when no other heading names the charge. */
 function separateCharges(phrase: string): string {
+  if (!phrase.includes(' charge')) return phrase;
   const hasCharge = findRoles(phrase).some(({ role }) => role === 'billedCents');
   return hasCharge ? phrase : phrase.replace(/ (?=charges?\b)/, '  ');
 }
@@ -167,10 +168,16 @@ export function readHeader(headingLines: SourceLine[]): Header | undefined {
   const lines = allLines.slice(titleCount);
   const phrase = splitWords(lines.map((line) => line.text).join(' ')).join(' ');
   const roles = findRoles(phrase);
-  if (roles.length === 0) return undefined;
+  const descriptionIndex = phrase.search(DESCRIPTION_COLUMN_PATTERN);
+  const hasDescriptionColumn = descriptionIndex >= 0;
+  const isPaymentStub =
+    roles.some(({ role }) => role === 'amountDue') && /\b(?:date|account)\b/.test(phrase);
+  const minRoleCount = hasDescriptionColumn || isPaymentStub ? 1 : 2;
+  if (roles.length < minRoleCount) return undefined;
 
   const fullReadings = listReadings(lines);
   const roleCount = Math.max(...fullReadings.map(countClaimRoles));
+  if (roleCount < minRoleCount) return undefined;
   // The first line may be a title that only repeats a heading, such as "Charges".
   const mayHaveTitle = lines.length > 1 && splitWords(lines[0]!.text).length <= MAX_TITLE_WORDS;
   const untitledReadings = mayHaveTitle ? listReadings(lines.slice(1)) : [];
@@ -184,11 +191,6 @@ export function readHeader(headingLines: SourceLine[]): Header | undefined {
   const readings = [
     ...new Map(candidates.filter(isComplete).map((reading) => [reading.join(), reading])).values(),
   ];
-  const descriptionIndex = phrase.search(DESCRIPTION_COLUMN_PATTERN);
-  const hasDescriptionColumn = descriptionIndex >= 0;
-  const isPaymentStub =
-    roles.some(({ role }) => role === 'amountDue') && /\b(?:date|account)\b/.test(phrase);
-  if (roleCount < (hasDescriptionColumn || isPaymentStub ? 1 : 2)) return undefined;
   return {
     readings,
     hasDescriptionColumn,

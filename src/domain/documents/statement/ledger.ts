@@ -2,11 +2,12 @@ import { classifyLabel } from './roles';
 import type { ServiceRow } from './describe-row';
 
 const LEDGER_WORD_PATTERN = /pay|pmt|paid|adj|discount|write|balance|credit|contractual/i;
-const TRANSFER_PATTERN =
-  /^(?:balance )?transfer(?:red)? (?:to|from) (?:pat|pt|ins|guarantor|self)|\brefund\b/i;
+/** A transfer, a refund, or the due date above an amount. */
+const NON_SERVICE_PATTERN =
+  /^(?:balance )?transfer(?:red)? (?:to|from) (?:pat|pt|ins|guarantor|self)|\brefund\b|^(?:please )?(?:pay|due)(?: by| date| before)?$/i;
 
 function hasLedgerDescription({ details: { description } }: ServiceRow): boolean {
-  if (TRANSFER_PATTERN.test(description)) return true;
+  if (NON_SERVICE_PATTERN.test(description)) return true;
   if (!LEDGER_WORD_PATTERN.test(description)) return false;
   const role = classifyLabel(description)?.role;
   return role !== undefined && role !== 'billedCents';

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../../calendar-date';
 import { findServiceDateRange } from '../claim-dates';
 import { DATE_SOURCE, findDates } from '../text/dates';
-import { readHeader } from './headings';
+import { readHeader, type Header } from './headings';
 import { readInlineLabels, readStackedLabels } from './read-labels';
 import { readTableBlock } from './read-table';
 import {
@@ -52,11 +52,19 @@ function findHeadingStart(lines: ScannedLine[], endIndex: number): number {
   return index + 1;
 }
 
+/** Each page of a statement repeats the same headings. */
+function readHeaderOnce({ headersByText }: ReaderState, lines: ScannedLine[]): Header | undefined {
+  const text = lines.map(({ layout }) => layout).join('\n');
+  if (!headersByText.has(text)) headersByText.set(text, readHeader(lines));
+  return headersByText.get(text);
+}
+
 /** Opens a table at the last headings in `lead`, and returns the lines below them. */
 function consumeHeader(state: ReaderState, lead: ScannedLine[]): ScannedLine[] {
   for (let endIndex = lead.length; endIndex > 0;) {
     const startIndex = findHeadingStart(lead, endIndex);
-    const header = startIndex < endIndex ? readHeader(lead.slice(startIndex, endIndex)) : undefined;
+    const header =
+      startIndex < endIndex ? readHeaderOnce(state, lead.slice(startIndex, endIndex)) : undefined;
     if (header) {
       Object.assign(state, { header, isTableOpen: true, isTextAbove: undefined });
       return lead.slice(endIndex);
@@ -95,7 +103,12 @@ function addLabeledAmounts(state: ReaderState, found: LabeledAmount[]): void {
 
 /** Sorts the amounts in `lines` into rows of a table and amounts that have a label. */
 export function readRows(lines: ScannedLine[]): StatementContent {
-  const state: ReaderState = { rows: [], labeledAmounts: [], isTableOpen: false };
+  const state: ReaderState = {
+    rows: [],
+    labeledAmounts: [],
+    isTableOpen: false,
+    headersByText: new Map(),
+  };
   const { blocks, tail } = splitBlocks(lines);
   for (const block of blocks) {
     updateSectionDate(state, block.lead);

@@ -4,7 +4,7 @@ import { classifyDenialCode, classifyDenialText } from '../denial/reason';
 import { readRemarks } from '../remarks';
 import type { Source } from '../text/source';
 import type { LineAmounts, ParsedStatement, Remark, StatementLine } from '../types';
-import type { Cells } from './alignment';
+import type { Cells } from './cells';
 import type { ServiceRow } from './describe-row';
 import { groupLabeledRows } from './labeled-rows';
 import { readRows } from './read-rows';

@@ -1,5 +1,6 @@
 import { findProcedureCodes } from '../text/codes';
-import { alignAmountBlock, alignAmounts, isBalanced, type Cells } from './alignment';
+import { alignAmountBlock, alignAmounts } from './alignment';
+import { isBalanced, type Cells } from './cells';
 import type { Header } from './headings';
 import type { Block, ReaderState, Row } from './reader-state';
 import { classifyLabel, type Label, type Role } from './roles';

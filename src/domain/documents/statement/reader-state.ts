@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../../calendar-date';
 import type { Amount } from '../text/amounts';
-import type { Cells } from './alignment';
+import type { Cells } from './cells';
 import type { Header } from './headings';
 import type { Label } from './roles';
 import type { ScannedLine } from './scan-lines';
@@ -39,6 +39,7 @@ export type Block = {
 export type ReaderState = StatementContent & {
   /** The latest header. It outlives its table, which may resume after a subtotal. */
   header?: Header;
+  headersByText: Map<string, Header | undefined>;
   isTableOpen: boolean;
   /** True when this table prints a row's text on the lines above its amounts. */
   isTextAbove?: boolean;

@@ -1,7 +1,7 @@
 import { formatMoney, sumCents } from '../../money';
 import { isMisreadOf, removeMisreadSign, type Amount } from '../text/amounts';
 import type { ParsedStatement, ParseWarning } from '../types';
-import { isBalanced, sumCostShare, type Cells } from './alignment';
+import { isBalanced, sumCostShare, type Cells } from './cells';
 import type { LabeledAmount } from './reader-state';
 import { CREDIT_ROLES, type Role } from './roles';
 import { listPrintedTotals, selectTotal, sumColumn } from './totals';

@@ -28,6 +28,9 @@ it.each([
   ['numbers in a comma-separated row', '01/02/2026,«3FG8-JK2-MN45»,«7712044180»,90937'],
   ['a first name that is an abbreviation', '«Pa Houa Xiong» «118274A9921»'],
   ['a name in capitals after a label without a colon', 'PATIENT  «SELAM GEBREMARIAM»'],
+  ['a name in a page header', '«Ozella Tibbets»   THIS IS NOT A BILL'],
+  ['a first name in a title', 'Bill summary for «Tiago»'],
+  ['a payment code grouped like a drug code', 'Pay with code «4418-7720-11»'],
   ['a street whose type comes first', 'Moved to «1200 Avenue K»'],
   ['a half house number', '«123 1/2 Elm St»\n«Kent, OH 44240»'],
   ['a grid address', '«N6W23001 Bluemound»\n«Waukesha WI 53186»'],
@@ -45,6 +48,8 @@ it.each([
   ['words that start like a label', 'LDL 162 and Final2026'],
   ['a heading made of first names', 'Amount Paid  Provider May Bill You'],
   ['a plan name made of surnames', 'Humana Gold Plus HMO'],
+  ['a verb with a doubled consonant', 'Provider: Submitted late'],
+  ['a code joined to its modifier', '0450  9928425  ED level 4'],
   ['a dose after a weak label', 'Rx 1000mg'],
   ['service dates without separators', 'DOS 03042026 and 20260304-20260305'],
 ])('keeps %s', (_form, text) => {

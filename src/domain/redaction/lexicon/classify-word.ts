@@ -38,7 +38,11 @@ for (const [list, wordClass] of WORD_LISTS) {
 function isInflectedCommonWord(word: string): boolean {
   const stem = word.replace(INFLECTION_PATTERN, '');
   if (stem === word || stem.length < MIN_STEM_LENGTH) return false;
-  return [stem, `${stem}e`, `${stem}y`].some((base) => CLASSES_BY_WORD.get(base) === 'common');
+  // `submitted`, `referring`
+  const undoubledStem = /(?:ed|ing)$/.test(word) ? stem.replace(/(.)\1$/, '$1') : stem;
+  return [stem, undoubledStem, `${stem}e`, `${stem}y`].some(
+    (base) => CLASSES_BY_WORD.get(base) === 'common',
+  );
 }
 
 /** Classifies `word`, which is normalized and in lower case. */

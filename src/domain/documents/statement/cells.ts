@@ -1,0 +1,69 @@
+import type { Amount } from '../text/amounts';
+import type { Role } from './roles';
+
+export type Cells = Partial<Record<Role, Amount>>;
+
+export function getMagnitude(cells: Cells, role: Role): number {
+  return Math.abs(cells[role]?.cents ?? 0);
+}
+
+export function assignRoles(roles: readonly Role[], amounts: readonly Amount[]): Cells {
+  const cells: Cells = {};
+  roles.forEach((role, index) => {
+    const amount = amounts[index]!;
+    const earlier = cells[role];
+    // Of two charge columns the smaller is a unit price or a fee schedule; most others add up.
+    if (earlier && role === 'billedCents' && Math.abs(earlier.cents) > Math.abs(amount.cents))
+      return;
+    // A plan's benefit and its payment are one amount printed twice.
+    if (role === 'planPaidCents' && earlier?.cents === amount.cents) return;
+    const isSummed =
+      earlier && role !== 'billedCents' && role !== 'allowedCents' && role !== 'youOweCents';
+    cells[role] = isSummed
+      ? { ...amount, cents: Math.abs(earlier.cents) + Math.abs(amount.cents) }
+      : amount;
+  });
+  return cells;
+}
+
+/** Returns the sum of the deductible, copay and coinsurance cells, if there is one. */
+export function sumCostShare(cells: Cells): number | undefined {
+  if (!cells.deductibleCents && !cells.copayCents && !cells.coinsuranceCents && !cells.costShare)
+    return undefined;
+  return (
+    getMagnitude(cells, 'deductibleCents') +
+    getMagnitude(cells, 'copayCents') +
+    getMagnitude(cells, 'coinsuranceCents') +
+    getMagnitude(cells, 'costShare')
+  );
+}
+
+/** True when the payments and the patient's share account for the whole price. */
+export function isBalanced(cells: Cells): boolean {
+  const paidCents = getMagnitude(cells, 'planPaidCents') + getMagnitude(cells, 'otherPaidCents');
+  const owed = cells.youOweCents ?? cells.amountDue ?? cells.balance;
+  const notCoveredCents = getMagnitude(cells, 'notCoveredCents');
+  const shareCents = owed
+    ? Math.abs(owed.cents) + getMagnitude(cells, 'credit')
+    : sumCostShare(cells);
+  if (shareCents === undefined) return false;
+  const netCents = getMagnitude(cells, 'billedCents') - getMagnitude(cells, 'discountCents');
+  const prices = cells.allowedCents ? [getMagnitude(cells, 'allowedCents'), netCents] : [netCents];
+  return prices.some(
+    (priceCents) =>
+      priceCents === paidCents + shareCents ||
+      priceCents === paidCents + shareCents + notCoveredCents,
+  );
+}
+
+/** True when no part exceeds the charge, and the plan paid no more than it allowed. */
+export function isPlausible(cells: Cells): boolean {
+  const billedCents = cells.billedCents ? getMagnitude(cells, 'billedCents') : Infinity;
+  const allowedCents = cells.allowedCents ? getMagnitude(cells, 'allowedCents') : billedCents;
+  return (
+    allowedCents <= billedCents &&
+    getMagnitude(cells, 'planPaidCents') <= allowedCents &&
+    getMagnitude(cells, 'discountCents') <= billedCents &&
+    getMagnitude(cells, 'youOweCents') <= billedCents
+  );
+}
