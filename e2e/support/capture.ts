@@ -46,7 +46,7 @@ async function setLargeText(page: Page, isLarge: boolean): Promise<void> {
       if (!fontFamily.includes('Inter') || element.closest('[role="tablist"], [role="img"]'))
         continue;
       const scale = shouldScale
-        ? size >= 24 || element.closest('[data-testid="segment"]')
+        ? size >= 22 || element.closest('[data-testid="segment"]')
           ? 1.3
           : 2
         : 1 / Number(element.dataset.scale ?? 1);

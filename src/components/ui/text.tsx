@@ -14,6 +14,7 @@ const MAX_SCALES: Partial<Record<TextVariant, number>> = {
   figure: 1.3,
   pageTitle: 1.3,
   headline: 1.3,
+  largeBody: 1.3,
 };
 
 export function Text({

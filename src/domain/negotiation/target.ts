@@ -92,7 +92,11 @@ function calculateLocalTarget(
   // The EOB's share includes the line issues below, so they lower the target further. Any other
   // ceiling already excludes them, and applying it first would count them twice.
   const ceiling = getCeiling(negotiationCase);
-  if (ceiling?.kind === 'above_eob') target = applyCeiling(target, ceiling);
+  if (ceiling?.kind === 'above_eob') {
+    // The bill's screen shows the whole gap, so a smaller amount here needs its reason.
+    const note = target.targetCents < askedCents ? ' This is the rest of the gap.' : '';
+    target = applyCeiling(target, { ...ceiling, detail: ceiling.detail + note });
+  }
 
   for (const finding of findings) {
     const isOnCopy = finding.lineIndexes.some((index) => copyIndexes.includes(index));

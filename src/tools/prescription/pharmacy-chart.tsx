@@ -22,7 +22,7 @@ function PriceRow({ label, value, range, scaleCents, color }: PriceRowProps): Re
   const colors = useColors();
   return (
     <Column gap="xs" accessible>
-      <Row justify="space-between">
+      <Row wrap gap="xs" justify="space-between">
         <Text>{label}</Text>
         <Text variant="bodyStrong">{value}</Text>
       </Row>

@@ -34,6 +34,12 @@ describe('the target of an insured bill', () => {
     ]);
   });
 
+  it('says that the gap is the rest after a duplicate', () => {
+    const lines = [createLine({ youOweCents: 40_00 }), createLine()];
+    const { issues } = prepareNegotiation(createCase({ lines }), null);
+    expect(issues[1]?.detail).toContain('This is the rest of the gap.');
+  });
+
   it('falls below the EOB share by the patient share of a duplicate on the EOB', () => {
     const lines = [createLine({ youOweCents: 40_00 }), createLine({ youOweCents: 40_00 })];
     expect(prepareNegotiation(createCase({ lines }), null).targetCents).toBe(1_380_00);
