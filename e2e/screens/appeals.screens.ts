@@ -35,6 +35,8 @@ test('appeal from the notice to external review', async ({ app }) => {
   await app.fill('Date sent', '2026-11-20');
   await captureScreen(app, 'appeals/mark-sent');
   await app.press('Save');
+  await app.press('Letter');
+  await captureScreen(app, 'appeals/letter-sent');
   await app.press('Timeline');
   await app.press('Log a call');
   await app.fill('Who you spoke with', 'Dana, Appeals');

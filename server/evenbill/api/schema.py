@@ -24,6 +24,7 @@ class ApiSchema(AutoSchema):
     def _map_serializer_field(
         self, field: Any, direction: Any, bypass_extensions: bool = False
     ) -> Any:
+        # drf-spectacular does not annotate this method.
         schema = super()._map_serializer_field(field, direction, bypass_extensions)  # type: ignore[no-untyped-call]
         # openapi-typescript makes a property with a default required.
         schema.pop("default", None)

@@ -25,6 +25,7 @@ class DeviceAuthentication(BaseAuthentication):
             raise ApiError(ErrorCode.INVALID_TOKEN) from None
 
 
+# drf-spectacular does not annotate the base class's __init_subclass__.
 class DeviceAuthenticationScheme(OpenApiAuthenticationExtension):  # type: ignore[no-untyped-call]
     target_class = DeviceAuthentication
     name = "deviceToken"

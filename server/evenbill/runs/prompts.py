@@ -39,6 +39,7 @@ def build_json_schema(tool: Tool, component_suffix: str) -> dict[str, Any]:
 
 @cache
 def generate_components() -> dict[str, Any]:
+    # drf-spectacular does not annotate SchemaGenerator.
     document = SchemaGenerator().get_schema(public=True)  # type: ignore[no-untyped-call]
     components: dict[str, Any] = document["components"]["schemas"]
     return components
