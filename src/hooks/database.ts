@@ -4,6 +4,7 @@ import {
   useQuery,
   useQueryClient,
   type QueryClient,
+  type QueryFilters,
   type QueryKey,
   type UseMutationResult,
 } from '@tanstack/react-query';
@@ -70,12 +71,20 @@ export function writeDatabase<Result>(
 }
 
 /**
- * Rereads every mounted query and drops the others. Foreign keys let one write change several
- * resources, and the mounted queries are few and paged, so none is singled out.
+ * Rereads the mounted queries and drops the others. Foreign keys let one write change several
+ * resources, so the default is all of them. A frequent write names the `resources` that it can
+ * change, each the first element of its query keys.
  */
-export async function refreshDatabaseQueries(queryClient: QueryClient): Promise<void> {
-  queryClient.removeQueries({ queryKey: [DATABASE_KEY], type: 'inactive' });
-  await queryClient.invalidateQueries({ queryKey: [DATABASE_KEY] });
+export async function refreshDatabaseQueries(
+  queryClient: QueryClient,
+  resources?: readonly string[],
+): Promise<void> {
+  const filters: QueryFilters = {
+    queryKey: [DATABASE_KEY],
+    predicate: ({ queryKey }) => resources?.some((resource) => resource === queryKey[1]) ?? true,
+  };
+  queryClient.removeQueries({ ...filters, type: 'inactive' });
+  await queryClient.invalidateQueries(filters);
 }
 
 export type DatabaseMutation<Input, Result = void> = UseMutationResult<Result, Error, Input>;
@@ -83,12 +92,13 @@ export type DatabaseMutation<Input, Result = void> = UseMutationResult<Result, E
 /** The one write path of the screens: a transaction, then a refresh, or a message on failure. */
 export function useDatabaseMutation<Input = void, Result = void>(
   write: (context: WriteContext, input: Input) => Result,
+  resources?: readonly string[],
 ): DatabaseMutation<Input, Result> {
   const services = useServices();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: async (input: Input) => writeDatabase(services, (context) => write(context, input)),
-    onSuccess: () => refreshDatabaseQueries(queryClient),
+    onSuccess: () => refreshDatabaseQueries(queryClient, resources),
     onError: () =>
       showFailure('Couldn’t save. Check that your phone has free space and try again.'),
   });

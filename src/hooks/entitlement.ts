@@ -51,7 +51,7 @@ export function useEntitlementSync(): void {
         saveEntitlement(context, entitlement);
         deletePendingPurchase(context);
       });
-      await refreshDatabaseQueries(queryClient);
+      await refreshDatabaseQueries(queryClient, ['entitlement', 'pending-purchase']);
       return entitlement;
     },
   });

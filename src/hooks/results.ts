@@ -8,7 +8,7 @@ export function useResult(id: string | null | undefined): ToolResult | null {
 }
 
 export function useUpdateResult(): DatabaseMutation<Parameters<typeof updateResult>[1]> {
-  return useDatabaseMutation(updateResult);
+  return useDatabaseMutation(updateResult, ['results']);
 }
 
 type ConfirmDeletion = (

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppealList } from '@/components/appeals/appeal-list';
@@ -13,13 +13,11 @@ import { toOptions } from '@/components/ui/options';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { TabScreen } from '@/components/ui/tab-screen';
 import { SearchInput } from '@/components/ui/text-input';
-import { useDebouncedValue } from '@/hooks/debounced-value';
 import { spacing } from '@/libs/theme';
 
 import { BillList } from './bill-list';
 import { openBillEditor } from './navigation';
 
-const SEARCH_DELAY_MS = 150;
 const SEGMENT_OPTIONS = toOptions({ bills: 'Bills', appeals: 'Appeals', documents: 'Documents' });
 const LISTS = { bills: BillList, appeals: AppealList, documents: DocumentList };
 
@@ -49,7 +47,7 @@ export function BillsScreen(): ReactElement {
   const segment = SEGMENT_OPTIONS.find(({ value }) => value === params.segment)?.value ?? 'bills';
   const [searchText, setSearchText] = useState('');
   const [isAdding, setIsAdding] = useState(false);
-  const search = useDebouncedValue(searchText, SEARCH_DELAY_MS);
+  const search = useDeferredValue(searchText);
   const List = LISTS[segment];
 
   const header = (

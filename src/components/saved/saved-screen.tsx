@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { TOOL_LISTINGS } from '@/components/run/tool-listings';
@@ -11,7 +11,6 @@ import { TabScreen } from '@/components/ui/tab-screen';
 import { SearchInput } from '@/components/ui/text-input';
 import { TOOL_IDS, type ToolId } from '@/domain/tool';
 import { useToday } from '@/hooks/clock';
-import { useDebouncedValue } from '@/hooks/debounced-value';
 import { useResultCounts, useResultPages } from '@/hooks/result-listings';
 import { spacing } from '@/libs/theme';
 
@@ -21,8 +20,6 @@ import { useResultMenu } from './result-menu';
 
 type ListName = 'saved' | 'recent';
 type ToolFilter = ToolId | 'all';
-
-const SEARCH_DELAY_MS = 150;
 
 const LIST_OPTIONS: Option<ListName>[] = [
   { value: 'saved', label: 'Saved' },
@@ -43,7 +40,7 @@ export function SavedScreen(): ReactElement {
   const { openMenu, menu } = useResultMenu();
   const today = useToday();
   const counts = useResultCounts();
-  const search = useDebouncedValue(searchText, SEARCH_DELAY_MS).trim();
+  const search = useDeferredValue(searchText).trim();
 
   const hasOnlyRecent = counts.length > 0 && counts.every((count) => !count.isSaved);
   const listName = chosenList ?? (hasOnlyRecent ? 'recent' : 'saved');

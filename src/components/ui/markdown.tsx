@@ -24,11 +24,14 @@ function createStyles(colors: Colors): Record<string, object> {
   };
 }
 
+// The library rebuilds its renderer whenever one of these changes, and its defaults always do.
+const STABLE_OPTIONS = { allowedImageHandlers: [], topLevelMaxExceededItem: null };
+
 const MarkdownBlock = memo(function MarkdownBlock({ text }: { text: string }): ReactElement {
   const colors = useColors();
   const styles = useMemo(() => createStyles(colors), [colors]);
   return (
-    <MarkdownDisplay markdownit={markdownParser} style={styles}>
+    <MarkdownDisplay markdownit={markdownParser} style={styles} {...STABLE_OPTIONS}>
       {text}
     </MarkdownDisplay>
   );

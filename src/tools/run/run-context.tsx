@@ -12,7 +12,10 @@ export function RunProvider({ children }: { children: ReactNode }): ReactElement
   const services = useServices();
   const queryClient = useQueryClient();
   const [manager] = useState(() =>
-    createRunManager({ ...services, refreshQueries: () => refreshDatabaseQueries(queryClient) }),
+    createRunManager({
+      ...services,
+      refreshQueries: () => refreshDatabaseQueries(queryClient, ['results', 'entitlement']),
+    }),
   );
   return <RunContext value={manager}>{children}</RunContext>;
 }

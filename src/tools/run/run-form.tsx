@@ -60,17 +60,20 @@ export function RunForm<Id extends ToolId, Input, Values extends FieldValues, Ou
     }, []),
   );
 
-  const createResult = useDatabaseMutation((context, input: Input) => {
-    const resultId = insertResult(context, {
-      tool: tool.id,
-      title: tool.getTitle(input),
-      billId: tool.getBillId?.(input) ?? null,
-      state: tool.createState(input),
-      hiddenWords,
-      input,
-    });
-    return { resultId, path: saveRecords?.(context, { resultId, input }) || undefined };
-  });
+  const createResult = useDatabaseMutation(
+    (context, input: Input) => {
+      const resultId = insertResult(context, {
+        tool: tool.id,
+        title: tool.getTitle(input),
+        billId: tool.getBillId?.(input) ?? null,
+        state: tool.createState(input),
+        hiddenWords,
+        input,
+      });
+      return { resultId, path: saveRecords?.(context, { resultId, input }) || undefined };
+    },
+    saveRecords ? undefined : ['results'],
+  );
 
   function prepareInput(input: Input): PreparedRequest {
     return prepareRequest(tool.id, tool.buildRequest(input), { profile, plans, hiddenWords });
