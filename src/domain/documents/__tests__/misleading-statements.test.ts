@@ -138,3 +138,25 @@ it.each([
 ])('reads the claim number after %s', (_layout, text) => {
   expect(parseStatement(text).claimNumber).toBe('PF77Q1200');
 });
+
+describe('a table with one cell per line', () => {
+  it('keeps a row whole around its remark cell', () => {
+    const text =
+      'Service|Billed|Note|Allowed|Plan paid|You owe|Therapy|$250.00|B12|$140.00|$98.00|$42.00';
+    expect(parseStatement(text.replaceAll('|', '\n')).lines).toMatchObject([
+      { billedCents: 250_00, youOweCents: 42_00, remarkCodes: ['B12'] },
+    ]);
+  });
+
+  it("reads a payment column under the insurer's name", () => {
+    const text = 'Service|Fee|Savings|Acme Pays|You Pay|Eye exam|$165.00|$105.00|$50.00|$10.00';
+    expect(parseStatement(text.replaceAll('|', '\n')).lines).toMatchObject([
+      { billedCents: 165_00, planPaidCents: 50_00, youOweCents: 10_00 },
+    ]);
+  });
+
+  it("does not give a department's total to the label below it", () => {
+    const text = 'Visit|$900.00|Emergency Room Total|$900.00|Total charges|$1,200.00|Payments';
+    expect(parseStatement(text.replaceAll('|', '\n')).totalBilledCents).toBe(1_200_00);
+  });
+});

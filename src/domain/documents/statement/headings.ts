@@ -17,6 +17,8 @@ const MAX_HEADING_LINES = 40;
 const MAX_TITLE_WORDS = 5;
 const DESCRIPTION_COLUMN_PATTERN =
   /\b(?:desc\w*|services?|procedures?|proc|(?<!remark |reason )code|cpt|hcpcs|item|dos|drug|medication|treatment|activity|details?|(?<!due |statement )date)\b/;
+/** A payment column under the insurer's own name, which no vocabulary can list. */
+const PAYER_HEADING_PATTERN = /^(?:[a-z]+ ){1,2}(?:pays|paid)$/i;
 const COST_SHARE_ROLES: Role[] = ['copayCents', 'deductibleCents', 'coinsuranceCents'];
 
 /** True when `text` has no value in it and consists mostly of the words of headings. */
@@ -28,6 +30,7 @@ export function isHeadingLine(text: string): boolean {
     )
   )
     return false;
+  if (PAYER_HEADING_PATTERN.test(text)) return true;
   const words = splitWords(text).filter((word) => !/^\d/.test(word));
   return words.length > 0 && words.filter(isLabelWord).length >= words.length * 0.7;
 }

@@ -11,7 +11,7 @@ import {
   type ReaderState,
   type StatementContent,
 } from './reader-state';
-import { extendPreviousRow, startsWithDate } from './row-text';
+import { extendPreviousRow, isRemarkCell, startsWithDate } from './row-text';
 import type { ScannedLine } from './scan-lines';
 
 const MAX_DATE_SEARCH_LINES = 40;
@@ -93,6 +93,20 @@ function updateSectionDate(state: ReaderState, lead: ScannedLine[]): void {
   else if (/service\sapproved/i.test(text)) state.sectionDate = findMedicareClaimDate(text);
 }
 
+/** With one cell per line, a remark column splits a row. Adds `next` to `block` if it is the rest. */
+function joinAcrossRemark({ header }: ReaderState, block: Block, next: Block | undefined): boolean {
+  if (!header || next?.lead.length !== 1 || !next.line.isAmountOnly) return false;
+  const remark = next.lead[0]!.text;
+  const fitsHeader = (count: number): boolean =>
+    header.readings.some(({ length }) => length === count);
+  const isSplit =
+    !fitsHeader(block.amounts.length) && fitsHeader(block.amounts.length + next.amounts.length);
+  if (!isSplit || !isRemarkCell(remark)) return false;
+  block.amounts.push(...next.amounts);
+  block.line = { ...block.line, gaps: [...block.line.gaps.slice(0, -1), remark] };
+  return true;
+}
+
 function addLabeledAmounts(state: ReaderState, found: LabeledAmount[]): void {
   for (const labeled of found) {
     labeled.sectionDate = state.sectionDate;
@@ -110,7 +124,8 @@ export function readRows(lines: ScannedLine[]): StatementContent {
     headersByText: new Map(),
   };
   const { blocks, tail } = splitBlocks(lines);
-  for (const block of blocks) {
+  for (let index = 0; index < blocks.length; index++) {
+    const block = blocks[index]!;
     updateSectionDate(state, block.lead);
     const stacked = readStackedLabels(block);
     if (stacked.length > 0) {
@@ -118,6 +133,7 @@ export function readRows(lines: ScannedLine[]): StatementContent {
       continue;
     }
     block.lead = consumeHeader(state, block.lead);
+    if (joinAcrossRemark(state, block, blocks[index + 1])) index++;
     const inline = readInlineLabels(block);
     if (inline.length > 0) addLabeledAmounts(state, inline);
     else readTableBlock(state, block);

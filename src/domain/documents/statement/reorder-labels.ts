@@ -10,7 +10,8 @@ const MAX_EXPLANATION_LINES = 8;
 const MIN_EXPLANATION_LENGTH = 30;
 
 function isLabelLine(line: ScannedLine | undefined): boolean {
-  return line?.isHeading === true && classifyLabel(line.text) !== undefined;
+  if (!line || line.amounts.length > 0) return false;
+  return (line.isHeading || /total$/i.test(line.text)) && classifyLabel(line.text) !== undefined;
 }
 
 function isExplanation(line: ScannedLine | undefined): boolean {
@@ -31,7 +32,7 @@ function readCaption(lines: ScannedLine[], index: number): Caption | undefined {
   const line = lines[index];
   if (line?.amounts.length !== 1) return undefined;
   if (line.isAmountOnly) {
-    if (!isLabelLine(lines[index + 1])) return undefined;
+    if (!lines[index + 1]?.isHeading || !isLabelLine(lines[index + 1])) return undefined;
     const endIndex = skipExplanation(lines, index + 2, 1);
     return { lines: [lines[index + 1]!, line, ...lines.slice(index + 2, endIndex)], endIndex };
   }

@@ -8,6 +8,10 @@ const REMARK_CELL_PATTERN =
   /^(?:[A-Z]{1,3}|[A-Z]{1,2}-?\d{1,3}|paid|denied|Paid|Denied|PAID|DENIED)$/;
 const MAX_CONTINUATION_LINES = 3;
 
+export function isRemarkCell(text: string): boolean {
+  return REMARK_CELL_PATTERN.test(text);
+}
+
 export function startsWithDate(text: string): boolean {
   return DATE_LINE_PATTERN.test(text);
 }
@@ -18,7 +22,7 @@ export function extendPreviousRow(state: ReaderState, lines: ScannedLine[]): voi
   if (!row || !state.isTableOpen || lines.length === 0) return;
   if (row.text.trim() === '' && row.header?.isTextLast) {
     row.text = joinText(lines.slice(0, MAX_ROW_TEXT_LINES));
-  } else if (!row.noteText.trim() && REMARK_CELL_PATTERN.test(lines[0]!.text)) {
+  } else if (!row.noteText.trim() && isRemarkCell(lines[0]!.text)) {
     row.noteText = lines[0]!.text;
   } else if (!state.isTextAbove && lines.length <= MAX_CONTINUATION_LINES) {
     row.continuationText ||= joinText(lines);

@@ -31,6 +31,7 @@ it.each([
   ['a name in a page header', '«Ozella Tibbets»   THIS IS NOT A BILL'],
   ['a first name in a title', 'Bill summary for «Tiago»'],
   ['a payment code grouped like a drug code', 'Pay with code «4418-7720-11»'],
+  ['a name in capitals before a reference', 'RECEIVED FOR «ABENA ADJEI», REFERENCE # «8652610»'],
   ['a street whose type comes first', 'Moved to «1200 Avenue K»'],
   ['a half house number', '«123 1/2 Elm St»\n«Kent, OH 44240»'],
   ['a grid address', '«N6W23001 Bluemound»\n«Waukesha WI 53186»'],
