@@ -98,6 +98,7 @@ test('the 101st run of a day shows that the daily limit is reached', async ({ ap
   await app.press('Get Premium');
   await app.press('Subscribe');
   await expect(app.getText('runs used today')).toBeVisible();
+  await app.press('Home');
   const firstRequest = page.waitForRequest(
     (request) => request.url().endsWith('/v1/runs') && request.method() === 'POST',
   );

@@ -145,7 +145,9 @@ test('journey 5: a $9,400 bill is checked against its $1,420 EOB and negotiated'
   await expect(app.getText('Your bill asks $7,980.00 more')).toBeVisible();
   await app.press('Accept these lines');
 
-  await app.press(/^Prepare the call/);
+  await returnToTabs(app);
+  await app.press(/^Mercy General Hospital.*\$7,980\.00 over your EOB/);
+  await app.press('Negotiate');
   await app.runTool();
   await app.press('Open the call script');
   await expect(app.getText('Your target: $1,420.00')).toBeVisible();

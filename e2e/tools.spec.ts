@@ -19,6 +19,17 @@ test('the EOB analyzer fills a new bill from a scan', async ({ app }) => {
   await expect(app.getText('Abdominal CT')).toBeVisible();
 });
 
+test('an accepted EOB leads to the negotiator with its amounts', async ({ app }) => {
+  await app.open('/', { samples: ['plan', 'emergencyBill'] });
+  await app.press(/Mercy General Hospital/);
+  await app.press('Analyze EOB');
+  await scanEob(app, createEmergencyEobText('2027-01-10'));
+  await app.runTool();
+  await app.press('Accept these lines');
+  await app.press(/^Prepare the call/);
+  await expect(app.getField('Your EOB says')).toHaveValue('1,420');
+});
+
 test('a scan with instructions, HTML and remote images changes and loads nothing', async ({
   app,
 }) => {

@@ -3,7 +3,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
+import { openCapture } from '@/components/documents/navigation';
 import { ListCard } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
 import { MissingRecord } from '@/components/ui/missing-record';
 import { Section } from '@/components/ui/section';
 import { SheetScreen } from '@/components/ui/sheet-screen';
@@ -18,7 +20,8 @@ import { formatCount } from '@/domain/plural';
 import { useBill, useLineItems, useSaveBill } from '@/hooks/bills';
 import { useToday } from '@/hooks/clock';
 import { useConfirmDiscard, useDiscardGuard } from '@/hooks/discard-guard';
-import { useDocument } from '@/hooks/documents';
+import { useDocument, useDocuments } from '@/hooks/documents';
+import { useNewRecord } from '@/hooks/new-record';
 import { usePlans } from '@/hooks/plans';
 import { playSuccessHaptic } from '@/libs/haptics';
 
@@ -47,6 +50,25 @@ function readInitialContent({
     ...mergeStatement(content, statement, document.kind === 'bill' ? 'bill' : 'eob'),
     statement,
   };
+}
+
+/** A scan replaces the form's values, so typed ones need the user's consent first. */
+function ScanRow({ isDirty }: { isDirty: boolean }): ReactElement {
+  const confirmDiscard = useConfirmDiscard();
+  async function scanBill(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) openCapture({ kind: 'bill', returnsToCaller: true });
+  }
+  return (
+    <ListCard>
+      <ListRow
+        icon="scan"
+        tone="blue"
+        title="Scan the bill"
+        subtitle="Optional. It fills in the amounts and lines."
+        onPress={scanBill}
+      />
+    </ListCard>
+  );
 }
 
 function BillEditor(props: Props): ReactElement {
@@ -101,6 +123,7 @@ function BillEditor(props: Props): ReactElement {
       isSaving={saveBill.isPending}
       onSave={handleSubmit(submitBill)}
     >
+      {!saved && !document && <ScanRow isDirty={formState.isDirty} />}
       {statement && <ReadingNotices statement={statement} />}
       {statement?.serviceDate && !saved && (
         <MatchingBillNotice
@@ -138,11 +161,13 @@ export function BillEditorScreen(): ReactElement {
   const { id, documentId, after } = useLocalSearchParams<BillEditorParams>();
   const saved = useBill(id);
   const savedLines = useLineItems(id);
-  const document = useDocument(documentId);
+  const [scannedId, setScannedId] = useState<string>();
+  useNewRecord(useDocuments({ kinds: ['bill', 'eob'] }), setScannedId);
+  const document = useDocument(documentId ?? scannedId);
   if (id && !saved) return <MissingRecord noun="bill" />;
   return (
     <BillEditor
-      key={id}
+      key={`${id}:${document?.id}`}
       saved={saved}
       savedLines={savedLines}
       document={document}

@@ -1,7 +1,7 @@
 import type { Bill, LineFlag, LineItemDraft } from '@/domain/bill';
 import type { BillFinding } from '@/domain/bills';
 import { countDaysBetween, formatShortDate, type CalendarDate } from '@/domain/calendar-date';
-import { formatMoney } from '@/domain/money';
+import { formatMoney, sumCents } from '@/domain/money';
 import { formatCount } from '@/domain/plural';
 
 export const LINE_FLAG_LABELS: Record<LineFlag, string> = {
@@ -16,13 +16,14 @@ export function formatKnownMoney(cents: number | null): string {
   return cents === null ? '—' : formatMoney(cents);
 }
 
-/** Returns the few words that a list row has for a bill's findings. */
+/** Returns a list row's few words: the gap to the EOB, unless duplicates explain all of it. */
 export function summarizeFindings(findings: readonly BillFinding[]): string | undefined {
   const problems = findings.filter(({ severity }) => severity !== 'info');
-  const duplicateCount = problems.filter(({ kind }) => kind === 'duplicate').length;
-  if (duplicateCount > 0) return formatCount(duplicateCount, 'possible duplicate');
-  if (problems[0]?.kind === 'above_eob')
-    return `${formatMoney(problems[0].amountCents)} over your EOB`;
+  const duplicates = problems.filter(({ kind }) => kind === 'duplicate');
+  const gapCents = problems.find(({ kind }) => kind === 'above_eob')?.amountCents ?? 0;
+  if (gapCents > sumCents(duplicates.map(({ amountCents }) => amountCents)))
+    return `${formatMoney(gapCents)} over your EOB`;
+  if (duplicates.length > 0) return formatCount(duplicates.length, 'possible duplicate');
   return problems.length > 0 ? `${formatCount(problems.length, 'thing')} to check` : undefined;
 }
 
