@@ -11,6 +11,10 @@ export function removeSentences(text: string, shouldRemove: (sentence: string) =
     .trim();
 }
 
+export function containsCitation(text: string): boolean {
+  return /\bU\.?S\.?C\b|\bC\.?F\.?R\b|§/.test(text);
+}
+
 /** Removes each sentence that cites a statute or regulation that none of `rights` cites. */
 export function removeUnlistedCitations(text: string, rights: readonly LegalRight[] = []): string {
   const listedSections = new Set(

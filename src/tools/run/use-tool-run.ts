@@ -1,12 +1,14 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 
 import type { ToolOutput } from '@/api/types';
 import type { ToolResult } from '@/db/results';
+import { containsCitation } from '@/domain/model-text';
 import type { ToolId } from '@/domain/tool';
 import { usePlans } from '@/hooks/plans';
 import { useProfile } from '@/hooks/profile';
 import { useUpdateResult } from '@/hooks/results';
 
+import { mapLeaves } from './outgoing';
 import { prepareRequest } from './prepare-request';
 import type { ToolLogic, ToolRun } from './types';
 import { useRunLauncher } from './use-run-launcher';
@@ -26,6 +28,16 @@ export function useToolRun<Id extends ToolId, Input, State extends object>(
   const { id, title, isSaved, status, error, createdAt, hiddenWords } = result;
   const input = result.input as Input;
   const filterText = (text: string): string => tool.filterText?.(text, input) ?? text;
+  // A citation in a structured field is screened like one in the streamed text.
+  const output = useMemo(
+    () =>
+      mapLeaves(result.structured, (leaf) =>
+        typeof leaf === 'string' && containsCitation(leaf)
+          ? (tool.filterText?.(leaf, input) ?? leaf)
+          : leaf,
+      ) as ToolOutput<Id> | null,
+    [result.structured, tool, input],
+  );
   // Stable, so that a memoized result view skips the renders that storing the change causes.
   const updateState = useCallback(
     (changes: Partial<State>) => {
@@ -47,7 +59,7 @@ export function useToolRun<Id extends ToolId, Input, State extends object>(
     state,
     text: filterText(result.outputText),
     filterText,
-    output: result.structured as ToolOutput<Id> | null,
+    output,
     updateState,
     retry() {
       if (!checkGate()) return;

@@ -144,6 +144,13 @@ describe('a finished run', () => {
     expect(services.sharing.pdfs[0]?.html).toContain('Knee MRI');
   });
 
+  test('drops an invented citation from a structured field', async () => {
+    const description = 'Knee scan. It is free under 99 U.S.C. 123.';
+    const result = { suggestedCodes: [{ system: 'CPT', code: '73721', description }] };
+    await runTool(({ api }) => (api.answer = { result }));
+    expect(screen.getByText('Knee scan.')).toBeOnTheScreen();
+  });
+
   test('shows a remote image in the model’s text as text', async () => {
     const text = '![chart](https://example.com/pixel.png)';
     await runTool(({ api }) => (api.answer = { text }));
