@@ -86,9 +86,7 @@ export function RootStack(): ReactElement {
           ...getPresentationOptions(route, stackRoutes),
         })}
       >
-        <Stack.Protected guard={isOnboarded} redirectTo="onboarding">
-          <Stack.Screen name="(tabs)" options={{ headerShown: false, title: 'Evenbill' }} />
-        </Stack.Protected>
+        <Stack.Screen name="(tabs)" options={{ headerShown: false, title: 'Evenbill' }} />
         <Stack.Protected guard={!isOnboarded} redirectTo="(tabs)">
           <Stack.Screen name="onboarding" options={{ headerShown: false, title: 'Welcome' }} />
         </Stack.Protected>
