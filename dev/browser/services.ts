@@ -41,8 +41,10 @@ export async function createBrowserServices(): Promise<Services> {
   const options: LaunchOptions | undefined = window.evenbillOptions;
   if (options?.isDatabaseBroken) throw new Error('Launch option isDatabaseBroken is set');
 
-  // A multiline input grows with its text on a phone.
-  document.head.insertAdjacentHTML('beforeend', '<style>textarea{field-sizing:content}</style>');
+  // A multiline input grows with its text on a phone. The picker that overlays a field keeps 1%
+  // opacity for TalkBack, which in a browser shows as faint text.
+  const styleRules = 'textarea{field-sizing:content} select{opacity:0!important}';
+  document.head.insertAdjacentHTML('beforeend', `<style>${styleRules}</style>`);
 
   const fakes = createFakes();
   if (options?.now) fakes.clock.now = new Date(options.now);
