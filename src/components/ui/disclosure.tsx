@@ -1,4 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from './icon';
 import { Column, Row } from './layout';
@@ -24,21 +25,25 @@ export function Disclosure({
   if (shouldOpen && !isOpen) setIsOpen(true);
   return (
     <Column>
-      <Touchable
-        aria-label={label}
-        accessibilityHint={hint}
-        aria-expanded={isOpen}
-        onPress={() => setIsOpen(!isOpen)}
-      >
-        <Row gap="xs" wrap>
-          <Text variant="bodyStrong" color="primary">
-            {label}
-          </Text>
-          <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color="primary" size="smallIcon" />
-          {hint !== undefined && !isOpen && <Caption>{hint}</Caption>}
-        </Row>
-      </Touchable>
+      <Row gap="xs" wrap>
+        <Touchable
+          aria-label={label}
+          aria-expanded={isOpen}
+          style={styles.button}
+          onPress={() => setIsOpen(!isOpen)}
+        >
+          <Row gap="xs">
+            <Text variant="bodyStrong" color="primary">
+              {label}
+            </Text>
+            <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color="primary" size="smallIcon" />
+          </Row>
+        </Touchable>
+        {hint !== undefined && !isOpen && <Caption>{hint}</Caption>}
+      </Row>
       {isOpen && children}
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexShrink: 1 } });
