@@ -1,6 +1,7 @@
 import { test as base, type Locator, type Page } from '@playwright/test';
 
 import type { LaunchOptions } from '../../dev/browser/automation';
+import { TEST_PORTS } from '../../dev/ports';
 
 export { expect } from '@playwright/test';
 
@@ -11,11 +12,9 @@ export class App {
   /** Launches a fresh install at `path`, with onboarding done unless `samples` is given as `[]`. */
   async open(path = '/', options: LaunchOptions = {}): Promise<void> {
     const samples = options.samples?.length === 0 ? [] : ['onboarded', ...(options.samples ?? [])];
-    // Metro's reload socket would restart the page when a source file changes.
-    await this.page.routeWebSocket(/\/(hot|message)/, () => {});
     await this.page.addInitScript(
       (launchOptions) => Object.assign(window, { evenbillOptions: launchOptions }),
-      { now: '2027-01-10T10:00', ...options, samples },
+      { now: '2027-01-10T10:00', ports: TEST_PORTS, ...options, samples },
     );
     const bundle = this.page.waitForResponse(/\.(bundle|js)(\?|$)/, { timeout: 0 });
     await this.page.goto(path);
