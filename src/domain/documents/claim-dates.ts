@@ -10,7 +10,7 @@ function createDatePattern(labelSource: string): RegExp {
 }
 
 const SERVICE_DATE_PATTERN = new RegExp(
-  String.raw`\b(?:dates?(?:\(s\))? of (?:service|visit|care|admission|exam|surgery|call|transport)s?|(?:service|visit|admit|admission|encounter|fill|treatment|procedure|exam|surgery|collection|transport) dates?(?:\(s\))?|date filled|dos|visit|admitted|services? (?:(?:provided|received|rendered) )?on|you (?:had|received) on)(?<!(?:next|last|previous|follow-up) \w+(?: date)?)[\s:.-]{0,4}(?:on |from )?(${DATE_SOURCE})(?:\s?(?:-|to|through|thru|,|and|discharged?(?: date)?:?)\s?(${DATE_SOURCE}))?`,
+  String.raw`\b(?:dates?(?:\(s\))? of (?:service|visit|care|admission|exam|surgery|call|transport)s?|(?:service|visit|admit|admission|encounter|fill|treatment|procedure|exam|surgery|collection|transport) dates?(?:\(s\))?|date filled|dos|visit(?:ed)?|admitted|services? (?:(?:provided|received|rendered) )?(?:on|from)|you (?:had|received) on)(?<!(?:next|last|previous|follow-up) \w+(?: date)?)[\s:.-]{0,4}(?:on |from )?(${DATE_SOURCE})(?:\s?(?:-|to|through|thru|,|and|discharged?(?: date)?:?)\s?(${DATE_SOURCE}))?`,
   'i',
 );
 const NOTICE_DATE_PATTERN = createDatePattern(

@@ -15,6 +15,15 @@ const SERVICE_LINE_PATTERN =
 const DENIED_AMOUNT_PATTERN =
   /\b(?:(?:amount|total|charges?) denied|denied (?:amount|charges?)|amount in dispute|claim amount|in the amount of):?\s.{1,20}/i;
 
+const CHARGE_MENTION_PATTERN =
+  /\b(?<!\b(?:be|not) )(?:billed|charged)(?: at| for)? (\$[\d,.]{1,14})(?![\d,.]| ?\/| (?:per|each|an?)\b)/i;
+
+/** Returns the charge that a sentence names, if it is the only amount in the letter. */
+function findMentionedCharge({ text }: Source): number | undefined {
+  if (text.indexOf('$') !== text.lastIndexOf('$')) return undefined;
+  return findAmounts(CHARGE_MENTION_PATTERN.exec(text)?.[1] ?? '')[0]?.cents;
+}
+
 /** In a notice that shows no payment, every listed service is denied. */
 function listDeniedLines({ lines }: ParsedStatement): StatementLine[] {
   const denied = lines.filter((line) => line.isDenied);
@@ -58,6 +67,7 @@ function listProcedureCodes(source: Source, deniedLines: StatementLine[]): strin
 export function parseDenial(text: string): ParsedDenial {
   const source = createSource(text);
   const statement = readStatement(source);
+  if (statement.lines.length === 0) statement.totalBilledCents ??= findMentionedCharge(source);
   const { claimNumber, provider, insurer, patientName, totalBilledCents, remarks } = statement;
   const deniedLines = listDeniedLines(statement);
   const noticeDate = findNoticeDate(source.frontMatter);

@@ -9,12 +9,17 @@ const LABELLED_PHONE_PATTERN =
   /\b(?:(?:tele)?phone|tel|cell|mobile|fax|call|text|reach|line)\b[^\d$]{0,16}(\d{3}[.-]\d{4}|1?\d{10})\b/g;
 const SSN_PATTERN = /(?:\b\d{3}|xxx|\*\*\*)( ?- ?|[ .])(?:\d\d|xx|\*\*)\1\d{4}(?!\d|[.-]\d)/g;
 const EMAIL_DOMAIN_PATTERN = /@ ?[a-z\d][a-z\d-]{0,62}(?:\.[a-z\d-]{1,63}){0,4} ?\.[a-z]{2,24}/g;
+const SPELLED_DOMAIN_PATTERN =
+  / [[(]?at[\])]? [a-z\d-]{2,40} [[(]?dot[\])]? (?:com|net|org|edu|gov)\b/g;
 const EMAIL_LOCAL_CHARACTER = new RegExp(`[${LETTER}\\d._%+'-]`);
 const MAX_EMAIL_LOCAL_LENGTH = 64;
 
 /** Searches from the `@` backwards: a forward search would rescan every word of the text. */
 function findEmails(text: string): Span[] {
-  return findPatternSpans(text, EMAIL_DOMAIN_PATTERN, 'EMAIL').map((domain) => {
+  const domains = [EMAIL_DOMAIN_PATTERN, SPELLED_DOMAIN_PATTERN].flatMap((pattern) =>
+    findPatternSpans(text, pattern, 'EMAIL'),
+  );
+  return domains.map((domain) => {
     let start = text[domain.start - 1] === ' ' ? domain.start - 1 : domain.start;
     const minStart = start - MAX_EMAIL_LOCAL_LENGTH;
     while (start > minStart && EMAIL_LOCAL_CHARACTER.test(text.charAt(start - 1))) start -= 1;

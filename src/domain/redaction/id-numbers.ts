@@ -76,6 +76,8 @@ const MEDICARE_NUMBER_PATTERN = /\b\d[a-z][a-z\d]\d[ -]?[a-z][a-z\d]\d[ -]?[a-z]
 /** The digits that a masked card or account number still shows. */
 const LAST_DIGITS_PATTERN =
   /(?:xx|\*\*\*|(?:visa|card|amex|discover) x|last (?:4|four)(?: digits)?)[x*: -]{0,16}(\d{4})\b/g;
+/** Practice software numbers a chart with letters of the name and a counter: `SMIJO000`. */
+const CHART_NUMBER_PATTERN = /^[a-z]{4,6}0\d{2,3}$/gm;
 const LINE_ITEM_PATTERN = /[a-z\d]\d{3,4}(?:-\w\w)?[ \n|-]{1,3}[a-z][^:$]{1,60}?(?:\$|\d\.\d\d)/y;
 const DATE_PREFIX_PATTERN = new RegExp(`^${DATE_SOURCE}(?![a-z-])`);
 
@@ -180,6 +182,7 @@ export function findIdNumbers({ lowerCaseText: text }: NormalizedText, words: Wo
       getMatchSpan(match, 'MEDICARE_ID'),
     ),
     ...findPatternSpans(text, LAST_DIGITS_PATTERN, 'ACCOUNT'),
+    ...findPatternSpans(text, CHART_NUMBER_PATTERN, 'RECORD'),
     ...findLabelledIds(text, labelIndexes),
     ...findUnlabelledIds(text, candidateIndexes),
   ].filter((span) => !isQuantity(text, span));

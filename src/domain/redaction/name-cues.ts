@@ -32,6 +32,7 @@ const CUE_SOURCES: Record<NameCue, string[]> = {
     `(?:${PARTY_ROLE})(?: name)? ?:[ \\n|*]{0,3}`,
     `(?:${PERSON_ROLE}|provider|physician) ?(?:[\\n|-][ |]{0,2})`,
     `na(?:m|rn)e${LABEL_END}`,
+    '(?<![^\\n])name ',
     'dear,?[ \\n]|hi |hello |estimad[oa] |(?:good (?:morning|afternoon)|welcome back),? ',
     'baby (?:boy|girl) ',
     '(?:spoke|talked) (?:with|to) ',

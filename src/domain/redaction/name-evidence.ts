@@ -85,7 +85,7 @@ function isIntroducedName({ first, fullWords, previous, next }: NameContext): bo
   if (first.letterCase === 'upper' && previous?.letterCase !== 'upper') return fullWords.length > 1;
   const isUnlistedPair =
     fullWords.length > 1 && fullWords.every(({ wordClass }) => isDistinctive(wordClass));
-  if (isUnlistedPair && first.letterCase === 'upper') return true;
+  if (isUnlistedPair) return true;
   if (first.gap.includes(',') && next?.gap.includes(',')) return true;
   // `your doctor (max allowed)`
   if (first.gap.includes('(') && next?.gap === ' ') return false;
@@ -142,6 +142,17 @@ function isUnlistedFullName(context: NameContext): boolean {
   );
 }
 
+/** A capitalized word set off at the end of an exclamation: `Good news, Thandeka!` */
+function isVocative(context: NameContext): boolean {
+  const { first, after } = context;
+  return (
+    first.gap === ', ' &&
+    first.letterCase === 'title' &&
+    after.startsWith('!') &&
+    hasDistinctiveWord(context)
+  );
+}
+
 /** Decides from the strongest evidence down. */
 export function isName(context: NameContext): boolean {
   const { cue, first, fullWords, initialCount, after, previous, next } = context;
@@ -158,5 +169,5 @@ export function isName(context: NameContext): boolean {
   if (cue === 'party') return hasDistinctiveWord(context) || next?.gap !== ' ';
   if (cue === 'prose' && isIntroducedName(context)) return true;
   if (first.letterCase !== 'lower' && PERSONAL_DETAIL_PATTERN.test(after)) return true;
-  return isUnlistedFullName(context);
+  return isVocative(context) || isUnlistedFullName(context);
 }

@@ -13,12 +13,14 @@ export type NormalizedText = {
 /** From `index` of the normalized text on, source indexes are larger by `shift`. */
 type IndexShift = { index: number; shift: number };
 
-const IRREGULAR_PATTERN = /\s{2,}|[^\n -~]|[._]{4,}/g;
+const IRREGULAR_PATTERN = /\s{2,}|[^\n -~]|[._]{4,}|\*\*(?=:)/g;
 const INVISIBLE_PATTERN = /[\u00ad\u0300-\u036f\u200b-\u200f\u2060\ufeff]/;
 
 function normalizeFragment(fragment: string): string {
   if (fragment.length === 1 && INVISIBLE_PATTERN.test(fragment)) return '';
   if (fragment.trim() === '') return /[\n\r\f\u2028\u2029]/.test(fragment) ? '\n' : ' ';
+  // Markdown closes a bold label before its colon.
+  if (fragment === '**') return '';
   // A leader of dots or underscores joins a label to its value.
   if (/^[._]/.test(fragment)) return ':';
   if (/[\u2010-\u2015\u2212]/.test(fragment)) return '-';

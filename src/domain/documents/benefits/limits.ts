@@ -1,4 +1,5 @@
 import { findAmounts, removeMisreadSign } from '../text/amounts';
+import { normalizeAnswer } from './answer-text';
 
 /** The amounts of one limit: a deductible or an out-of-pocket maximum. */
 export type LimitAmounts = {
@@ -7,7 +8,8 @@ export type LimitAmounts = {
   outOfNetworkCents?: number;
 };
 
-type Marker = { index: number; isSecond: boolean };
+/** `startsClause` is true when punctuation separates the marker from the amount before it. */
+type Marker = { index: number; isSecond: boolean; startsClause: boolean };
 
 const OUT_OF_POCKET = String.raw`out[- ]{0,2}of[- ]{0,2}pocket`;
 const TIER_PATTERN =
@@ -18,8 +20,7 @@ export const ANSWER_END_PATTERN = /are\s?there|what\s?is\s?(?:not|the)|is\s?ther
 const NO_LIMIT_ANSWER_PATTERN = /^\s*(?:none|no|not applicable|unlimited)[.\n]/;
 const NO_LIMIT_PATTERN =
   /^[\s:?]*(?:none|no deductible|th(?:is|e) plan (?:does not have a|has no) deductible)\b/;
-/** A separate tier for tribal providers, which is not the plan's general limit. */
-const TRIBAL_TIER_PATTERN = /\$0 (?:at|for) (?:an )?(?:indian health|ihcp)/;
+const WORD_VALUE_PATTERN = /\b(?:none|unlimited|not applicable|n\/a|no (?:limit|maximum))\b/;
 const SEGMENT_END_PATTERN = new RegExp(
   String.raw`\n.{0,30}(?:deductible(?!\?)|${OUT_OF_POCKET}|\boop\b|coinsurance|copay|premium|visit|\bmet\b|remaining|applied|drug|hsa)`,
 );
@@ -43,7 +44,7 @@ export const OOP_MAX_PATTERNS: LimitPatterns = {
     String.raw`(?:what ?is ?the|is ?there ?an)\s?out[- ]{0,2}of[-\s]{0,2}(?:pocket)?(?:\s?limit)?(?:\s?(?:for\s?this\s?plan|on\s?my\s?expenses)\??)?`,
   ),
   label: new RegExp(
-    String.raw`${OUT_OF_POCKET} ?(?:max\w*|limit)|max\w*\.? ${OUT_OF_POCKET}|\boop ?(?:max\w*|limit)|\bmoop\b`,
+    String.raw`${OUT_OF_POCKET} ?(?:max\w*|limit)|max\w*\.? ${OUT_OF_POCKET}|\boop ?(?:max\w*|limit)|\bmoop\b|most you (?:\w+ ){0,3}pay ${OUT_OF_POCKET}`,
     'g',
   ),
 };
@@ -52,19 +53,26 @@ function findMarkers(text: string, pattern: RegExp): Marker[] {
   return [...text.matchAll(pattern)].map((match) => ({
     index: match.index,
     isSecond: match[1] !== undefined,
+    startsClause: /[.;]\s[^$]*$/.test(text.slice(0, match.index)),
   }));
 }
 
 /**
  * Returns, for the amount at each of `indexes`, whether it is the second kind: family, or out of
  * network. Markers may precede their amounts, follow them, or head them as columns.
+ * With `hasWordValue`, a word such as "Unlimited" is the first marker's value, so they are not columns.
  */
-function assignMarkers(indexes: number[], markers: Marker[]): (boolean | undefined)[] {
+function assignMarkers(
+  indexes: number[],
+  markers: Marker[],
+  hasWordValue: boolean,
+): (boolean | undefined)[] {
   const leading = markers.filter(({ index }) => index < indexes[0]!);
-  const isColumns = leading.length === 2 && leading[0]!.isSecond !== leading[1]!.isSecond;
+  const isColumns =
+    leading.length === 2 && leading[0]!.isSecond !== leading[1]!.isSecond && !hasWordValue;
   return indexes.map((amountIndex, position) => {
     if (isColumns) return leading[position % 2]!.isSecond;
-    if (leading.length > 0)
+    if (leading.length > 0 || markers[0]?.startsClause)
       return markers.filter(({ index }) => index < amountIndex).pop()?.isSecond;
     return markers.find(({ index }) => index > amountIndex)?.isSecond;
   });
@@ -88,10 +96,11 @@ export function readSegment(
     return isNone ? { individualCents: noneCents } : {};
   }
   const indexes = amounts.map(({ startIndex }) => startIndex);
+  const hasWordValue = WORD_VALUE_PATTERN.test(segment.slice(0, indexes[0]));
   const assign = (pattern: RegExp): (boolean | undefined)[] => {
     const own = findMarkers(segment, pattern);
     const headed = findMarkers(heading, pattern).map((marker) => ({ ...marker, index: -1 }));
-    return assignMarkers(indexes, own.length > 0 ? own : headed);
+    return assignMarkers(indexes, own.length > 0 ? own : headed, hasWordValue);
   };
   const isFamily = assign(TIER_PATTERN);
   let isOutOfNetwork = assign(NETWORK_PATTERN);
@@ -103,6 +112,10 @@ export function readSegment(
   ) {
     isOutOfNetwork = [0, 0, 1, 1].map((column) => isOutOfNetwork[column]);
   }
+  // In "$500 / $1,000 family", the one marker belongs only to the second amount.
+  const [tier, otherTier] = findMarkers(segment, TIER_PATTERN);
+  const isSharedMarker = tier && !otherTier && tier.index > (indexes[1] ?? Infinity);
+  if (isSharedMarker && !isOutOfNetwork[0] && !isOutOfNetwork[1]) isFamily[0] = false;
   const findCents = (family: boolean, outOfNetwork: boolean): number | undefined => {
     const amount = amounts.find(
       (_, index) =>
@@ -142,8 +155,11 @@ function findHeading(text: string, index: number): string {
 /** Returns the start of an answer that is printed one line higher than its question, or else ''. */
 export function findAnswerStart(text: string, question: RegExpExecArray): string {
   const endIndex = question.index + question[0].length;
-  if (!/^ \$[\d,]+ ?\/? ?family/.test(text.slice(endIndex, endIndex + 20))) return '';
+  const after = text.slice(endIndex, endIndex + 80);
   const before = text.slice(Math.max(0, question.index - SEGMENT_LENGTH), question.index);
+  if (/^\s[^\n?]{0,50}out[- ]of[- ]network/.test(after) && !/in[- ]network/.test(after))
+    return /\n(\$[^\n?]{1,50} in[- ]network)[^\n$?]*\n$/.exec(before)?.[1] ?? '';
+  if (!/^ \$[\d,]+ ?\/? ?family/.test(after)) return '';
   return /\n([a-z :-]{0,30}\$[\d,]+ ?\/? ?(?:individual|person))[^\n$]*\n$/.exec(before)?.[1] ?? '';
 }
 
@@ -157,7 +173,7 @@ export function readLimit(text: string, patterns: LimitPatterns): LimitAmounts {
     const [value = ''] = NO_LIMIT_ANSWER_PATTERN.exec(answer) ?? [answer];
     const answerStart = findAnswerStart(text, question);
     return readSegment(
-      answerStart + value.replace(TRIBAL_TIER_PATTERN, ''),
+      answerStart + normalizeAnswer(value, patterns.noneCents),
       '',
       patterns.noneCents,
     );

@@ -7,22 +7,25 @@ export function getMagnitude(cells: Cells, role: Role): number {
   return Math.abs(cells[role]?.cents ?? 0);
 }
 
+/** Returns the cell of a `role` that heads two columns. */
+function combineAmounts(role: Role, earlier: Amount, amount: Amount): Amount {
+  // Of two charge columns the smaller is a unit price or a fee schedule; most others add up.
+  if (role === 'billedCents')
+    return Math.abs(earlier.cents) > Math.abs(amount.cents) ? earlier : amount;
+  // A plan's benefit and its payment are one amount printed twice.
+  if (role === 'planPaidCents' && earlier.cents === amount.cents) return earlier;
+  if (role === 'allowedCents' || role === 'youOweCents') return amount;
+  return { ...amount, cents: Math.abs(earlier.cents) + Math.abs(amount.cents) };
+}
+
 export function assignRoles(roles: readonly Role[], amounts: readonly Amount[]): Cells {
   const cells: Cells = {};
-  roles.forEach((role, index) => {
+  for (let index = 0; index < roles.length; index++) {
+    const role = roles[index]!;
     const amount = amounts[index]!;
     const earlier = cells[role];
-    // Of two charge columns the smaller is a unit price or a fee schedule; most others add up.
-    if (earlier && role === 'billedCents' && Math.abs(earlier.cents) > Math.abs(amount.cents))
-      return;
-    // A plan's benefit and its payment are one amount printed twice.
-    if (role === 'planPaidCents' && earlier?.cents === amount.cents) return;
-    const isSummed =
-      earlier && role !== 'billedCents' && role !== 'allowedCents' && role !== 'youOweCents';
-    cells[role] = isSummed
-      ? { ...amount, cents: Math.abs(earlier.cents) + Math.abs(amount.cents) }
-      : amount;
-  });
+    cells[role] = earlier ? combineAmounts(role, earlier, amount) : amount;
+  }
   return cells;
 }
 

@@ -1,6 +1,12 @@
+import { sumCents } from '../../money';
 import { findProcedureCodes } from '../text/codes';
 import { joinText, MAX_ROW_TEXT_LINES, type Block, type LabeledAmount } from './reader-state';
 import { classifyLabel, isTitle, type Label } from './roles';
+
+const AGING_HEADING_PATTERN = /^current\b.{0,40}\b60\b.{0,60}(?:\d\+?|days) ([a-z ]{6,30})$/i;
+
+/** After an amount, these words make it a rate, whatever its label. */
+const RATE_PATTERN = /^(?: per | ?\/ ?)(?:unit|visit|session|dose|mile|hour|day|month)\b/i;
 
 function hasCode(text: string): boolean {
   return findProcedureCodes(text).length > 0;
@@ -24,6 +30,16 @@ function pairLabels(
     });
   });
   return labeledAmounts;
+}
+
+/** Reads the last amount below headings such as "Current 30 Days 60 Days", if it is the others' sum. */
+export function readAgingTotal({ lead, amounts }: Block): LabeledAmount[] {
+  const labelText = AGING_HEADING_PATTERN.exec(lead[lead.length - 1]?.text ?? '')?.[1];
+  const label = labelText === undefined ? undefined : classifyLabel(labelText);
+  const amount = amounts[amounts.length - 1]!;
+  if (label?.role !== 'amountDue') return [];
+  const isSum = sumCents(amounts.slice(0, -1).map(({ cents }) => cents)) === amount.cents;
+  return isSum ? [{ ...label, amount, leadText: '' }] : [];
 }
 
 /** Reads amounts whose labels are on the lines above them, one label a line. */
@@ -59,7 +75,12 @@ export function readInlineLabels(block: Block): LabeledAmount[] {
   const isService = hasCode(firstText);
   if (isService && secondText === undefined) return [];
 
-  const labels = labelTexts.map(classifyLabel);
+  const labels = labelTexts.map((text, index): Label | undefined => {
+    const label = classifyLabel(text);
+    return label && RATE_PATTERN.test(block.line.gaps[index + 1]!)
+      ? { ...label, role: 'unitPrice' }
+      : label;
+  });
   // In "99213 Office visit Billed $150.00 Paid $90.00", the first label is the last word.
   if (secondText !== undefined && (isService || !labels[0])) {
     labels[0] = classifyLabel(firstText.trim().split(' ').pop()!);

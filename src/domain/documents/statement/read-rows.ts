@@ -2,7 +2,7 @@ import type { CalendarDate } from '../../calendar-date';
 import { findServiceDateRange } from '../claim-dates';
 import { DATE_SOURCE, findDates } from '../text/dates';
 import { readHeader, type Header } from './headings';
-import { readInlineLabels, readStackedLabels } from './read-labels';
+import { readAgingTotal, readInlineLabels, readStackedLabels } from './read-labels';
 import { readTableBlock } from './read-table';
 import {
   joinText,
@@ -16,12 +16,30 @@ import type { ScannedLine } from './scan-lines';
 
 const MAX_DATE_SEARCH_LINES = 40;
 const MAX_ROW_CELL_LINES = 3;
+const MIN_TOTALS_AMOUNT_COUNT = 3;
 const MEDICARE_CLAIM_DATE_PATTERN = new RegExp(
   String.raw`(?<!notice\n)^(${DATE_SOURCE})(?:\n(?!${DATE_SOURCE}).*){1,4}\nservice provided`,
   'im',
 );
+const VISIT_TITLE_PATTERN = new RegExp(
+  String.raw`^[# ]{0,5}(${DATE_SOURCE}) - [a-z ]{0,40}\b(?:visit|consult\w*|exam|surgery)$`,
+  'im',
+);
 /** A coverage percentage in a cell of its own, which would split its row. */
 const PERCENT_CELL_PATTERN = /^\d{1,3} ?%$/;
+
+/** True for unlabeled totals below rows that print only a charge, unlike the rest of a wrapped row. */
+function isTotalsLine({ amounts }: ScannedLine, blocks: Block[]): boolean {
+  if (amounts.length < MIN_TOTALS_AMOUNT_COUNT || blocks.length < 2) return false;
+  return blocks
+    .slice(-2)
+    .every(
+      (block) =>
+        !block.line.isAmountOnly &&
+        block.amounts.length === 1 &&
+        block.amounts[0]!.cents < amounts[0]!.cents,
+    );
+}
 
 function splitBlocks(lines: ScannedLine[]): { blocks: Block[]; tail: ScannedLine[] } {
   const blocks: Block[] = [];
@@ -30,7 +48,7 @@ function splitBlocks(lines: ScannedLine[]): { blocks: Block[]; tail: ScannedLine
     const last = blocks[blocks.length - 1];
     if (line.amounts.length === 0) {
       if (!PERCENT_CELL_PATTERN.test(line.text)) lead.push(line);
-    } else if (line.isAmountOnly && lead.length === 0 && last) {
+    } else if (line.isAmountOnly && lead.length === 0 && last && !isTotalsLine(line, blocks)) {
       for (const amount of line.amounts) last.amounts.push(amount);
     } else {
       blocks.push({ lead, line, amounts: line.amounts.slice() });
@@ -91,6 +109,9 @@ function updateSectionDate(state: ReaderState, lead: ScannedLine[]): void {
   const range = findServiceDateRange(text);
   if (range) state.sectionDate = range.startDate === range.endDate ? range.startDate : undefined;
   else if (/service\sapproved/i.test(text)) state.sectionDate = findMedicareClaimDate(text);
+  else
+    state.sectionDate =
+      findDates(VISIT_TITLE_PATTERN.exec(text)?.[1] ?? '')[0] ?? state.sectionDate;
 }
 
 /** With one cell per line, a remark column splits a row. Adds `next` to `block` if it is the rest. */
@@ -127,7 +148,7 @@ export function readRows(lines: ScannedLine[]): StatementContent {
   for (let index = 0; index < blocks.length; index++) {
     const block = blocks[index]!;
     updateSectionDate(state, block.lead);
-    const stacked = readStackedLabels(block);
+    const stacked = readStackedLabels(block).concat(readAgingTotal(block));
     if (stacked.length > 0) {
       addLabeledAmounts(state, stacked);
       continue;

@@ -4,7 +4,7 @@ import { classifyDenialCode, classifyDenialText } from '../denial/reason';
 import { readRemarks } from '../remarks';
 import type { Source } from '../text/source';
 import type { LineAmounts, ParsedStatement, Remark, StatementLine } from '../types';
-import type { Cells } from './cells';
+import { getMagnitude, isBalanced, sumCostShare, type Cells } from './cells';
 import type { ServiceRow } from './describe-row';
 import { groupLabeledRows } from './labeled-rows';
 import { readRows } from './read-rows';
@@ -13,6 +13,7 @@ import { reconcileTotals } from './reconcile';
 import { moveLabelsAboveAmounts } from './reorder-labels';
 import { scanLines } from './scan-lines';
 import { selectServiceRows } from './select-rows';
+import { transposeServiceColumns } from './service-columns';
 import { transposeColumns } from './transpose';
 
 const AMOUNT_KEYS: (keyof LineAmounts)[] = [
@@ -72,8 +73,12 @@ function createLine({ cells, details }: ServiceRow, denialCodes: Set<string>): S
   }
   line.isDenied = isDeniedLine(line, denialCodes);
   const { billedCents, discountCents, planPaidCents } = line;
+  // A share that the discount alone does not explain shows that a payment's heading was not read.
+  const hasUnreadPayment = planPaidCents === undefined && cells.youOweCents && !isBalanced(cells);
   const isPriced =
-    !line.isDenied && Boolean(discountCents || planPaidCents || line.deductibleCents);
+    !line.isDenied &&
+    !hasUnreadPayment &&
+    Boolean(discountCents || planPaidCents || line.deductibleCents);
   if (
     isPriced &&
     billedCents !== undefined &&
@@ -95,11 +100,25 @@ function assignPaymentsToPatient(cellRows: Cells[], labeledAmounts: LabeledAmoun
   }
 }
 
+/** A bare "Payment" is the plan's when it is the allowed amount less the patient's share. */
+function assignPaymentToPlan(cells: Cells): void {
+  if (cells.planPaidCents || !cells.credit || !cells.allowedCents) return;
+  const shareCents = sumCostShare(cells) ?? NaN;
+  const paidCents = getMagnitude(cells, 'credit');
+  // A payment that equals the share may be the patient's.
+  if (paidCents === shareCents || paidCents + shareCents !== getMagnitude(cells, 'allowedCents'))
+    return;
+  cells.planPaidCents = cells.credit;
+  delete cells.credit;
+}
+
 /** Reads the lines, totals and claim fields of `source`. */
 export function readStatement(source: Source): ParsedStatement {
   const fields = readClaimFields(source);
   const statementDate = findStatementDate(source.frontMatter);
-  const scannedLines = moveLabelsAboveAmounts(transposeColumns(scanLines(source)));
+  const scannedLines = moveLabelsAboveAmounts(
+    transposeServiceColumns(transposeColumns(scanLines(source))),
+  );
   const content = groupLabeledRows(readRows(scannedLines));
   const { rows, labeledAmounts } = selectServiceRows(content, fields.serviceDate ?? statementDate);
   const cellRows = rows.map(({ cells }) => cells);
@@ -107,6 +126,7 @@ export function readStatement(source: Source): ParsedStatement {
     !cellRows.some((cells) => cells.allowedCents ?? cells.youOweCents) &&
     !INSURER_PAYMENT_PATTERN.test(source.frontMatter);
   if (isReceipt) assignPaymentsToPatient(cellRows, labeledAmounts);
+  cellRows.forEach(assignPaymentToPlan);
   const totals = reconcileTotals(cellRows, labeledAmounts);
   const remarks = readRemarks(
     source,

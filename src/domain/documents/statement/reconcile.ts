@@ -195,12 +195,18 @@ export function reconcileTotals(cellRows: Cells[], labeledAmounts: LabeledAmount
   };
   const isOrderMisread = (allowed.cents ?? 0) > (billed.cents ?? Infinity);
   if (isOrderMisread) billed.cents = allowed.cents = undefined;
-  const isBilledPrinted = listPrintedTotals(labeledAmounts, 'billedCents').length > 0;
+  const billedLabels = listPrintedTotals(labeledAmounts, 'billedCents');
+  // A charge below the amount owed is one fee, unless the lines or the word "total" confirm it.
+  const isPartialCharge =
+    (billed.cents ?? Infinity) < (owed.cents ?? 0) &&
+    billed.cents !== lineSumCents &&
+    !billedLabels.some(({ isTotal }) => isTotal);
+  if (isPartialCharge) billed.cents = undefined;
   const isOwedPrinted = labeledAmounts.some(
     ({ role }) => role === 'amountDue' || role === 'youOweCents',
   );
   return {
-    totalBilledCents: getTotal('billedCents', billed.cents, isBilledPrinted),
+    totalBilledCents: getTotal('billedCents', billed.cents, billedLabels.length > 0),
     totalAllowedCents: getTotal('allowedCents', allowed.cents, false),
     totalPlanPaidCents: getTotal('planPaidCents', planPaid.cents, false),
     youOweCents: getTotal('youOweCents', owed.cents, isOwedPrinted),

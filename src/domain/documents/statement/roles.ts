@@ -21,7 +21,9 @@ export const CREDIT_ROLES: Role[] = ['planPaidCents', 'otherPaidCents', 'discoun
 
 const INSURER = String.raw`(?:(?:health )?plan|ins(?:urance|urer)?|medicare|medicaid|tricare|aetna|anthem|cigna|humana|bcbs\w*|delta dental|payer|carrier|benefits?|primary|we)(?: s)?`;
 const PATIENT = String.raw`(?:patient|pat|pt|member|you|your|my|i)(?: s)?`;
-const PAID = String.raw`(?:paid|pd|pays?|payments?|pmts?)`;
+const PAID = String.raw`(?:paid|pd|pays?|payments?|pmts?|receipts)`;
+const OWN_PAYMENT = String.raw`\b(?:we|plan) ${PAID}\b`;
+const FIRST_PAYMENT = String.raw`(?:medicare|primary(?: ins\w*| plan)?) ${PAID}\b`;
 
 /** At each position the first matching entry wins, so a phrase comes before the words in it. */
 const ROLE_SOURCES: [Role, string][] = [
@@ -45,9 +47,14 @@ const ROLE_SOURCES: [Role, string][] = [
     'otherPaidCents',
     String.raw`(?:paid by )?(?:other|secondary) (?:ins\w*|plan|coverage|carrier|payer)(?: ${PAID})?|cob`,
   ],
+  // Beside the plan's own payment, Medicare or the primary insurer is the other payer.
+  [
+    'otherPaidCents',
+    String.raw`${FIRST_PAYMENT}(?:(?=.{0,80}${OWN_PAYMENT})|(?<=${OWN_PAYMENT}.{1,80}))`,
+  ],
   [
     'credit',
-    String.raw`${PATIENT} (?:already |have )?(?:paid|payments?|pmts?)|(?:paid|payments?) by (?:you|patient|member)`,
+    String.raw`${PATIENT} (?:already |have )?(?:paid|payments?|pmts?|receipts)|(?:paid|payments?) by (?:you|patient|member|beneficiary)`,
   ],
   ['copayCents', String.raw`co ?pay(?:ments?|s)?`],
   ['coinsuranceCents', String.raw`co ?ins(?:urance)?`],
@@ -118,7 +125,7 @@ export type Label = {
 
 /** Amounts that belong to the plan year, an earlier statement or an offer, not to this claim. */
 const UNRELATED_LABEL_PATTERN =
-  /\b(?:ytd|year|annual|met|remaining (?:ded|out)\w*|limit|lifetime|pocket max\w*|oop|previous|prior (?:bal|state|amount)\w*|forward|last (?:payment|statement)|minimum|min due|past due|overdue|enclosed|monthly|installment|if (?:you )?pa(?:y|id)|prompt pay|you owed|due after|not (?:owe|responsible)|(?:hsa|fsa|hra) (?:account )?bal\w*|finance|interest|late fee|(?:over|\d+) \d+ days)\b|^(?:individual|family)(?: in| out|$)|network$/;
+  /\b(?:ytd|year|annual|met|remaining (?:ded|out)\w*|limit|lifetime|pocket max\w*|oop|previous|prior (?:bal|state|amount)\w*|forward|last (?:payment|statement)|minimum|min due|past due|overdue|enclosed|monthly|installment|if (?:you |not )?pa(?:y|id)|prompt pay|you owed|due after|not (?:owe|responsible)|(?:hsa|fsa|hra) (?:account )?bal\w*|finance|interest|late fee|(?:over|\d+) \d+ days)\b|^(?:individual|family)(?: in| out|$)|network$/;
 /** Services whose names contain the words of labels. */
 const SERVICE_NAME_PATTERN =
   /\btotal (?:knee|hip|shoulder|joint|body|protein|bili\w*|cholesterol|t[34]|psa|iron|\w+(?:ectomy|plasty))\b|\b(?:chiro\w*|spinal) adjust|\bannual (?:\w+ )?(?:visit|exam|physical)|^(?:facility|hospital|doctor|drug|medication) (?:fees?|charges?)$|\bdisc \w+y$/;

@@ -31,6 +31,9 @@ export function selectTotal(
   if (confirmed) return confirmed;
   const candidateSumCents = sumCents(amounts.map(({ cents }) => cents));
   if (candidateSumCents === lineSumCents) return { ...first, cents: candidateSumCents };
+  // Each claim may print its total twice: in its table, and below it.
+  if (sumCents([...new Set(amounts.map(({ cents }) => cents))]) === lineSumCents)
+    return { ...first, cents: lineSumCents };
   if (amounts.every(({ cents }) => cents === first.cents)) {
     return candidates[0]!.isSubtotal && candidates[0]!.isTotal ? undefined : first;
   }

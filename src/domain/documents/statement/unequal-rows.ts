@@ -31,6 +31,22 @@ function listSubsequences<T>(items: readonly T[], count: number): T[][] {
   return results;
 }
 
+/** Every row of a table has the same `roles`, so their arrangements are listed once. */
+const arrangementsByRoles = new WeakMap<Role[], Map<string, Role[][]>>();
+
+/** Returns each way to keep `count` of `roles` that includes the first `fixedCount`. */
+function listArrangements(roles: Role[], fixedCount: number, count: number): Role[][] {
+  const arrangementsByKey = arrangementsByRoles.get(roles) ?? new Map<string, Role[][]>();
+  const key = `${fixedCount} ${count}`;
+  const arrangements =
+    arrangementsByKey.get(key) ??
+    listSubsequences(roles.slice(fixedCount), count - fixedCount).map((kept) =>
+      roles.slice(0, fixedCount).concat(kept),
+    );
+  arrangementsByRoles.set(roles, arrangementsByKey.set(key, arrangements));
+  return arrangements;
+}
+
 /** Counts the leading columns that a sparse row certainly fills: the charge, and its two parts. */
 function countLeadingColumns(roles: Role[], amounts: Amount[]): number {
   if (roles[0] !== 'billedCents') return 0;
@@ -42,9 +58,26 @@ function countLeadingColumns(roles: Role[], amounts: Amount[]): number {
   return hasBothParts ? 3 : 1;
 }
 
+/** Returns each possible alignment, or none when they are too many for the arithmetic to decide. */
+function listCandidates(roles: Role[], amounts: Amount[], isSparse: boolean): Cells[] {
+  if (amounts.length > roles.length) {
+    const selections = listSubsequences(amounts, roles.length);
+    return selections.length > MAX_ALIGNMENTS
+      ? []
+      : selections.map((kept) => assignRoles(roles, kept));
+  }
+  // One missing cell may be any that the scan lost. Several are blank, which a charge never is.
+  const fixedCount = isSparse ? countLeadingColumns(roles, amounts) : 0;
+  const arrangements = listArrangements(roles, fixedCount, amounts.length);
+  return arrangements.length > MAX_ALIGNMENTS
+    ? []
+    : arrangements.map((kept) => assignRoles(kept, amounts));
+}
+
 /** Keeps the cells on which all `candidates` agree. */
 function intersectCells(candidates: Cells[]): Cells {
   const [first = {}, ...others] = candidates;
+  if (others.length === 0) return first;
   return Object.fromEntries(
     Object.entries(first).filter(([role, amount]) =>
       others.every((other) => other[role as Role]?.cents === amount.cents),
@@ -71,15 +104,8 @@ function hasConsistentShare(cells: Cells): boolean {
 /** Aligns a row that has blank cells or extra columns. Only the arithmetic can place its amounts. */
 export function alignUnequal(roles: Role[], amounts: Amount[]): Cells {
   if (amounts.length > MAX_ROW_AMOUNTS) return {};
-  // One missing cell may be any that the scan lost. Several are blank, which a charge never is.
   const isSparse = roles.length - amounts.length > 1;
-  const fixedRoles = roles.slice(0, isSparse ? countLeadingColumns(roles, amounts) : 0);
-  const candidates =
-    amounts.length < roles.length
-      ? listSubsequences(roles.slice(fixedRoles.length), amounts.length - fixedRoles.length).map(
-          (kept) => assignRoles(fixedRoles.concat(kept), amounts),
-        )
-      : listSubsequences(amounts, roles.length).map((kept) => assignRoles(roles, kept));
+  const candidates = listCandidates(roles, amounts, isSparse);
   const largestCents = Math.max(...amounts.map(({ cents }) => Math.abs(cents)));
   // The cell that is missing may be the charge itself, when the rest adds up without it.
   const isChargePossible = (cells: Cells): boolean =>
@@ -88,9 +114,9 @@ export function alignUnequal(roles: Role[], amounts: Amount[]): Cells {
       : amounts.length === roles.length - 1 && amounts.length > 2;
   const balanced = candidates.filter(
     (cells) =>
-      isChargePossible(cells) && isPlausible(cells) && (isBalanced(cells) || isPaidInFull(cells)),
+      (isBalanced(cells) || isPaidInFull(cells)) && isChargePossible(cells) && isPlausible(cells),
   );
-  if (balanced.length > 0 && candidates.length <= MAX_ALIGNMENTS) {
+  if (balanced.length > 0) {
     // In a sparse row, the share is blank only when the plan paid everything.
     const withShare =
       isSparse && !balanced.some(isPaidInFull) ? balanced.filter(hasConsistentShare) : [];

@@ -12,7 +12,7 @@ export type Amount = {
 };
 
 const DIGIT = String.raw`[\dOolI]`;
-const DOLLARS = String.raw`(?:${DIGIT}{1,3}(?:, ?${DIGIT}{3}(?=[.,])|,${DIGIT}{3}){1,3}|${DIGIT}{1,8})`;
+const DOLLARS = String.raw`(?:${DIGIT}{1,3}(?:, ?${DIGIT}{3}(?=[.,]| ?/| (?:per|individual|family))|,${DIGIT}{3}){1,3}|${DIGIT}{1,8})`;
 const UNIT = String.raw` ?(?:%|(?:mg|mcg|ml|cc|cm|mm|gm|meq|hrs?|hours?|miles?|MG|MCG|ML|mL|CM|MM)\b)`;
 
 /**

@@ -38,6 +38,16 @@ it.each([
   ['a military address', '«Unit 2050 Box 4190»\n«APO AP 96278-2050»'],
   ['an address with one cell per line', '«12 Oak St»\n«Kent»\n«OH»\n«44240»'],
   ['the ZIP code in a presort line', '*****AUTO**5-DIGIT «65804»'],
+  ['a name after a label whose bold ends before the colon', '- **Name**: «Anselm Vrettos»'],
+  ['a name after a bare label', 'NAME «WARSAME, IFRAH» ICN «7730019»'],
+  ['a first name in an exclamation', 'All done, «Thandeka»! We paid.'],
+  ['a lower-case name after a relation', 'it is for my wife «ilka brezny» and it was denied'],
+  [
+    'a name in a column of patients',
+    'Date Patient Description Fee\n01/05/2026 «TUAN» Office visit',
+  ],
+  ['a chart number made from a name', '«VREAN001»'],
+  ['a spelled-out e-mail address', 'reach me: «ilka.b at example dot org»'],
 ])('removes %s', (_form, markedText) => {
   expect(redactInStatement(markedText)).toEqual(EXACT_MATCH);
 });

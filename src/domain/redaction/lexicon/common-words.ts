@@ -88,7 +88,7 @@ export const INSURANCE_WORDS = `
   deductible denial denied deny dependent determination discount dob dos drg eligibility eligible
   emblem encounter enroll enrollee eob epo erisa evicore exchange exclusion experimental flexible
   formulary fsa goodrx grievance guarantor hcpcs hdhp healthcare healthnet highmark hipaa hmo
-  horizon hra hsa humana icd ineligible ins insurance insured insurer investigational itemized
+  horizon hra hsa humana icd icn ineligible ins insurance insured insurer investigational itemized
   kaiser liab liability marketplace mbi medicaid medicare medigap mid modifier mrn mutual ndc
   network noncovered nonparticipating npi oop optum overcharge parity participating payer payment
   payor permanente plan platinum plus pmt pmts pocket policy policyholder pos ppo preauthorization
