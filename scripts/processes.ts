@@ -23,7 +23,7 @@ export function findServerPython(): string {
     encoding: 'utf8',
   });
   if (poetry.error) exitWithError('Poetry 2 is missing: install it with `pipx install poetry`.');
-  const binDirectory = path.join(poetry.stdout.trim(), 'bin');
+  const binDirectory = path.resolve('server', poetry.stdout.trim(), 'bin');
   if (poetry.status !== 0 || !existsSync(path.join(binDirectory, 'uvicorn'))) {
     exitWithError('The server’s packages are missing: run `poetry -C server install`.');
   }
