@@ -6,6 +6,7 @@ import { RecentBills } from '@/components/bills/recent-bills';
 import { Chip } from '@/components/ui/chips';
 import { TabScreen } from '@/components/ui/tab-screen';
 
+import { LeftoverFsaRow } from './leftover-fsa-row';
 import { PlanOverview } from './plan-overview';
 import { PremiumBanner } from './premium-banner';
 import { ToolGrid } from './tool-grid';
@@ -18,6 +19,7 @@ export function HomeScreen(): ReactElement {
     >
       <PlanOverview />
       <NextDeadlineRow />
+      <LeftoverFsaRow />
       <ToolGrid />
       <PremiumBanner />
       <RecentBills />

@@ -1,5 +1,5 @@
 export { listYearEndSteps, type YearEndStep } from './checklist';
-export { findYearEndPlan } from './plan-selection';
+export { findLeftoverFsa, findYearEndPlan } from './plan-selection';
 export {
   compareAcrossReset,
   getHsaTaxYear,

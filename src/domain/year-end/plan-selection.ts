@@ -1,18 +1,26 @@
 import type { CalendarDate } from '../calendar-date';
 import type { PlanDraft } from '../plan';
 import { findPlanForDate, getPlanStatus } from '../plan-year';
-import { getFsaStatus } from './fsa';
+import { getFsaStatus, type FsaStatus } from './fsa';
 
-function hasOpenFsa(plan: PlanDraft, today: CalendarDate): boolean {
-  const fsa = {
-    balanceCents: plan.fsaBalanceCents ?? 0,
-    rule: plan.fsaRule,
-    spendDeadline: plan.fsaDeadline,
-    claimDeadline: null,
-    carryoverLimitCents: null,
-  };
-  const { phase, expiringCents } = getFsaStatus(plan, fsa, today);
-  return phase !== 'closed' && expiringCents > 0;
+/** Returns the first ended plan whose FSA money can still be spent or claimed. */
+export function findLeftoverFsa<T extends PlanDraft>(
+  plans: readonly T[],
+  today: CalendarDate,
+): { plan: T; fsa: FsaStatus } | undefined {
+  return plans
+    .filter((plan) => getPlanStatus(plan, today) === 'ended')
+    .map((plan) => {
+      const input = {
+        balanceCents: plan.fsaBalanceCents ?? 0,
+        rule: plan.fsaRule,
+        spendDeadline: plan.fsaDeadline,
+        claimDeadline: null,
+        carryoverLimitCents: null,
+      };
+      return { plan, fsa: getFsaStatus(plan, input, today) };
+    })
+    .find(({ fsa }) => fsa.phase !== 'closed' && fsa.expiringCents > 0);
 }
 
 /** Prefers an ended plan whose FSA money can still be saved, since its deadline comes first. */
@@ -20,9 +28,5 @@ export function findYearEndPlan<T extends PlanDraft>(
   plans: readonly T[],
   today: CalendarDate,
 ): T | undefined {
-  return (
-    plans.find((plan) => getPlanStatus(plan, today) === 'ended' && hasOpenFsa(plan, today)) ??
-    findPlanForDate(plans, today) ??
-    plans[0]
-  );
+  return findLeftoverFsa(plans, today)?.plan ?? findPlanForDate(plans, today) ?? plans[0];
 }

@@ -92,3 +92,10 @@ test('a declined confirmation keeps the plan', async () => {
     1, 1,
   ]);
 });
+
+test('Home points to last year’s FSA money during its grace period', async () => {
+  await renderApp(await createTestServices(['onboarded', 'endedPlan']));
+  expect(
+    screen.getByRole('button', { name: /\$640 left in your 2026 FSA.*Mar 15/ }),
+  ).toBeOnTheScreen();
+});
