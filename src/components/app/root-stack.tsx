@@ -6,7 +6,7 @@ import {
   useRootNavigationState,
   type NativeStackNavigationOptions,
 } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { Platform, useColorScheme } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -61,7 +61,14 @@ export function RootStack(): ReactElement {
   const stackRoutes = useRootNavigationState().routes[0]?.state?.routes ?? [];
 
   const { primary, background, text } = colors;
-  const themeColors = { ...baseTheme.colors, primary, background, text, card: background };
+  // This component renders on each navigation, and a new theme would re-render every screen.
+  const theme = useMemo(
+    () => ({
+      ...baseTheme,
+      colors: { ...baseTheme.colors, primary, background, text, card: background },
+    }),
+    [baseTheme, primary, background, text],
+  );
   const { fontFamily, fontSize } = typography.rowTitle;
   const screenOptions: NativeStackNavigationOptions = {
     title: '',
@@ -78,7 +85,7 @@ export function RootStack(): ReactElement {
   };
 
   return (
-    <ThemeProvider value={{ ...baseTheme, colors: themeColors }}>
+    <ThemeProvider value={theme}>
       <Stack
         screenLayout={({ children }) => <ScreenLock>{children}</ScreenLock>}
         screenOptions={({ route }) => ({

@@ -8,6 +8,7 @@ import { WarningList } from '@/components/coverage/warning-list';
 import { openPlanEditor } from '@/components/plans/plan-labels';
 import { openTool } from '@/components/run/tool-listings';
 import { Badge } from '@/components/ui/badge';
+import { Deferred } from '@/components/ui/deferred';
 import { Notice } from '@/components/ui/notice';
 import { toOptions } from '@/components/ui/options';
 import { Section } from '@/components/ui/section';
@@ -122,33 +123,35 @@ export const CoverageFigures = memo(function CoverageFigures({
       {pricing && <ShareBreakdown scenario={scenario} share={pricing.share} />}
       {!pricing && isUnfinished(status) && <PendingPriceCard />}
       <WarningList warnings={analysis.warnings} actions={warningActions} />
-      <Section title="What if">
-        <PriceInput
-          // Recording a price releases this control, so its text must start over.
-          key={JSON.stringify(state.answers)}
-          label={unadjustedPrice ? 'Try another price' : 'Try a price'}
-          placeholder={toMoneyText(unadjustedPrice?.cents)}
-          hint="Calculated on this phone. Uses no runs."
-          initialCents={state.controls.priceCents ?? null}
-          onChange={(cents) => updateControls({ priceCents: cents ?? undefined })}
-        />
-        <ComparisonTable analysis={analysis} onSelect={updateControls} />
-      </Section>
-      <BookingSection
-        scenario={scenario}
-        checkedItemIds={state.checkedItemIds}
-        onCheckedChange={(checkedItemIds) => updateState({ checkedItemIds })}
-        onAnswersChange={(answers) => updateState(recordAnswers(state, answers))}
-      />
-      {marketRange && (
-        <Section title="What it usually costs">
-          <PriceRangeCard
-            range={marketRange}
-            shareRange={estimate.shareRange}
-            quoteCents={selectPrice(scenario, {}, null)?.cents ?? null}
+      <Deferred>
+        <Section title="What if">
+          <PriceInput
+            // Recording a price releases this control, so its text must start over.
+            key={JSON.stringify(state.answers)}
+            label={unadjustedPrice ? 'Try another price' : 'Try a price'}
+            placeholder={toMoneyText(unadjustedPrice?.cents)}
+            hint="Calculated on this phone. Uses no runs."
+            initialCents={state.controls.priceCents ?? null}
+            onChange={(cents) => updateControls({ priceCents: cents ?? undefined })}
           />
+          <ComparisonTable analysis={analysis} onSelect={updateControls} />
         </Section>
-      )}
+        <BookingSection
+          scenario={scenario}
+          checkedItemIds={state.checkedItemIds}
+          onCheckedChange={(checkedItemIds) => updateState({ checkedItemIds })}
+          onAnswersChange={(answers) => updateState(recordAnswers(state, answers))}
+        />
+        {marketRange && (
+          <Section title="What it usually costs">
+            <PriceRangeCard
+              range={marketRange}
+              shareRange={estimate.shareRange}
+              quoteCents={selectPrice(scenario, {}, null)?.cents ?? null}
+            />
+          </Section>
+        )}
+      </Deferred>
     </>
   );
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { SuggestedCodes } from '@/components/run/suggested-codes';
+import { Deferred } from '@/components/ui/deferred';
 import { Caption } from '@/components/ui/text';
 import { formatDate } from '@/domain/calendar-date';
 
@@ -21,10 +22,12 @@ export function CoverageResult({ run }: { run: CoverageRun }): ReactElement {
         status={status}
         updateState={updateState}
       />
-      <RunExplanation run={run} isOutdated={caveat?.isOutdated} />
-      {caveat && <Caption color="warning">{caveat.message}</Caption>}
-      <SuggestedCodes codes={output?.suggestedCodes ?? []} />
-      <Caption align="center">{`Checked ${formatDate(input.today)} with ${input.plan.name}`}</Caption>
+      <Deferred>
+        <RunExplanation run={run} isOutdated={caveat?.isOutdated} />
+        {caveat && <Caption color="warning">{caveat.message}</Caption>}
+        <SuggestedCodes codes={output?.suggestedCodes ?? []} />
+        <Caption align="center">{`Checked ${formatDate(input.today)} with ${input.plan.name}`}</Caption>
+      </Deferred>
     </>
   );
 }

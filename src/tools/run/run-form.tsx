@@ -6,6 +6,7 @@ import type { z } from 'zod';
 
 import { RunButton } from '@/components/run/run-button';
 import { TOOL_LISTINGS } from '@/components/run/tool-listings';
+import { Deferred } from '@/components/ui/deferred';
 import { Screen } from '@/components/ui/screen';
 import { insertResult } from '@/db/results';
 import type { ToolId } from '@/domain/tool';
@@ -124,12 +125,14 @@ export function RunForm<Id extends ToolId, Input, Values extends FieldValues, Ou
       }
     >
       {children}
-      <LivePreview
-        control={form.control}
-        prepareValues={prepareValues}
-        hiddenWords={hiddenWords}
-        onHiddenWordsChange={setHiddenWords}
-      />
+      <Deferred>
+        <LivePreview
+          control={form.control}
+          prepareValues={prepareValues}
+          hiddenWords={hiddenWords}
+          onHiddenWordsChange={setHiddenWords}
+        />
+      </Deferred>
     </Screen>
   );
 }
