@@ -28,7 +28,7 @@ const BARE_DATE_PATTERN = createDatePattern(
 );
 /** A date alone on its line, unless the line above is its label or an unfinished sentence. */
 const UNLABELED_DATE_PATTERN = new RegExp(
-  String.raw`(?<!(?::|\b(?:dob|dos|birth|service|date|on|by|than|of|from|to|received|code|description|amount|charges?)|${DATE_SOURCE})\n)^(${DATE_SOURCE})$`,
+  String.raw`(?<!(?::|\b(?:dob|dos|birth|service|date|on|by|than|of|from|to|received|code|description|amount|charges?)|(?<!(?:since|birth|dob|effective): )${DATE_SOURCE})\n)^(${DATE_SOURCE})$`,
   'im',
 );
 /** A date at the end of the first line, beside the sender's name. */

@@ -7,7 +7,7 @@ import { findDenialReason } from './denial/reason';
 import { readStatement } from './statement/read-statement';
 import { findAmounts } from './text/amounts';
 import { findDiagnosisCodes, findLabeledProcedureCodes, findProcedureCodes } from './text/codes';
-import { createSource, type Source } from './text/source';
+import { createSource, findFirstCapture, type Source } from './text/source';
 import type { ParsedDenial, ParsedStatement, StatementLine } from './types';
 
 const SERVICE_LINE_PATTERN =
@@ -18,10 +18,14 @@ const DENIED_AMOUNT_PATTERN =
 const CHARGE_MENTION_PATTERN =
   /\b(?<!\b(?:be|not) )(?:billed|charged)(?: at| for)? (\$[\d,.]{1,14})(?![\d,.]| ?\/| (?:per|each|an?)\b)/i;
 
+const CLAIM_MENTION_PATTERN = /\b(?:the|your|this) (\$[\d,.]{1,14}) claim\b/i;
+
 /** Returns the charge that a sentence names, if it is the only amount in the letter. */
 function findMentionedCharge({ text }: Source): number | undefined {
   if (text.indexOf('$') !== text.lastIndexOf('$')) return undefined;
-  return findAmounts(CHARGE_MENTION_PATTERN.exec(text)?.[1] ?? '')[0]?.cents;
+  return findAmounts(
+    findFirstCapture(text, [CHARGE_MENTION_PATTERN, CLAIM_MENTION_PATTERN]) ?? '',
+  )[0]?.cents;
 }
 
 /** In a notice that shows no payment, every listed service is denied. */

@@ -75,7 +75,10 @@ const MEANINGFUL_NUMBER_PATTERN = new RegExp(
 const MEDICARE_NUMBER_PATTERN = /\b\d[a-z][a-z\d]\d[ -]?[a-z][a-z\d]\d[ -]?[a-z]{2}\d\d\b/g;
 /** The digits that a masked card or account number still shows. */
 const LAST_DIGITS_PATTERN =
-  /(?:xx|\*\*\*|(?:visa|card|amex|discover) x|last (?:4|four)(?: digits)?)[x*: -]{0,16}(\d{4})\b/g;
+  /(?:xx|\*\*\*|(?:visa|mastercard|amex|discover)(?= \d)|(?:visa|card|amex|discover) x|last (?:4|four)(?: digits)?)[x*: -]{0,16}(\d{4})\b/g;
+/** A code that opens the account in a payment portal, and can have too few digits for an ID. */
+const ACCESS_CODE_PATTERN =
+  /\b(?:access|activation|statement|security|pay) code(?: is)?[ \n:#]{1,3}((?=[a-z-]{0,16}\d)[a-z\d][a-z\d-]{3,24})\b/g;
 /** Practice software numbers a chart with letters of the name and a counter: `SMIJO000`. */
 const CHART_NUMBER_PATTERN = /^[a-z]{4,6}0\d{2,3}$/gm;
 const LINE_ITEM_PATTERN = /[a-z\d]\d{3,4}(?:-\w\w)?[ \n|-]{1,3}[a-z][^:$]{1,60}?(?:\$|\d\.\d\d)/y;
@@ -182,6 +185,7 @@ export function findIdNumbers({ lowerCaseText: text }: NormalizedText, words: Wo
       getMatchSpan(match, 'MEDICARE_ID'),
     ),
     ...findPatternSpans(text, LAST_DIGITS_PATTERN, 'ACCOUNT'),
+    ...findPatternSpans(text, ACCESS_CODE_PATTERN, 'ACCOUNT'),
     ...findPatternSpans(text, CHART_NUMBER_PATTERN, 'RECORD'),
     ...findLabelledIds(text, labelIndexes),
     ...findUnlabelledIds(text, candidateIndexes),

@@ -40,7 +40,7 @@ const CUE_SOURCES: Record<NameCue, string[]> = {
     '(?:sincerely|regards|respectfully|cordially|truly|yours|thanks|thank you|best)(?:,[ \\n]|\\n)',
     '(?:c/o|s/|attn\\.?|(?:prepared|statement|summary|notice) for|bill to|ship to) ',
   ],
-  subject: ['(?:re|to|from|for) ?:[ \\n]?'],
+  subject: ['(?:re|to|from|for) ?:[ \\n]?', '(?<![^\\n])for '],
   prose: [
     `(?:${RELATION})(?:,| is| named| called)? \\(?`,
     `(?:${PERSON_ROLE})(?: is)? `,

@@ -7,9 +7,9 @@ import { isLineStart, type Word } from './words';
 
 /** One more word, then the end of the line or a credential. */
 const NAME_END_PATTERN = /^ [a-z]+(?:\n|$|, (?:m\.?d|d\.?o|np|pa|dds)\b)/;
-/** A family's statement names the patient after the date of each row. */
-const PATIENT_COLUMN_PATTERN =
-  /\b(?:date|dos)[ |]{1,3}(?:patient(?: name)?|name)[ |]{1,3}(?:desc|code|cpt|service|proc|provider)/;
+/** A statement can name the patient or the clinician after the date of each row. */
+const NAME_COLUMN_PATTERN =
+  /\b(?:date|dos)[ |]{1,3}(?:patient(?: name)?|name|provider)[ |]{1,3}(?:desc|code|cpt|service|proc|provider)/;
 const ROW_DATE_PATTERN = new RegExp(`\\n[ |]{0,2}${DATE_SOURCE}[ |]{1,3}$`);
 const CONTEXT_LENGTH = 48;
 const MIN_DOCUMENT_LINE_COUNT = 3;
@@ -59,7 +59,7 @@ export function findNames(
   const nameWords: Word[] = [];
   const isInDocument = text.split('\n', MIN_DOCUMENT_LINE_COUNT).length === MIN_DOCUMENT_LINE_COUNT;
   const hasCapitals = text !== lowerCaseText;
-  const hasPatientColumn = PATIENT_COLUMN_PATTERN.test(lowerCaseText);
+  const hasNameColumn = NAME_COLUMN_PATTERN.test(lowerCaseText);
   const candidates = findNameCandidates(normalized, words);
   for (const { startIndex, endIndex, cue } of candidates) {
     const first = words[startIndex];
@@ -67,13 +67,13 @@ export function findNames(
     const next = words[endIndex];
     if (!first || !last) continue;
     const fullWords = words.slice(startIndex, endIndex).filter((word) => word.key.length > 1);
-    const isPatientCell =
-      hasPatientColumn &&
+    const isNameCell =
+      hasNameColumn &&
       ROW_DATE_PATTERN.test(
         lowerCaseText.slice(Math.max(0, first.start - CONTEXT_LENGTH), first.start),
       );
     const context: NameContext = {
-      cue: isPatientCell ? 'person' : cue,
+      cue: isNameCell ? 'person' : cue,
       first,
       fullWords,
       initialCount: endIndex - startIndex - fullWords.length,

@@ -6,7 +6,7 @@ import { getMatchSpan, type Span } from './span';
 const MAX_HEADING_LINE_COUNT = 8;
 const MAX_HEADING_LENGTH = 120;
 const ID_HEADING_PATTERN = new RegExp(
-  `\\b(?:${ID_LABEL_SOURCE}) ?(?:number|no\\b|id\\b|#|:?$)|\\b(?:mrn|id)\\b`,
+  `\\b(?:${ID_LABEL_SOURCE})\\.? ?(?:number|no\\b|id\\b|#|:?$)|\\b(?:mrn|id)\\b`,
   'm',
 );
 const BIRTH_HEADING_PATTERN = new RegExp(`${BIRTH_LABEL_SOURCE}\\b`);

@@ -99,9 +99,9 @@ describe('dates and numbers', () => {
   });
 
   it('does not take the first value under a row of labels for the claim number', () => {
-    expect(
-      parseStatement('Member ID  Claim number\nW4471902  88120447').claimNumber,
-    ).toBeUndefined();
+    expect(parseStatement('Member ID  Claim number\nW4471902  88120447').claimNumber).toBe(
+      '88120447',
+    );
   });
 });
 

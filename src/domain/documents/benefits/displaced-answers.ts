@@ -2,12 +2,15 @@ import {
   ANSWER_END_PATTERN,
   DEDUCTIBLE_PATTERNS,
   findAnswerStart,
+  OOP_MAX_PATTERNS,
+  readLimit,
   readSegment,
   type LimitAmounts,
 } from './limits';
 
 /** The last question, at most a column heading, then the answers up to "What is not included". */
-const ANSWERS_PATTERN = /^[^$]{0,900}\?\s(?:answers\s)?(\$[^?]{1,700}?)\bpremiums\b/;
+const ANSWERS_PATTERN =
+  /^[^$]{0,900}\?\s(?:answers\s)?(\$[^?]{1,700}?)\b(?:premiums|why this matters)\b/;
 const OTHER_DEDUCTIBLE_PATTERN = /deductible|drug|prescription|pharmacy|dental|services/;
 
 /** True when the form's answers were extracted before or after all its questions, not beside them. */
@@ -17,6 +20,13 @@ export function areAnswersDisplaced(text: string): boolean {
   const before = text.slice(Math.max(0, question.index - 100), question.index);
   const after = text.slice(question.index + question[0].length).trimStart();
   return /\$\d/.test(before) || after.search(ANSWER_END_PATTERN) === 0;
+}
+
+/** An amount that interrupts the wrapped question is in its row, wherever the other answers are. */
+function readInlineMaximum(text: string): LimitAmounts {
+  return /what is the out-of-pocket (?:limit )?\$/.test(text)
+    ? readLimit(text, OOP_MAX_PATTERNS)
+    : {};
 }
 
 /** Reads the limits of a form whose questions all precede their answers, in the same order. */
@@ -32,6 +42,7 @@ export function readDisplacedLimits(text: string): {
   );
   return {
     deductible: others.length > 0 ? readSegment(first, '', undefined) : {},
-    oopMax: maximums.length === 1 ? readSegment(maximums[0]!, '', undefined) : {},
+    oopMax:
+      maximums.length === 1 ? readSegment(maximums[0]!, '', undefined) : readInlineMaximum(text),
   };
 }

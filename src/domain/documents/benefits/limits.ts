@@ -26,6 +26,8 @@ const SEGMENT_END_PATTERN = new RegExp(
 );
 const UNRELATED_LINE_PATTERN =
   /\b(?:met|remaining|applied|toward|ytd|drugs?|rx|pharmacy|prescription|dental|other|specific|after|before|not included)\b/;
+/** A note that names other benefits only to exclude them from the limit. */
+const EXCLUSION_NOTE_PATTERN = /\((?:does not include|not including|exclud\w+) [^)]*\)/;
 /** Above this, a leading 3, 5 or 8 is more likely a misread dollar sign than part of a limit. */
 const MAX_UNSIGNED_LIMIT_CENTS = 30_000_00;
 const SEGMENT_LENGTH = 500;
@@ -198,7 +200,7 @@ export function readLimit(text: string, patterns: LimitPatterns): LimitAmounts {
       : cutSegment(text, match.index - prefix.length, endIndex).split(
           new RegExp(String.raw`(?<=\d[^\n]{0,60})(?:deductible|${OUT_OF_POCKET}|\. )`),
         )[0]!;
-    const label = segment.split(/\$|\n/)[0]!;
+    const label = segment.split(/\$|\n/)[0]!.replace(EXCLUSION_NOTE_PATTERN, '');
     const isYearly = /annual|year|overall|individual|family|pocket|oop/.test(label);
     if (
       UNRELATED_LINE_PATTERN.test(label) ||

@@ -37,6 +37,9 @@ const FILING_PATTERN =
 /** The plan's time to answer, and windows for something other than the appeal. */
 const OTHER_WINDOW_PATTERN =
   /\b(?:we|plan|insurer) (?:will|must|shall|have|has|usually|normally|generally)\b(?! (?:receive|get|accept))|\b(?:decid\w+|respon[ds]\w*|acknowledg\w+|answer\w*|notif(?:y|ied)|resolved?|completed?|reviewed|processed|takes?|copies|copy|pay|payment due|resubmit\w*|corrected claim|peer|supply|return|lawsuit|civil action|continue|continuation|keep (?:getting|receiving|your)|extend\w*|extension|claims? (?:must|was|were))\b|(?<!appeal |review |of |with )\b(?:a|our|its) (?:\w+ )?decision (?:\w+ ){0,4}(?:within|in) ?$|\b(?:last|past|previous|every|first) $|decision will|decisions? (?:is|are) (?:made|issued)/;
+/** The shorter window for continued benefits. Its condition can be in an earlier clause. */
+const CONTINUED_BENEFITS_PATTERN =
+  /\b(?:keep|continue) (?:\w+ ){0,3}(?:services|benefits|care|treatment)\b|\b(?:services|benefits|aid) (?:to continue|continuing|paid pending)/;
 /** The answer to an appeal recounts the window that the appeal met or missed. */
 const PAST_WINDOW_PATTERN =
   /^(?:because |since )?(?:(?:you|we) (?:filed|submitted|sent|received|did not)|(?:your|the|this) appeal was)\b/;
@@ -44,6 +47,7 @@ const LATER_LEVEL_PATTERN = /second[- ]level|level (?:2|two|ii)\b|second appeal/
 /** These windows count only when the notice prints none for a member's standard appeal. */
 const SPECIAL_APPEAL_PATTERN =
   /^(?:\w+ )?(?:providers?|physicians?|doctors?) (?:must|may|can|ha(?:s|ve))|^(?!.*standard).*\b(?:expedited|fast|urgent) appeal/;
+const WINDOW_QUESTION_PATTERN = /how long do (?:i|you) have to (?:file an )?appeal\?\s$/;
 const EXTERNAL_PATTERN = /external|independent|fair hearing|state hearing/;
 const CONTEXT_LENGTH = 200;
 const MAX_TERMS = 200;
@@ -64,6 +68,7 @@ function rankContext(before: string, after: string): number | undefined {
   const purpose = /^[^,]{0,60}? ?\bto (\w+(?: \w+){0,3})/.exec(sentenceAfter)?.[1] ?? '';
   const sentence = `${sentenceBefore} ${sentenceAfter}`;
   if (OTHER_WINDOW_PATTERN.test(clause) || OTHER_WINDOW_PATTERN.test(purpose)) return undefined;
+  if (CONTINUED_BENEFITS_PATTERN.test(sentenceBefore)) return undefined;
   if (PAST_WINDOW_PATTERN.test(clause.trimStart())) return undefined;
   if (
     EXTERNAL_PATTERN.test(`${clause} ${purpose}`) ||
@@ -72,6 +77,7 @@ function rankContext(before: string, after: string): number | undefined {
     return undefined;
   if (LATER_LEVEL_PATTERN.test(sentence) && !/first[- ]level/.test(clause)) return 2;
   if (APPEAL_PATTERN.test(sentence)) return SPECIAL_APPEAL_PATTERN.test(clause) ? 2 : 0;
+  if (sentenceBefore === '' && WINDOW_QUESTION_PATTERN.test(before)) return 0;
   return FILING_PATTERN.test(sentence) && APPEAL_PATTERN.test(before) ? 1 : undefined;
 }
 

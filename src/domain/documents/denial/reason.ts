@@ -25,7 +25,7 @@ const AUTHORIZATION = String.raw`(?:(?:prior|pre|advance)[- ]?(?:auth\w*|approva
 const REASON_PATTERNS: [DenialReason, RegExp][] = [
   [
     'step_therapy',
-    /step[- ]therapy|formulary|fail[- ]first|drug list|\b(?:not|n't) (?:yet )?tried (?!.{0,30}(?:therapy|conservative)).{1,40} first|(?:try|tried|trial of)\b.{0,60}\b(?:preferred|generic|lower[- ]cost|first[- ]line) (?:\w+ )?(?:drug|medic|alternative|agent|product)/,
+    /step[- ]therapy|formulary|fail[- ]first|must first try (?!.{0,30}(?:therapy|conservative))|drug list|\b(?:not|n't) (?:yet )?tried (?!.{0,30}(?:therapy|conservative)).{1,40} first|(?:try|tried|trial of)\b.{0,60}\b(?:preferred|generic|lower[- ]cost|first[- ]line) (?:\w+ )?(?:drug|medic|alternative|agent|product)/,
   ],
   ['experimental', /experimental|investigational|unproven/],
   ['emergency', /prudent lay|non-?emergen|\b(?:not|n't)\b(?: \w+){0,5} emergen/],

@@ -4,10 +4,7 @@ import { isBalanced, type Cells } from './cells';
 import type { Header } from './headings';
 import type { Block, ReaderState, Row } from './reader-state';
 import { classifyLabel, type Label, type Role } from './roles';
-import { readRowText, splitRowTexts, startsWithDate } from './row-text';
-
-const SENTENCE_PATTERN =
-  /\b(?:you|your|we|our|is|are|was|were|will|please|must|if|pay|save|call)\b/i;
+import { isSentence, readRowText, splitRowTexts, startsWithDate } from './row-text';
 
 function countColumns(header: Header | undefined): number {
   return Math.max(0, ...(header?.readings.map((roles) => roles.length) ?? []));
@@ -96,11 +93,7 @@ export function readTableBlock(state: ReaderState, block: Block): void {
 
   const fitsHeader = amounts.length === countColumns(header);
   state.isTableOpen ||= fitsHeader && (amounts.length > 1 || startsWithDate(line.text));
-  if (
-    !(fitsHeader && amounts.length > 1) &&
-    !startsWithDate(line.text) &&
-    SENTENCE_PATTERN.test(line.text)
-  )
+  if (!(fitsHeader && amounts.length > 1) && !startsWithDate(line.text) && isSentence(line.text))
     return;
   const cells = state.isTableOpen && header ? alignAmounts(header.readings, amounts) : {};
   const isPaymentStub = state.isTableOpen && !header?.hasDescriptionColumn && !cells.billedCents;

@@ -97,7 +97,7 @@ function deriveShares(cellRows: Cells[], printedCents: number | undefined): void
     const cents =
       confirmed?.[index] ??
       (printedCents === undefined && isComplete ? sumCostShare(cells) : undefined);
-    const hasPayments = cells.planPaidCents ?? cells.discountCents;
+    const hasPayments = cells.planPaidCents ?? cells.discountCents ?? cells.credit;
     cells.youOweCents ??=
       cells.amountDue ?? (hasPayments && isBalanced(cells) ? cells.balance : undefined);
     if (cents !== undefined)

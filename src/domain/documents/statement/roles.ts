@@ -29,12 +29,15 @@ const FIRST_PAYMENT = String.raw`(?:medicare|primary(?: ins\w*| plan)?) ${PAID}\
 const ROLE_SOURCES: [Role, string][] = [
   [
     'text',
-    String.raw`(?:date|dates) (?:paid|billed|due|submitted)(?= |$)(?! (?:amount|charges))|(?:due|payment|paid) date|service approved|(?:adj|adjustment|charge|chg|denied) (?:codes?|reason|description|status)|(?:co ?pay|coins\w*|paid) percent|pay to`,
+    String.raw`(?:date|dates) (?:paid|billed|due|submitted)(?= |$)(?! (?:amount|charges))|(?:due|payment|paid) date|service approved|(?:adj|adjustment|charge|chg|denied) (?:codes?|reason|description|status)|(?:co ?pay|coins\w*|paid) percent|paid at(?= payment)|pay to`,
   ],
   [
     'ignored',
-    String.raw`${INSURER} (?:pending|balance|due|owes)|ins\w* (?:resp|responsibility|liability)|pending(?! (?:or|and) not)(?: ins\w*)?|(?:(?:amount|balance) )?due from ins\w*|(?:billed|balance) to ins\w*|(?:previous|prior|beginning|opening) balance|balance forward`,
+    String.raw`${INSURER} (?:pending|balance|due|owes)|ins\w* (?:resp|responsibility|liability)|pending(?! (?:or|and) not)(?: ins\w*)?|(?:(?:amount|balance) )?due from ins\w*|(?:billed|balance) to ins\w*|(?:previous|prior|beginning|opening) balance|balance forward|balance(?: amount)?(?= paid at)`,
   ],
+  // The words that follow these headings override their usual role.
+  ['allowedCents', String.raw`due to your \w+ max allowed|covered by plan(?=.{0,80} paid at\b)`],
+  ['coinsuranceCents', String.raw`your share of the cost coinsurance`],
   [
     'youOweCents',
     String.raw`(?:maximum )?you (?:may|can|might|will) be (?:billed|charged)|(?:provider|doctor) (?:may|can) bill(?: you)?|${PATIENT} (?:(?:may|might|will|should|total|estimated|est|net|are|need|have|to) ){0,3}(?:owes?|owed|pay|pays|resp|responsibility|responsible|liability|share|portion|costs?(?: share)?|out of pocket|amount(?! (?:paid|due))|total)|patient payment(?= pay to)|owed?|owes|responsibility|liability`,
@@ -61,7 +64,7 @@ const ROLE_SOURCES: [Role, string][] = [
   ['deductibleCents', String.raw`ded(?:uct(?:ible)?)?`],
   [
     'planPaidCents',
-    String.raw`(?:paid|covered|payments?) (?:by|from) (?:your |the )?${INSURER}|${INSURER} (?:has |will )?(?:${PAID}|share|portion|covered|responsibility)|payment(?= patient payment pay to)|benefit amount|provider paid|payable|paid|pd|pays`,
+    String.raw`(?:paid|covered|payments?) (?:by|from) (?:your |the )?${INSURER}|${INSURER} (?:has |will )?(?:${PAID}|share|portion|covered|responsibility)|payment(?= patient payment pay to)|payment(?<=paid at payment)|benefit amount|provider paid|payable|paid|pd|pays`,
   ],
   [
     'notCoveredCents',
@@ -73,7 +76,7 @@ const ROLE_SOURCES: [Role, string][] = [
   ],
   [
     'discountCents',
-    String.raw`(?:contractual )?(?:discounts?|disc|adjustments?|adjust|adjs?)|savings|saved|write ?off|contractual|reductions?|disallowed|provider (?:resp|responsibility|liability)`,
+    String.raw`(?:contractual )?(?:discounts?|disc|adjustments?|adjust|adjs?)|adjusted(?= (?:ins|you|patient|paid|payments?)\b)|savings|saved|write ?off|contractual|reductions?|disallowed|provider (?:resp|responsibility|liability)`,
   ],
   [
     'unitPrice',
@@ -81,7 +84,7 @@ const ROLE_SOURCES: [Role, string][] = [
   ],
   [
     'billedCents',
-    String.raw`(?:billed|submitted)(?: charges?)?|charge[sd]?(?: (?:billed|submitted))?|chgs?|fees?|price|costs?`,
+    String.raw`(?:billed|submitted)(?: charges?| fees?)?|charge[sd]?(?: (?:billed|submitted))?|chgs?|fees?|price|costs?`,
   ],
   ['credit', String.raw`payments?|pmts?|credits?`],
   ['balance', String.raw`balance|bal|due`],
@@ -125,7 +128,7 @@ export type Label = {
 
 /** Amounts that belong to the plan year, an earlier statement or an offer, not to this claim. */
 const UNRELATED_LABEL_PATTERN =
-  /\b(?:ytd|year|annual|met|remaining (?:ded|out)\w*|limit|lifetime|pocket max\w*|oop|previous|prior (?:bal|state|amount)\w*|forward|last (?:payment|statement)|minimum|min due|past due|overdue|enclosed|monthly|installment|if (?:you |not )?pa(?:y|id)|prompt pay|you owed|due after|not (?:owe|responsible)|(?:hsa|fsa|hra) (?:account )?bal\w*|finance|interest|late fee|(?:over|\d+) \d+ days)\b|^(?:individual|family)(?: in| out|$)|network$/;
+  /\b(?:ytd|year|totals? for 20\d\d(?! \d)|annual|met|remaining (?:ded|out)\w*|limit|lifetime|pocket max\w*|oop|previous|prior (?:bal|state|amount)\w*|forward|last (?:payment|statement)|minimum|min due|past due|overdue|enclosed|monthly|installment|if (?:you |not )?pa(?:y|id)|prompt pay|you owed|due after|not (?:owe|responsible)|(?:hsa|fsa|hra) (?:account )?bal\w*|finance|interest|late fee|(?:over|\d+) \d+ days)\b|^(?:individual|family)(?: in| out|$)|network$/;
 /** Services whose names contain the words of labels. */
 const SERVICE_NAME_PATTERN =
   /\btotal (?:knee|hip|shoulder|joint|body|protein|bili\w*|cholesterol|t[34]|psa|iron|\w+(?:ectomy|plasty))\b|\b(?:chiro\w*|spinal) adjust|\bannual (?:\w+ )?(?:visit|exam|physical)|^(?:facility|hospital|doctor|drug|medication) (?:fees?|charges?)$|\bdisc \w+y$/;

@@ -6,7 +6,13 @@ import type { ScannedLine } from './scan-lines';
 const DATE_LINE_PATTERN = new RegExp(`^${DATE_SOURCE}`);
 const REMARK_CELL_PATTERN =
   /^(?:[A-Z]{1,3}|[A-Z]{1,2}-?\d{1,3}|paid|denied|Paid|Denied|PAID|DENIED)$/;
+const SENTENCE_PATTERN =
+  /\b(?:you|your|we|our|is|are|was|were|will|please|must|if|pay|save|call)\b/i;
 const MAX_CONTINUATION_LINES = 3;
+
+export function isSentence(text: string): boolean {
+  return SENTENCE_PATTERN.test(text);
+}
 
 export function isRemarkCell(text: string): boolean {
   return REMARK_CELL_PATTERN.test(text);

@@ -5,6 +5,7 @@ import { describeRow, type ServiceRow } from './describe-row';
 import { removeLedgerEntries, removeUnmatchedCredits } from './ledger';
 import type { LabeledAmount, StatementContent } from './reader-state';
 import { CREDIT_ROLES, type Role } from './roles';
+import { isSentence } from './row-text';
 import { listPrintedTotals, sumColumn } from './totals';
 
 const INFERRED_ROLES: Role[] = ['billedCents', 'allowedCents', 'planPaidCents', 'youOweCents'];
@@ -94,12 +95,20 @@ function extractUnlabeledTotals(rows: ServiceRow[], labeledAmounts: LabeledAmoun
   }
 }
 
+/** A wrapped sentence can hold a date and an amount, like a row outside a table. */
+function isServiceDescription(description: string): boolean {
+  return description !== '' && !isSentence(description);
+}
+
 /** Returns the rows that are services whatever the totals say. */
 function listCertainRows(rows: ServiceRow[]): ServiceRow[] {
   const hasIdentifiedRow = rows.some(({ details }) => details.isIdentified);
   const hasTable = rows.some(({ header }) => header);
   return rows.filter(({ header, details, amounts, cells }) => {
-    if (details.code || (details.isIdentified && (header || details.description))) return true;
+    if (details.code) return true;
+    // Only a sentence has a period after its date.
+    if (amounts.length === 1 && details.description.endsWith(' .')) return false;
+    if (details.isIdentified && (header || isServiceDescription(details.description))) return true;
     return header
       ? (amounts.length > 1 && cells.billedCents !== undefined) || !hasIdentifiedRow
       : amounts.length > 2 && !hasTable;

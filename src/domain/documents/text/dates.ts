@@ -14,6 +14,8 @@ const NAMED_DATE_PATTERN = new RegExp(
 );
 const NUMERIC_DATE_PATTERN =
   /\b([\dOolI]{1,4}) ?([/.-]) ?([\dOolI]{1,2}) ?\2 ?([\dOolI]{4}|[\dOolI]{1,2})(?![\w/]|\.\d)/g;
+/** The start of a range that prints its year once, as in `02/10-02/12/2026`. */
+const RANGE_START_PATTERN = /\b(?<![/.-])(\d\d?)\/(\d\d?)(?= ?- ?(\d\d?)\/\d\d?\/(?:20)?(\d\d)\b)/g;
 const YEARLESS_DATE_PATTERN = new RegExp(
   String.raw`^(?:(\d\d?)/(\d\d?)|${MONTH} (\d\d?))(?: ?- ?\d\d?/\d\d?)?(?![\w/])|(?<![\w/])(\d\d)/(\d\d)(?![\w/])`,
   'i',
@@ -36,6 +38,16 @@ function convertNumericDate(match: string): CalendarDate | undefined {
   return first.length > 2 ? undefined : createDate(third, Number(first), Number(second));
 }
 
+function addRangeStartYears(text: string): string {
+  return text.replace(
+    RANGE_START_PATTERN,
+    (_, month: string, day: string, endMonth: string, endYear: string) => {
+      const year = 2000 + Number(endYear) - Number(Number(month) > Number(endMonth));
+      return `${month}/${day}/${year}`;
+    },
+  );
+}
+
 /** True when a date in `text` is only valid day first, and none is only valid month first. */
 function hasDayFirstDates(text: string): boolean {
   return (
@@ -48,7 +60,8 @@ function hasDayFirstDates(text: string): boolean {
  * Rewrites each date in `text` as `YYYY-MM-DD`. Numeric dates are month first, as in the US;
  * where the text contradicts that, they are left unread.
  */
-export function normalizeDates(text: string): string {
+export function normalizeDates(rawText: string): string {
+  const text = addRangeStartYears(rawText);
   const isAmbiguous = hasDayFirstDates(text);
   const converted = new Map<string, string>();
   return text

@@ -2,7 +2,7 @@ import { getConfusionKey } from './ocr-repair';
 
 /** The words of which column headings and the labels of totals are made. */
 const LABEL_WORDS = new Set(
-  `a account acct activity adj adjs adjust adjusted adjustment adjustments aetna after agreed all
+  `a accepted account acct activity adj adjs adjust adjusted adjustment adjustments aetna after agreed all
   allow allowable allowance allowed already amount amounts amt amts and annual anthem applied
   approved are area at bal balance bcbs be been benefit benefits bill billed billing by can
   carrier cdt charge charged charges chg chgs cigna claim claims co cob code codes coins
