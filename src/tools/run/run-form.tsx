@@ -73,7 +73,8 @@ export function RunForm<Id extends ToolId, Input, Values extends FieldValues, Ou
       });
       return { resultId, path: saveRecords?.(context, { resultId, input }) || undefined };
     },
-    saveRecords ? undefined : ['results'],
+    // `launchRun` refreshes the results, after the result screen has been opened.
+    saveRecords ? undefined : [],
   );
 
   function prepareInput(input: Input): PreparedRequest {
@@ -111,7 +112,11 @@ export function RunForm<Id extends ToolId, Input, Values extends FieldValues, Ou
   }
 
   function submitForm(): void {
-    if (checkGate()) void form.handleSubmit(startRun, reportInvalidForm)();
+    if (!checkGate()) return;
+    // `handleSubmit` re-renders the form twice, so it runs only when there are errors to show.
+    const parsed = schema.safeParse(form.getValues());
+    if (parsed.success) startRun(parsed.data);
+    else void form.handleSubmit(startRun, reportInvalidForm)();
   }
 
   return (
