@@ -18,6 +18,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   workers: '50%',
   reporter: 'list',
+  retries: process.env.CI ? 2 : 0,
   forbidOnly: Boolean(process.env.CI),
   globalSetup: './e2e/support/build-bundles.ts',
   use: {

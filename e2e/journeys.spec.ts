@@ -147,6 +147,8 @@ test('journey 5: a $9,400 bill is checked against its $1,420 EOB and negotiated'
 
   await returnToTabs(app);
   await app.press(/^Mercy General Hospital.*\$7,980\.00 over your EOB/);
+  // Home has a button of the same name until the bill has opened.
+  await expect(app.getText('Line items')).toBeVisible();
   await app.press('Negotiate');
   await app.runTool();
   await app.press('Open the call script');
