@@ -1,7 +1,7 @@
 import { getFailureCode, type FailureCode } from '@/api/failure';
 import type { Schemas } from '@/api/types';
 import { saveEntitlement } from '@/db/entitlement';
-import { updateResult, type ToolResult } from '@/db/results';
+import { getResult, updateResult, type ToolResult } from '@/db/results';
 import { restorePartialText, restoreText } from '@/domain/redaction';
 import { writeDatabase } from '@/hooks/database';
 import type { Services } from '@/services/types';
@@ -12,6 +12,8 @@ import { createThrottle } from './throttle';
 
 const RENDER_INTERVAL_MS = 80;
 const WRITE_INTERVAL_MS = 1000;
+/** The lists learn of a new result late, because their render would delay its screen. */
+const LIST_REFRESH_DELAY_MS = 500;
 
 export type RunOutcome = 'done' | FailureCode;
 
@@ -99,11 +101,16 @@ export function createRunManager(dependencies: Dependencies): RunManager {
       if (openRuns.has(id)) return null;
       const openRun: OpenRun = { controller: new AbortController(), liveText: null };
       openRuns.set(id, openRun);
+      const listRefresh = setTimeout(dependencies.refreshQueries, LIST_REFRESH_DELAY_MS);
       try {
-        writeResult(id, { status: 'pending', error: null });
-        await dependencies.refreshQueries();
+        const isRetry = getResult(dependencies.database, id)?.status !== 'pending';
+        if (isRetry) {
+          writeResult(id, { status: 'pending', error: null });
+          await dependencies.refreshQueries();
+        }
         return await streamResult(id, openRun, prepared);
       } finally {
+        clearTimeout(listRefresh);
         await dependencies.refreshQueries();
         openRuns.delete(id);
         notifyListeners();
