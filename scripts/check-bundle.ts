@@ -9,7 +9,7 @@ const OUTPUT_DIRECTORY = 'build/export';
 const CACHE_DIRECTORY = path.resolve('build/export-cache');
 const PLACEHOLDER_API_URL = 'https://api.example.com';
 const DEV_SOURCE_PATTERN = /^\/?(dev|e2e)\/|\/__tests__\/|node_modules\/sql\.js\//;
-const ICON_FONT_PATTERN = /react-native-vector-icons\/.*\/(?!Ionicons)[^/]+\.ttf$/;
+const ICON_FONT_PATTERN = /@expo\/vector-icons\/build\/(?!Ionicons)[A-Z]\w+\.js$/;
 
 type Metadata = { fileMetadata: Record<string, { bundle: string }> };
 
