@@ -11,15 +11,14 @@ import { Screen } from '@/components/ui/screen';
 import { insertResult } from '@/db/results';
 import type { ToolId } from '@/domain/tool';
 import { useDatabaseMutation } from '@/hooks/database';
-import { usePlans } from '@/hooks/plans';
-import { useProfile } from '@/hooks/profile';
 import { getFailureMessage } from '@/libs/failure-messages';
 import { showFailure } from '@/libs/toast';
 import type { WriteContext } from '@/db/database';
 
 import { LivePreview } from './live-preview';
-import { prepareRequest, type PreparedRequest } from './prepare-request';
+import type { PreparedRequest } from './prepare-request';
 import type { ToolLogic } from './types';
+import { usePrepareRequest } from './use-prepare-request';
 import { useRunLauncher } from './use-run-launcher';
 
 type Props<Id extends ToolId, Input, Values extends FieldValues, Output> = {
@@ -49,10 +48,9 @@ export function RunForm<Id extends ToolId, Input, Values extends FieldValues, Ou
   footer,
   children,
 }: Props<Id, Input, Values, Output>): ReactElement {
-  const profile = useProfile();
-  const plans = usePlans();
   const { checkGate, launchRun } = useRunLauncher();
   const [hiddenWords, setHiddenWords] = useState<string[]>([]);
+  const prepareInput = usePrepareRequest(tool, hiddenWords);
   // Set from the first tap until this screen is shown again, so a double tap starts one run.
   const isStarting = useRef(false);
   useFocusEffect(
@@ -76,10 +74,6 @@ export function RunForm<Id extends ToolId, Input, Values extends FieldValues, Ou
     // `launchRun` refreshes the results, after the result screen has been opened.
     saveRecords ? undefined : [],
   );
-
-  function prepareInput(input: Input): PreparedRequest {
-    return prepareRequest(tool.id, tool.buildRequest(input), { profile, plans, hiddenWords });
-  }
 
   function prepareValues(values: unknown): PreparedRequest | null {
     const parsed = schema.safeParse(values);

@@ -4,13 +4,11 @@ import type { ToolOutput } from '@/api/types';
 import type { ToolResult } from '@/db/results';
 import { containsCitation } from '@/domain/model-text';
 import type { ToolId } from '@/domain/tool';
-import { usePlans } from '@/hooks/plans';
-import { useProfile } from '@/hooks/profile';
 import { useUpdateResult } from '@/hooks/results';
 
 import { mapLeaves } from './outgoing';
-import { prepareRequest } from './prepare-request';
 import type { ToolLogic, ToolRun } from './types';
+import { usePrepareRequest } from './use-prepare-request';
 import { useRunLauncher } from './use-run-launcher';
 
 /** Types the JSON columns of `result`, which `tool` wrote. Key the caller by `result.id`. */
@@ -18,8 +16,6 @@ export function useToolRun<Id extends ToolId, Input, State extends object>(
   tool: ToolLogic<Id, Input, State>,
   result: ToolResult,
 ): ToolRun<Id, Input, State> {
-  const profile = useProfile();
-  const plans = usePlans();
   const { checkGate, launchRun } = useRunLauncher();
   const { mutate: updateResult } = useUpdateResult();
   const [state, setState] = useState(result.state as State);
@@ -27,6 +23,7 @@ export function useToolRun<Id extends ToolId, Input, State extends object>(
   const latestState = useRef(state);
   const { id, title, isSaved, status, error, createdAt, hiddenWords } = result;
   const input = result.input as Input;
+  const prepareInput = usePrepareRequest(tool, hiddenWords);
   const filterText = (text: string): string => tool.filterText?.(text, input) ?? text;
   // A citation in a structured field is screened like one in the streamed text.
   const output = useMemo(
@@ -62,9 +59,7 @@ export function useToolRun<Id extends ToolId, Input, State extends object>(
     output,
     updateState,
     retry() {
-      if (!checkGate()) return;
-      const draft = tool.buildRequest(input);
-      void launchRun(id, prepareRequest(tool.id, draft, { profile, plans, hiddenWords }));
+      if (checkGate()) void launchRun(id, prepareInput(input));
     },
   };
 }
