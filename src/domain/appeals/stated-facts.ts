@@ -1,3 +1,4 @@
+import { getMonthNumber, MONTH_NAME_SOURCE } from '../month-names';
 import { parseAmount } from '../money';
 import type { Concern } from './appeal';
 
@@ -8,14 +9,12 @@ type StatedFact = Concern & {
   impliedKeys: string[];
 };
 
-const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const NUMBER_WORDS =
   'one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen twenty'.split(
     ' ',
   );
 
-const MONTH =
-  '(Jan(?:uary)?|Feb(?:ruary)?|Mar(?:ch)?|Apr(?:il)?|May|June?|July?|Aug(?:ust)?|Sep(?:t|tember)?|Oct(?:ober)?|Nov(?:ember)?|Dec(?:ember)?)\\b\\.?';
+const MONTH = `${MONTH_NAME_SOURCE}\\b\\.?`;
 const DAY = '(\\d{1,2})(?:st|nd|rd|th)?\\b';
 const YEAR = '(?:,? (\\d{4})\\b)?';
 const UNIT = '(hour|day|week|month|year|visit|session|time|dose|percent|%|mg)';
@@ -28,7 +27,7 @@ function createKeys(key: string, ...impliedKeys: string[]): FactKeys {
 }
 
 function getDateKeys(monthText = '', day = '', yearText = ''): FactKeys {
-  const month = Number(monthText) || MONTHS.indexOf(monthText.slice(0, 3).toLowerCase()) + 1;
+  const month = Number(monthText) || getMonthNumber(monthText);
   const year = yearText.length === 2 ? `20${yearText}` : yearText;
   const formatKey = (dayPart: string, yearPart: string) =>
     `date:${yearPart}-${month}-${Number(dayPart)}`;

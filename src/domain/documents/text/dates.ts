@@ -1,12 +1,12 @@
 import { countDaysBetween, getYear, isCalendarDate, type CalendarDate } from '../../calendar-date';
+import { getMonthNumber, MONTH_NAME_SOURCE } from '../../month-names';
 import { repairDigits } from './ocr-repair';
 
 /** Matches a date in normalized text. */
 export const DATE_SOURCE = String.raw`\d{4}-\d\d-\d\d`;
 const DATE_PATTERN = new RegExp(String.raw`\b${DATE_SOURCE}\b`, 'g');
 
-const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
-const MONTH = String.raw`(jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)\.?`;
+const MONTH = String.raw`${MONTH_NAME_SOURCE}\.?`;
 const DAY = String.raw`([\dO]{1,2})(?:st|nd|rd|th)?`;
 const NAMED_DATE_PATTERN = new RegExp(
   String.raw`\b(?:${MONTH}[\s-]{0,3}${DAY}(?:,\s{0,3}|[\s-]{1,3})([12][\dO]{3})|${DAY}(?: day)?(?: of)?[\s-]{0,3}${MONTH}(?:,?\s{0,3}([12][\dO]{3})|-(\d{4}|\d\d)))\b(?![.,/]\d)`,
@@ -26,10 +26,6 @@ function createDate(year: string, month: number, day: number): CalendarDate | un
   const fullYear = year.length === 2 ? century + year : year;
   const date = `${fullYear}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`;
   return /^(?:19|20)/.test(date) && isCalendarDate(date) ? date : undefined;
-}
-
-function getMonthNumber(name: string): number {
-  return MONTHS.indexOf(name.slice(0, 3).toLowerCase()) + 1;
 }
 
 function convertNumericDate(match: string): CalendarDate | undefined {
