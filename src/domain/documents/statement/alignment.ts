@@ -7,23 +7,28 @@ function scoreCells(cells: Cells): number {
   return (isPlausible(cells) ? 2 : 0) + (isBalanced(cells) ? 1 : 0);
 }
 
-/** Gives each of a row's `amounts` its role, by the reading that fits the arithmetic best. */
-export function alignAmounts(readings: Role[][], amounts: Amount[]): Cells {
-  const fitting = readings.filter((roles) => roles.length === amounts.length);
-  if (fitting.length === 0) {
-    const distinct = readings.filter((roles) => new Set(roles).size === roles.length);
-    const longest = (distinct.length > 0 ? distinct : readings).reduce((best, roles) =>
-      roles.length > best.length ? roles : best,
-    );
-    const cells = Object.entries(alignUnequal(longest, amounts));
-    return Object.fromEntries(
-      cells.map(([role, amount]) => [role, { ...amount, isInferred: true }]),
-    );
-  }
-  const candidates = fitting.map((roles) => assignRoles(roles, amounts));
-  if (candidates.length === 1) return candidates[0]!;
+function alignUnequalRow(readings: Role[][], amounts: Amount[]): Cells {
+  const distinct = readings.filter((roles) => new Set(roles).size === roles.length);
+  const longest = (distinct.length > 0 ? distinct : readings).reduce((best, roles) =>
+    roles.length > best.length ? roles : best,
+  );
+  const cells = Object.entries(alignUnequal(longest, amounts));
+  return Object.fromEntries(cells.map(([role, amount]) => [role, { ...amount, isInferred: true }]));
+}
+
+/**
+ * Gives each of a row's `amounts` its role, by the reading that fits the arithmetic best.
+ * `fullRowLength` is the amount count of an earlier row that added up: a shorter row lacks a cell.
+ */
+export function alignAmounts(readings: Role[][], amounts: Amount[], fullRowLength = 0): Cells {
+  const candidates = readings
+    .filter((roles) => roles.length === amounts.length)
+    .map((roles) => assignRoles(roles, amounts));
+  if (candidates.length === 0) return alignUnequalRow(readings, amounts);
   const rank = (cells: Cells): number => scoreCells(cells) + Object.keys(cells).length * 4;
-  return candidates.reduce((best, cells) => (rank(cells) > rank(best) ? cells : best));
+  const best = candidates.reduce((first, second) => (rank(second) > rank(first) ? second : first));
+  const isShort = amounts.length < fullRowLength && !isBalanced(best);
+  return isShort ? alignUnequalRow(readings, amounts) : best;
 }
 
 function splitIntoRows(amounts: Amount[], columnCount: number, isColumnMajor: boolean): Amount[][] {

@@ -1,7 +1,9 @@
-import type { Amount } from '../text/amounts';
-import type { Role } from './roles';
+import { removeMisreadSign, type Amount } from '../text/amounts';
+import { COST_SHARE_ROLES, type Role } from './roles';
 
 export type Cells = Partial<Record<Role, Amount>>;
+
+const PART_ROLES: Role[] = ['discountCents', 'youOweCents', ...COST_SHARE_ROLES];
 
 export function getMagnitude(cells: Cells, role: Role): number {
   return Math.abs(cells[role]?.cents ?? 0);
@@ -66,7 +68,16 @@ export function isPlausible(cells: Cells): boolean {
   return (
     allowedCents <= billedCents &&
     getMagnitude(cells, 'planPaidCents') <= allowedCents &&
-    getMagnitude(cells, 'discountCents') <= billedCents &&
-    getMagnitude(cells, 'youOweCents') <= billedCents
+    PART_ROLES.every((role) => getMagnitude(cells, role) <= billedCents)
   );
+}
+
+/** Returns the roles of the cells whose leading digit, read as a dollar sign, makes the row add up. */
+export function findMisreadRoles(cells: Cells): Role[] {
+  if (isBalanced(cells)) return [];
+  return Object.entries(cells).flatMap(([role, amount]) => {
+    const cents = removeMisreadSign(amount);
+    const isMisread = cents !== undefined && isBalanced({ ...cells, [role]: { ...amount, cents } });
+    return isMisread ? (role as Role) : [];
+  });
 }

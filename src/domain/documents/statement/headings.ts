@@ -1,6 +1,6 @@
 import type { SourceLine } from '../text/source';
 import { isLabelWord } from '../text/vocabulary';
-import { findRoles, isTitle, splitWords, type Role } from './roles';
+import { COST_SHARE_ROLES, findRoles, isTitle, splitWords, type Role } from './roles';
 
 export type Header = {
   /** Each reading lists the roles of the amount columns, from left to right. */
@@ -10,6 +10,10 @@ export type Header = {
   hasDescriptionColumn: boolean;
   /** True when the date, code and description follow the amounts. */
   isTextLast: boolean;
+  /** True when the headings take several lines, so that their order is a guess. */
+  isWrapped: boolean;
+  /** True when the last heading on one of the lines names the patient's share. */
+  endsWithShare: boolean;
 };
 
 const MAX_HEADING_LENGTH = 300;
@@ -19,7 +23,6 @@ const DESCRIPTION_COLUMN_PATTERN =
   /\b(?:desc\w*|services?|procedures?|proc|(?<!remark |reason )code|cpt|hcpcs|item|dos|drug|medication|treatment|activity|details?|(?<!due |statement )date)\b/;
 /** A payment column under the insurer's own name, which no vocabulary can list. */
 const PAYER_HEADING_PATTERN = /^(?:[a-z]+ ){1,2}(?:pays|paid)$/i;
-const COST_SHARE_ROLES: Role[] = ['copayCents', 'deductibleCents', 'coinsuranceCents'];
 
 /** True when `text` has no value in it and consists mostly of the words of headings. */
 export function isHeadingLine(text: string): boolean {
@@ -154,6 +157,10 @@ function listReadings(lines: SourceLine[]): Role[][] {
   const hasPhrase = (cells: string[]): boolean => cells.some((cell) => cell.trim().includes(' '));
   return [
     ...cellReadings.filter(hasPhrase).map(readCells),
+    // Some headings are told apart only by their neighbors.
+    ...(lines.length > 1
+      ? cellReadings.filter(hasPhrase).flatMap((cells) => readSequence(cells.join(' ')))
+      : []),
     ...readSequence(texts.join(' ')),
     readCells(texts),
     isStacked && lines.length > 1
@@ -198,6 +205,10 @@ export function readHeader(headingLines: SourceLine[]): Header | undefined {
     readings,
     hasDescriptionColumn,
     isTextLast: descriptionIndex > roles[roles.length - 1]!.startIndex,
+    isWrapped: lines.length > 1,
+    endsWithShare: lines.some(
+      ({ text }) => findRoles(getHeadingPhrase(text)).pop()?.role === 'youOweCents',
+    ),
     hasUnits: /\b(?:qty|quantity|units?)\b/.test(phrase),
   };
 }

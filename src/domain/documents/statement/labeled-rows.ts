@@ -6,7 +6,7 @@ const SERVICE_LINE_PATTERN =
 
 /** A street or box above a city, whose ZIP code has the shape of a procedure code. */
 const ADDRESS_PATTERN =
-  /^(?:\d{1,4} [a-z\d].{2,50}|.{0,12}\bbox \d+)\n[a-z .]{2,30} (?!ct|mr|us|xr|pt|ot|er|iv)[a-z]{2} \d{5}$/gim;
+  /^(?:\d{1,6} [a-z\d].{2,50}|.{0,12}\bbox \d+)\n[a-z .]{2,30},? (?!ct|mr|us|xr|pt|ot|er|iv)[a-z]{2} \d{5}$/gim;
 
 /** Returns the lines of `leadText` that name a service. */
 function findServiceText(leadText: string): string {

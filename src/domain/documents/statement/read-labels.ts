@@ -37,7 +37,7 @@ export function readAgingTotal({ lead, amounts }: Block): LabeledAmount[] {
   const labelText = AGING_HEADING_PATTERN.exec(lead[lead.length - 1]?.text ?? '')?.[1];
   const label = labelText === undefined ? undefined : classifyLabel(labelText);
   const amount = amounts[amounts.length - 1]!;
-  if (label?.role !== 'amountDue') return [];
+  if (label?.role !== 'amountDue' && label?.role !== 'balance') return [];
   const isSum = sumCents(amounts.slice(0, -1).map(({ cents }) => cents)) === amount.cents;
   return isSum ? [{ ...label, amount, leadText: '' }] : [];
 }

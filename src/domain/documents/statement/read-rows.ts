@@ -1,5 +1,6 @@
 import type { CalendarDate } from '../../calendar-date';
 import { findServiceDateRange } from '../claim-dates';
+import { findProcedureCodes } from '../text/codes';
 import { DATE_SOURCE, findDates } from '../text/dates';
 import { readHeader, type Header } from './headings';
 import { readAgingTotal, readInlineLabels, readStackedLabels } from './read-labels';
@@ -18,7 +19,7 @@ const MAX_DATE_SEARCH_LINES = 40;
 const MAX_ROW_CELL_LINES = 3;
 const MIN_TOTALS_AMOUNT_COUNT = 3;
 const MEDICARE_CLAIM_DATE_PATTERN = new RegExp(
-  String.raw`(?<!notice\n)^(${DATE_SOURCE})(?:\n(?!${DATE_SOURCE}).*){1,4}\nservice provided`,
+  String.raw`(?<!(?:notice|between|-)\n)^(${DATE_SOURCE})(?:\n(?!${DATE_SOURCE}).*){1,4}\nservice provided`,
   'im',
 );
 const VISIT_TITLE_PATTERN = new RegExp(
@@ -84,7 +85,16 @@ function consumeHeader(state: ReaderState, lead: ScannedLine[]): ScannedLine[] {
     const header =
       startIndex < endIndex ? readHeaderOnce(state, lead.slice(startIndex, endIndex)) : undefined;
     if (header) {
-      Object.assign(state, { header, isTableOpen: true, isTextAbove: undefined });
+      // A code before the first amount shows that the headings came out of order.
+      const isTextLast =
+        header.isTextLast &&
+        !lead.slice(endIndex).some(({ text }) => findProcedureCodes(text).length > 0);
+      Object.assign(state, {
+        header: isTextLast === header.isTextLast ? header : { ...header, isTextLast },
+        isTableOpen: true,
+        isTextAbove: undefined,
+        fullRowLength: undefined,
+      });
       return lead.slice(endIndex);
     }
     endIndex = startIndex - 1;

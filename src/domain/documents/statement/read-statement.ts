@@ -6,7 +6,9 @@ import type { Source } from '../text/source';
 import type { LineAmounts, ParsedStatement, Remark, StatementLine } from '../types';
 import { getMagnitude, isBalanced, sumCostShare, type Cells } from './cells';
 import type { ServiceRow } from './describe-row';
+import { attachDetachedColumns } from './detached-columns';
 import { groupLabeledRows } from './labeled-rows';
+import { readProseTotals } from './prose-totals';
 import { readRows } from './read-rows';
 import type { LabeledAmount } from './reader-state';
 import { reconcileTotals } from './reconcile';
@@ -121,6 +123,7 @@ export function readStatement(source: Source): ParsedStatement {
   );
   const content = groupLabeledRows(readRows(scannedLines));
   const { rows, labeledAmounts } = selectServiceRows(content, fields.serviceDate ?? statementDate);
+  attachDetachedColumns(source, rows);
   const cellRows = rows.map(({ cells }) => cells);
   const isReceipt =
     !cellRows.some((cells) => cells.allowedCents ?? cells.youOweCents) &&
@@ -128,6 +131,11 @@ export function readStatement(source: Source): ParsedStatement {
   if (isReceipt) assignPaymentsToPatient(cellRows, labeledAmounts);
   cellRows.forEach(assignPaymentToPlan);
   const totals = reconcileTotals(cellRows, labeledAmounts);
+  if (rows.length === 0 && totals.warnings.length === 0) {
+    const proseTotals = readProseTotals(source);
+    totals.totalBilledCents ??= proseTotals.totalBilledCents;
+    totals.youOweCents ??= proseTotals.youOweCents;
+  }
   const remarks = readRemarks(
     source,
     rows.flatMap(({ details }) => details.remarkCodes),

@@ -18,6 +18,7 @@ function addTotals(state: ReaderState, cells: Cells, isSubtotal = false): void {
       isTotal: true,
       isSubtotal,
       leadText: '',
+      header: state.header,
     });
   }
 }
@@ -95,8 +96,12 @@ export function readTableBlock(state: ReaderState, block: Block): void {
   state.isTableOpen ||= fitsHeader && (amounts.length > 1 || startsWithDate(line.text));
   if (!(fitsHeader && amounts.length > 1) && !startsWithDate(line.text) && isSentence(line.text))
     return;
-  const cells = state.isTableOpen && header ? alignAmounts(header.readings, amounts) : {};
+  const cells =
+    state.isTableOpen && header ? alignAmounts(header.readings, amounts, state.fullRowLength) : {};
+  if (state.fullRowLength === undefined && isBalanced(cells)) state.fullRowLength = amounts.length;
   const isPaymentStub = state.isTableOpen && !header?.hasDescriptionColumn && !cells.billedCents;
-  if (isPaymentStub) addTotals(state, cells);
-  else addRow(state, { cells, amounts, ...readRowText(state, block) });
+  if (!isPaymentStub) return addRow(state, { cells, amounts, ...readRowText(state, block) });
+  addTotals(state, cells);
+  // A stub has one row, so its headings say nothing about the amounts further down.
+  Object.assign(state, { header: undefined, isTableOpen: false });
 }

@@ -24,6 +24,8 @@ export type LabeledAmount = Label & {
   /** The text since the previous amount. */
   leadText: string;
   sectionDate?: CalendarDate;
+  /** The header that labels the amount, when it is in a row of totals. */
+  header?: Header;
 };
 
 export type StatementContent = { rows: Row[]; labeledAmounts: LabeledAmount[] };
@@ -43,6 +45,8 @@ export type ReaderState = StatementContent & {
   isTableOpen: boolean;
   /** True when this table prints a row's text on the lines above its amounts. */
   isTextAbove?: boolean;
+  /** The amount count of this table's first row that added up. */
+  fullRowLength?: number;
   sectionDate?: CalendarDate;
 };
 

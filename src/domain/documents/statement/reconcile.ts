@@ -1,10 +1,10 @@
 import { formatMoney, sumCents } from '../../money';
 import { isMisreadOf, removeMisreadSign, type Amount } from '../text/amounts';
 import type { ParsedStatement, ParseWarning } from '../types';
-import { isBalanced, sumCostShare, type Cells } from './cells';
+import { findMisreadRoles, isBalanced, sumCostShare, type Cells } from './cells';
 import type { LabeledAmount } from './reader-state';
-import { CREDIT_ROLES, type Role } from './roles';
-import { listPrintedTotals, selectTotal, sumColumn } from './totals';
+import { COST_SHARE_ROLES, type Role } from './roles';
+import { listPrintedTotals, selectTotal, sumColumn, sumCredits } from './totals';
 
 type Totals = Pick<
   ParsedStatement,
@@ -18,11 +18,7 @@ const UNREADABLE_AMOUNT: ParseWarning = {
 
 /** Blanks a cell whose leading digit, read as a dollar sign, would make its row add up. */
 function removeMisreadCells(cells: Cells): boolean {
-  const suspects = (isBalanced(cells) ? [] : Object.entries(cells)).filter(([role, amount]) => {
-    const cents = removeMisreadSign(amount);
-    return cents !== undefined && isBalanced({ ...cells, [role]: { ...amount, cents } });
-  });
-  const roles = suspects.map(([role]) => role as Role);
+  const roles = findMisreadRoles(cells);
   // More allowed than billed means that one of the two, or the order of their headings, is misread.
   const isReversed =
     Math.abs(cells.allowedCents?.cents ?? 0) > Math.abs(cells.billedCents?.cents ?? Infinity);
@@ -93,7 +89,10 @@ function deriveShares(cellRows: Cells[], printedCents: number | undefined): void
   );
 
   cellRows.forEach((cells, index) => {
-    const isComplete = !cells.notCoveredCents?.cents && (!cells.planPaidCents || isBalanced(cells));
+    // One part of the share, with no payment to check it against, may be a misread column.
+    const hasSeveralParts = COST_SHARE_ROLES.filter((role) => cells[role]).length > 1;
+    const isComplete =
+      !cells.notCoveredCents?.cents && (cells.planPaidCents ? isBalanced(cells) : hasSeveralParts);
     const cents =
       confirmed?.[index] ??
       (printedCents === undefined && isComplete ? sumCostShare(cells) : undefined);
@@ -129,11 +128,7 @@ function isOwedMisread(
   billedCents: number,
   labeledAmounts: LabeledAmount[],
 ): boolean {
-  const creditCents = sumCents(
-    CREDIT_ROLES.map((role) =>
-      Math.abs(selectTotal(listPrintedTotals(labeledAmounts, role))?.cents ?? 0),
-    ),
-  );
+  const creditCents = sumCredits(labeledAmounts);
   if (creditCents > 0 && isMisreadOf(owed, billedCents - creditCents)) return true;
   const hasEarlierBalance = labeledAmounts.some(({ role }) => role === 'ignored');
   return (

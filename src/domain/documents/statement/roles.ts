@@ -19,17 +19,21 @@ export type Role =
 /** The roles that reduce a charge. */
 export const CREDIT_ROLES: Role[] = ['planPaidCents', 'otherPaidCents', 'discountCents', 'credit'];
 
+export const COST_SHARE_ROLES: Role[] = ['copayCents', 'deductibleCents', 'coinsuranceCents'];
+
 const INSURER = String.raw`(?:(?:health )?plan|ins(?:urance|urer)?|medicare|medicaid|tricare|aetna|anthem|cigna|humana|bcbs\w*|delta dental|payer|carrier|benefits?|primary|we)(?: s)?`;
 const PATIENT = String.raw`(?:patient|pat|pt|member|you|your|my|i)(?: s)?`;
 const PAID = String.raw`(?:paid|pd|pays?|payments?|pmts?|receipts)`;
 const OWN_PAYMENT = String.raw`\b(?:we|plan) ${PAID}\b`;
 const FIRST_PAYMENT = String.raw`(?:medicare|primary(?: ins\w*| plan)?) ${PAID}\b`;
+/** On a dental EOB, "Payment" and "Patient Payment" split the approved fee, and no balance follows. */
+const ENDS_BENEFIT_HEADINGS = String.raw`$(?<=\b(?:approved|allowed) .{0,120})`;
 
 /** At each position the first matching entry wins, so a phrase comes before the words in it. */
 const ROLE_SOURCES: [Role, string][] = [
   [
     'text',
-    String.raw`(?:date|dates) (?:paid|billed|due|submitted)(?= |$)(?! (?:amount|charges))|(?:due|payment|paid) date|service approved|(?:adj|adjustment|charge|chg|denied) (?:codes?|reason|description|status)|(?:co ?pay|coins\w*|paid) percent|paid at(?= payment)|pay to`,
+    String.raw`(?:date|dates) (?:paid|billed|due|submitted)(?= |$)(?! (?:amount|charges))|(?:due|payment|paid) date|service approved|(?:adj|adjustment|charge|chg|denied) (?:codes?|reason|description|status)|(?:co ?pay|coins\w*|paid) percent|paid at(?= payment|$)|pay to`,
   ],
   [
     'ignored',
@@ -40,7 +44,7 @@ const ROLE_SOURCES: [Role, string][] = [
   ['coinsuranceCents', String.raw`your share of the cost coinsurance`],
   [
     'youOweCents',
-    String.raw`(?:maximum )?you (?:may|can|might|will) be (?:billed|charged)|(?:provider|doctor) (?:may|can) bill(?: you)?|${PATIENT} (?:(?:may|might|will|should|total|estimated|est|net|are|need|have|to) ){0,3}(?:owes?|owed|pay|pays|resp|responsibility|responsible|liability|share|portion|costs?(?: share)?|out of pocket|amount(?! (?:paid|due))|total)|patient payment(?= pay to)|owed?|owes|responsibility|liability`,
+    String.raw`(?:maximum )?(?:you (?:can|might|will)|(?:you )?may) be (?:billed|charged)|(?:your|self pay|cash) price|(?:provider|doctor) (?:may|can) bill(?: you)?|${PATIENT} (?:(?:may|might|will|should|total|estimated|est|net|are|need|have|to) ){0,3}(?:owes?|owed|pay|pays|resp|responsibility|responsible|liability|share|portion|costs?(?: share)?|out of pocket|amount(?! (?:paid|due))|total)|patient payment(?:(?= pay to)|${ENDS_BENEFIT_HEADINGS})|owed?|owes|responsibility|liability`,
   ],
   [
     'amountDue',
@@ -64,7 +68,7 @@ const ROLE_SOURCES: [Role, string][] = [
   ['deductibleCents', String.raw`ded(?:uct(?:ible)?)?`],
   [
     'planPaidCents',
-    String.raw`(?:paid|covered|payments?) (?:by|from) (?:your |the )?${INSURER}|${INSURER} (?:has |will )?(?:${PAID}|share|portion|covered|responsibility)|payment(?= patient payment pay to)|payment(?<=paid at payment)|benefit amount|provider paid|payable|paid|pd|pays`,
+    String.raw`(?:paid|covered|payments?) (?:by|from) (?:your |the )?${INSURER}|${INSURER} (?:has |will )?(?:${PAID}|share|portion|covered|responsibility|applied)|payment(?= patient payment(?: pay to|${ENDS_BENEFIT_HEADINGS}))|payment(?<=paid at payment)|benefit amount|provider paid|payable|paid|pd|pays`,
   ],
   [
     'notCoveredCents',
@@ -128,7 +132,7 @@ export type Label = {
 
 /** Amounts that belong to the plan year, an earlier statement or an offer, not to this claim. */
 const UNRELATED_LABEL_PATTERN =
-  /\b(?:ytd|year|totals? for 20\d\d(?! \d)|annual|met|remaining (?:ded|out)\w*|limit|lifetime|pocket max\w*|oop|previous|prior (?:bal|state|amount)\w*|forward|last (?:payment|statement)|minimum|min due|past due|overdue|enclosed|monthly|installment|if (?:you |not )?pa(?:y|id)|prompt pay|you owed|due after|not (?:owe|responsible)|(?:hsa|fsa|hra) (?:account )?bal\w*|finance|interest|late fee|(?:over|\d+) \d+ days)\b|^(?:individual|family)(?: in| out|$)|network$/;
+  /\b(?:ytd|year|totals? for 20\d\d(?! \d)|annual|met|remaining (?:ded|out)\w*|limit|lifetime|pocket max\w*|oop|previous|prior (?:bal|state|amount)\w*|forward|last (?:payment|statement)|minimum|min due|past due|overdue|enclosed|monthly|installment|if (?:you |not )?pa(?:y|id)|(?:will|would|could) (?:\w+ )?(?:reduce|increase|change|drop)\w*|prompt pay|you owed|due after|not (?:owe|responsible)|(?:hsa|fsa|hra) (?:account )?bal\w*|finance|interest|late fee|(?:over|\d+) \d+ days)\b|^(?:individual|family)(?: in| out|$)|(?:^|(?:ded|max|pocket|individual|family)\w* )(?:in|out of|non) network$/;
 /** Services whose names contain the words of labels. */
 const SERVICE_NAME_PATTERN =
   /\btotal (?:knee|hip|shoulder|joint|body|protein|bili\w*|cholesterol|t[34]|psa|iron|\w+(?:ectomy|plasty))\b|\b(?:chiro\w*|spinal) adjust|\bannual (?:\w+ )?(?:visit|exam|physical)|^(?:facility|hospital|doctor|drug|medication) (?:fees?|charges?)$|\bdisc \w+y$/;

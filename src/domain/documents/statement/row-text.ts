@@ -47,7 +47,10 @@ export function readRowText(
 ): { text: string; noteText: string } {
   if (line.isAmountOnly && state.header?.isTextLast) return { text: '', noteText: '' };
   const [before = '', ...after] = line.gaps;
-  if (before.trim() === '' && !line.isAmountOnly) return { text: after.join(' '), noteText: '' };
+  const isTextAfter = before.trim() === '' && !line.isAmountOnly;
+  const hasOnlyNotes = after.every((gap) => !/[a-z]{3}/i.test(gap));
+  if (isTextAfter && !(state.isTableOpen && (state.isTextAbove ?? hasOnlyNotes)))
+    return { text: after.join(' '), noteText: '' };
 
   const noteText = after.join(' ');
   const isOwnedByPreviousRow = state.rows[state.rows.length - 1]?.noteText === lead[0]?.text;
@@ -55,10 +58,12 @@ export function readRowText(
     .slice(isOwnedByPreviousRow ? 1 : 0)
     .slice(state.isTableOpen ? -MAX_ROW_TEXT_LINES : -countUnheadedTextLines(lead));
   const aboveText = joinText(above);
-  const hasWords = /[a-z]{3}/i.test(before);
+  // Medicare prints whether it approved the service between its description and its amounts.
+  const hasWords = /[a-z]{3}/i.test(before) && !/^yes $/i.test(before);
   if (state.isTableOpen) {
     state.isTextAbove ??=
       line.isAmountOnly ||
+      before === '' ||
       (above.length <= MAX_CONTINUATION_LINES &&
         !(hasWords && startsWithDate(before)) &&
         (findProcedureCodes(aboveText).length > 0 || startsWithDate(aboveText)) &&

@@ -16,10 +16,11 @@ export type ScannedLine = SourceLine & {
 const MAX_LINE_LENGTH = 600;
 const MAX_BLANK_CELL_LENGTH = 3;
 const BLANK_CELL_PATTERN = /(?<=^| )(?:0|--?|n\/a)(?= |$)/gi;
-const TRAILING_INTEGERS_PATTERN = /(?: \d{1,4}){1,8}$/;
+const TRAILING_INTEGER_PATTERN = /\d{1,4}$/;
 const TOTAL_LABEL_PATTERN = /\b(?:total|due|owe|billed|charges|paid|allowed):? \d{1,4}$/i;
-
-const TYPED_ROW_PATTERN = /^(?:\d{4}-\d\d-\d\d )?[\dA-V]\d{4} \D+ \d{2,4}$/i;
+const TYPED_ROW_PATTERN = /^(?:\d{4}-\d\d-\d\d )?[\dA-V]\d{4} \D+ (?:\d )?\d{2,4}$/i;
+const COMMENT_PATTERN =
+  /\((?=[^()]{0,120}[a-z]{3})[^()]{8,160}\)| \$[\d,.]+ (?:applied|was applied) to\b/i;
 
 function createAmount(dollars: number, startIndex: number, length: number): Amount {
   return { cents: dollars * 100, startIndex, endIndex: startIndex + length, hasDollarSign: false };
@@ -39,13 +40,20 @@ function addBlankCells(text: string, amounts: Amount[]): Amount[] {
   return [...amounts, ...blanks].sort((first, second) => first.startIndex - second.startIndex);
 }
 
+/** Drops the amounts in a comment after the first one, as in `$0.00 (deductible met: $500)`. */
+function removeCommentAmounts(text: string, amounts: Amount[]): Amount[] {
+  const comment = amounts.length > 1 ? COMMENT_PATTERN.exec(text) : null;
+  if (!comment) return amounts;
+  const endIndex = comment.index + comment[0].length;
+  return amounts.filter(
+    ({ startIndex }, index) => index === 0 || startIndex < comment.index || startIndex >= endIndex,
+  );
+}
+
 /** Reads whole dollars without a sign, as people type them. */
 function findIntegerAmounts(text: string): Amount[] {
-  const trailing = TRAILING_INTEGERS_PATTERN.exec(text);
-  if (!trailing) return [];
-  return [...trailing[0].matchAll(/\d+/g)].map((match) =>
-    createAmount(Number(match[0]), trailing.index + match.index, match[0].length),
-  );
+  const match = TRAILING_INTEGER_PATTERN.exec(text)!;
+  return [createAmount(Number(match[0]), match.index, match[0].length)];
 }
 
 /** An empty cell between the amounts of a ruled row holds a column's position. */
@@ -68,7 +76,7 @@ function fillEmptyCells({ text, layout }: SourceLine): string {
 function listAmounts(text: string, previous: ScannedLine | undefined, isTyped: boolean): Amount[] {
   if (text.length > MAX_LINE_LENGTH) return [];
   const amounts = findAmounts(text);
-  if (amounts.length > 0) return addBlankCells(text, amounts);
+  if (amounts.length > 0) return addBlankCells(text, removeCommentAmounts(text, amounts));
   if (text.length <= MAX_BLANK_CELL_LENGTH) {
     const isBlankCell = previous?.isAmountOnly && /^(?:0|--?|n\/a)$/i.test(text);
     return isBlankCell ? [{ ...createAmount(0, 0, text.length), isInferred: text !== '0' }] : [];
@@ -79,7 +87,7 @@ function listAmounts(text: string, previous: ScannedLine | undefined, isTyped: b
   return hasWholeDollars ? findIntegerAmounts(text) : [];
 }
 
-/** `isTyped` is true for a statement that has a total but no amount with a sign or cents. */
+/** `isTyped` is true for a statement whose amounts have neither a sign nor cents. */
 export function scanLine(line: SourceLine, previous?: ScannedLine, isTyped = false): ScannedLine {
   const text = line.layout.includes('|') ? fillEmptyCells(line) : line.text;
   const amounts = listAmounts(text, previous, isTyped);
@@ -106,7 +114,8 @@ export function scanLine(line: SourceLine, previous?: ScannedLine, isTyped = fal
 
 export function scanLines(source: Source): ScannedLine[] {
   const lines: ScannedLine[] = [];
-  const isTyped = !/\$|\d\.\d\d/.test(source.text) && /\btotal:? \d/i.test(source.text);
+  const isTyped =
+    !/\$ ?\d|\d\.\d\d/.test(source.text) && /\btotal:? \d|\d,\d{3}$/im.test(source.text);
   const scanOnce = memoize((line: SourceLine) => scanLine(line, undefined, isTyped));
   for (const line of source.lines) {
     // Only a blank cell depends on the line above it.

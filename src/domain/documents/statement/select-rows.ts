@@ -1,21 +1,13 @@
 import type { CalendarDate } from '../../calendar-date';
-import { sumCents } from '../../money';
 import { isMisreadOf, type Amount } from '../text/amounts';
 import { describeRow, type ServiceRow } from './describe-row';
+import { inferColumns } from './infer-columns';
 import { removeLedgerEntries, removeUnmatchedCredits } from './ledger';
 import type { LabeledAmount, StatementContent } from './reader-state';
-import { CREDIT_ROLES, type Role } from './roles';
+import { CREDIT_ROLES } from './roles';
 import { isSentence } from './row-text';
-import { listPrintedTotals, sumColumn } from './totals';
-
-const INFERRED_ROLES: Role[] = ['billedCents', 'allowedCents', 'planPaidCents', 'youOweCents'];
-
-function sumCharges(rows: ServiceRow[]): number | undefined {
-  return sumColumn(
-    rows.map(({ cells }) => cells),
-    'billedCents',
-  );
-}
+import { separateSummaryRows } from './summary-rows';
+import { listPrintedTotals, sumCharges, sumCredits } from './totals';
 
 function hasMisreadAmount(rows: ServiceRow[], total: Amount): boolean {
   const lineSumCents = sumCharges(rows);
@@ -27,28 +19,6 @@ function hasMisreadAmount(rows: ServiceRow[], total: Amount): boolean {
       isMisreadOf(cells.billedCents!, cells.billedCents!.cents - excessCents),
     )
   );
-}
-
-/** Without readable headings, a column gets the role of the printed total that only its sum equals. */
-function inferRoles(rows: ServiceRow[], labeledAmounts: LabeledAmount[]): void {
-  const columnCount = rows[0]?.amounts.length ?? 0;
-  if (columnCount > 1 && rows.every(({ amounts }) => amounts.length === columnCount)) {
-    const sums = rows[0]!.amounts.map((_, column) =>
-      sumCents(rows.map(({ amounts }) => amounts[column]!.cents)),
-    );
-    for (const role of INFERRED_ROLES) {
-      const printed = listPrintedTotals(labeledAmounts, role).map(({ amount }) => amount.cents);
-      const columns = sums.flatMap((cents, column) => (printed.includes(cents) ? [column] : []));
-      if (columns.length === 1)
-        rows.forEach((row) => (row.cells[role] ??= row.amounts[columns[0]!]));
-    }
-  }
-  for (const { cells, amounts } of rows) {
-    const isFirstLargest = amounts.every(
-      ({ cents }) => Math.abs(cents) <= Math.abs(amounts[0]!.cents),
-    );
-    if (isFirstLargest) cells.billedCents ??= amounts[0];
-  }
 }
 
 /** Of a unit price and an extended price, the charge is the second. */
@@ -68,33 +38,6 @@ function applyExtendedPrice({ cells, amounts, details }: ServiceRow): void {
     cells.billedCents = extended;
 }
 
-/** Moves a last row that names no service and equals the sum of the others to the totals. */
-function extractUnlabeledTotals(rows: ServiceRow[], labeledAmounts: LabeledAmount[]): void {
-  const last = rows[rows.length - 1];
-  if (!last?.cells.billedCents || last.details.isIdentified) return;
-  const tableRows = rows.slice(0, -1).filter(({ header }) => header === last.header);
-  // Laboratories print a footer on the line of totals, which alone fills every column.
-  const isFooter =
-    tableRows.length > 0 &&
-    tableRows.every(
-      ({ details, amounts }) => details.isIdentified && amounts.length < last.amounts.length,
-    );
-  if (!isFooter && !/^(?:totals?)?$/i.test(last.details.description)) return;
-  const others = isFooter ? tableRows : rows.slice(0, -1);
-  if (others.length === 0 && labeledAmounts.some(({ role }) => role === 'billedCents')) return;
-  if (others.length > 0 && sumCharges(others) !== last.cells.billedCents.cents) return;
-  rows.pop();
-  for (const [role, amount] of Object.entries(last.cells)) {
-    labeledAmounts.push({
-      role: role as Role,
-      amount,
-      isTotal: true,
-      isSubtotal: false,
-      leadText: '',
-    });
-  }
-}
-
 /** A wrapped sentence can hold a date and an amount, like a row outside a table. */
 function isServiceDescription(description: string): boolean {
   return description !== '' && !isSentence(description);
@@ -104,14 +47,18 @@ function isServiceDescription(description: string): boolean {
 function listCertainRows(rows: ServiceRow[]): ServiceRow[] {
   const hasIdentifiedRow = rows.some(({ details }) => details.isIdentified);
   const hasTable = rows.some(({ header }) => header);
-  return rows.filter(({ header, details, amounts, cells }) => {
+  return rows.filter(({ header, details, amounts, cells, text, noteText }) => {
     if (details.code) return true;
     // Only a sentence has a period after its date.
     if (amounts.length === 1 && details.description.endsWith(' .')) return false;
     if (details.isIdentified && (header || isServiceDescription(details.description))) return true;
     return header
       ? (amounts.length > 1 && cells.billedCents !== undefined) || !hasIdentifiedRow
-      : amounts.length > 2 && !hasTable;
+      : amounts.length > 2 &&
+          !hasTable &&
+          !text.startsWith(' ') &&
+          isServiceDescription(details.description) &&
+          !/[a-z]{4}/.test(noteText);
   });
 }
 
@@ -131,38 +78,41 @@ function relabelFinalTotal(labeledAmounts: LabeledAmount[]): LabeledAmount[] {
   });
 }
 
+/** Where no total of charges is printed, it is the amount due before the credits. */
+function listImpliedCharges(labeledAmounts: LabeledAmount[]): number[] {
+  const creditCents = sumCredits(labeledAmounts);
+  // Without a credit, a stub that repeats the amount due would confirm itself as a line.
+  if (creditCents === 0) return [];
+  return labeledAmounts
+    .filter(({ role }) => role === 'amountDue' || role === 'youOweCents' || role === 'balance')
+    .map(({ amount }) => amount.cents + creditCents);
+}
+
 /** Returns the rows that are services, and the labeled amounts including any unlabeled totals. */
 export function selectServiceRows(
   content: StatementContent,
   anchorDate: CalendarDate | undefined,
 ): { rows: ServiceRow[]; labeledAmounts: LabeledAmount[] } {
-  const labeledAmounts = relabelFinalTotal(content.labeledAmounts);
-  const rows = removeLedgerEntries(
+  const entries = removeLedgerEntries(
     content.rows.map((row) => Object.assign(row, { details: describeRow(row, anchorDate) })),
   );
-  inferRoles(
-    rows.filter(({ header, cells, amounts }) =>
-      header
-        ? amounts.length > 2 && Object.keys(cells).join() === 'billedCents'
-        : !cells.billedCents,
-    ),
-    labeledAmounts,
-  );
-  rows.forEach(applyExtendedPrice);
-  extractUnlabeledTotals(rows, labeledAmounts);
+  const trustedAmounts = inferColumns(entries, relabelFinalTotal(content.labeledAmounts));
+  entries.forEach(applyExtendedPrice);
+  const { rows, labeledAmounts } = separateSummaryRows(entries, trustedAmounts);
 
   // Other text with an amount counts as a line only when the printed total confirms it.
   const printed = listPrintedTotals(labeledAmounts, 'billedCents').map(({ amount }) => amount);
   const selections = [
     removeUnmatchedCredits(listCertainRows(rows)),
     rows,
+    removeUnmatchedCredits(rows.filter(({ details }) => isServiceDescription(details.description))),
+    rows.filter(({ header }) => header),
     rows.filter(({ details }) => details.isIdentified),
     rows.filter(({ details }) => details.code),
   ];
-  const confirmed = selections.find((selection) => {
-    const lineSumCents = sumCharges(selection);
-    return printed.some(({ cents }) => cents === lineSumCents);
-  });
+  const totals =
+    printed.length > 0 ? printed.map(({ cents }) => cents) : listImpliedCharges(labeledAmounts);
+  const confirmed = selections.find((selection) => totals.includes(sumCharges(selection) ?? NaN));
   // Rows that miss the total only by a typical misreading are kept, so that the user is warned.
   const isMisread =
     selections[0]!.length === 0 && printed.some((total) => hasMisreadAmount(rows, total));

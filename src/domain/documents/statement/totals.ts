@@ -1,7 +1,7 @@
 import { sumCents } from '../../money';
 import type { Amount } from '../text/amounts';
-import type { LabeledAmount } from './reader-state';
-import type { Role } from './roles';
+import type { LabeledAmount, Row } from './reader-state';
+import { CREDIT_ROLES, type Role } from './roles';
 
 /** Returns the printed amounts that could be the statement's total of `role`. */
 export function listPrintedTotals(labeledAmounts: LabeledAmount[], role: Role): LabeledAmount[] {
@@ -40,7 +40,7 @@ export function selectTotal(
   const largest = amounts.reduce((best, amount) => (amount.cents > best.cents ? amount : best));
   const parts = amounts.filter(({ cents }) => cents !== largest.cents);
   if (sumCents(parts.map(({ cents }) => cents)) === largest.cents) return largest;
-  const totals = candidates.filter(({ isTotal }) => isTotal);
+  const totals = candidates.filter(({ isTotal, amount }) => isTotal && !amount.isInferred);
   return totals.length < candidates.length ? selectTotal(totals) : undefined;
 }
 
@@ -57,4 +57,20 @@ export function sumColumn(
       (cells.billedCents?.cents ?? 0) < 0 ? -Math.abs(amount.cents) : Math.abs(amount.cents);
   }
   return cellRows.length > 0 ? totalCents : undefined;
+}
+
+export function sumCharges(rows: Row[]): number | undefined {
+  return sumColumn(
+    rows.map(({ cells }) => cells),
+    'billedCents',
+  );
+}
+
+/** Returns the sum of the printed payments and discounts. */
+export function sumCredits(labeledAmounts: LabeledAmount[]): number {
+  return sumCents(
+    CREDIT_ROLES.map((role) =>
+      Math.abs(selectTotal(listPrintedTotals(labeledAmounts, role))?.cents ?? 0),
+    ),
+  );
 }

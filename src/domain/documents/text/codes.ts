@@ -3,11 +3,11 @@ import { repairDigits } from './ocr-repair';
 const CODE_LENGTH = 5;
 const PROCEDURE_CODE = String.raw`(\d{4}[\dFTU]|[A-EGHJ-MP-V][\dO]{4}|\d[\dOIl]{4})`;
 const LABELED_CODE_PATTERN = new RegExp(
-  String.raw`\b(?:cpt|hcpcs|cdt|procedure|proc)(?:/hcpcs)?(?: codes?)?[\s:#(]{0,4}${PROCEDURE_CODE}\b`,
+  String.raw`\b(?:cpt|hcpcs|cdt|procedure|proc)(?:/hcpcs)?(?: codes?)?[\s:#(-]{0,4}${PROCEDURE_CODE}\b`,
   'gi',
 );
 const CODE_PATTERN = new RegExp(
-  String.raw`(?<![\w$.,#-])${PROCEDURE_CODE}(?![\w]|[.,]\d|-\d{3})`,
+  String.raw`(?<![\w$.,#]|(?<!cpt|hcpcs)-)${PROCEDURE_CODE}(?![\w]|[.,]\d|-\d{3})`,
   'gi',
 );
 const MODIFIER_PATTERN =

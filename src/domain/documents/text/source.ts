@@ -1,13 +1,15 @@
 import { normalizeDates } from './dates';
 import { pairDateLabels } from './label-rows';
 import { memoize } from './memoize';
-import { repairWords } from './vocabulary';
+import { joinHyphenatedWords, repairWords } from './vocabulary';
 
 /** Names, numbers and dates are searched for in this many leading characters: about three pages. */
 const FRONT_MATTER_LENGTH = 8_000;
 
 /** In `$3,60064`, the thousands separator shows where the decimal point was. */
 const LOST_POINT_PATTERN = /(\$\d{1,3}(?:,\d{3}){1,2})(\d\d)\b(?![.,]\d)/g;
+/** A fixed-width printer leaves so much space around the point that the cents become a line. */
+const DETACHED_CENTS_PATTERN = /^(\d{1,3}(?:,\d{3})?)\n{1,2}(\d\d-?)$/gm;
 
 /** An amount, a code or a date alone on its line, which needs no repair. */
 const NUMBER_CELL_PATTERN = /^\$?\d+(?:[.,-]\d+){0,3}$/;
@@ -38,6 +40,10 @@ function normalizeCharacters(text: string): string {
     .replace(LOST_POINT_PATTERN, '$1.$2');
 }
 
+function joinDetachedCents(text: string): string {
+  return text.includes('\n00\n') ? text.replace(DETACHED_CENTS_PATTERN, '$1.$2') : text;
+}
+
 /** Returns null for a line that is empty or only a rule. */
 function createLine(rawLine: string): SourceLine | null {
   if (NUMBER_CELL_PATTERN.test(rawLine)) return { text: rawLine, layout: rawLine };
@@ -52,7 +58,8 @@ function createLine(rawLine: string): SourceLine | null {
 
 /** Normalizes the spelling of `rawText`, so that each parser handles one spelling. */
 export function createSource(rawText: string): Source {
-  const lines = normalizeDates(normalizeCharacters(rawText))
+  const joinedText = joinDetachedCents(joinHyphenatedWords(normalizeCharacters(rawText)));
+  const lines = normalizeDates(joinedText)
     .split('\n')
     .map(memoize(createLine))
     .filter((line) => line !== null);

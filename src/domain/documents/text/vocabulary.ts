@@ -16,7 +16,7 @@ const LABEL_WORDS = new Set(
   negotiated net network new no non noncovered not note notes now number of off on or other our
   out outstanding over owe owed owes paid pat patient pay payable payer payment payments pays pd
   pending per place plan please pmt pmts pocket portion pos post posted price primary proc
-  procedure procedures prov provided provider providers pt qty quantity rate reason receipts received
+  procedure procedures prov provided provider providers pt qty quantity rate reason receipts received rendering npi self cash
   reduction reductions ref reference remaining remark remarks rendered resp responsibility
   responsible rev revenue rmk rx s saved savings secondary see service services share should
   statement status submitted subtotal summary surface svc that the this through thru to tooth
@@ -40,6 +40,16 @@ const MISREAD_LETTER_PATTERN =
 
 export function isLabelWord(word: string): boolean {
   return LABEL_WORDS.has(word);
+}
+
+/** Rejoins each label word that a narrow column hyphenated, such as `Coinsur-` above `ance`. */
+export function joinHyphenatedWords(text: string): string {
+  if (!text.includes('-\n')) return text;
+  return text.replace(
+    /-\n(?<=\b([a-z]{3,12})-\n)([a-z]{2,8})\b/gi,
+    (match, head: string, tail: string) =>
+      isLabelWord((head + tail).toLowerCase()) ? tail : match,
+  );
 }
 
 /** Corrects misread label words in `line`, such as `0we` and `T0TAL`. Other words are left alone. */
