@@ -21,6 +21,8 @@ const MAX_HEADING_LINES = 40;
 const MAX_TITLE_WORDS = 5;
 const DESCRIPTION_COLUMN_PATTERN =
   /\b(?:desc\w*|services?|procedures?|proc|(?<!remark |reason )code|cpt|hcpcs|item|dos|drug|medication|treatment|activity|details?|(?<!due |statement )date)\b/;
+const BARE_INSURANCE_PATTERN =
+  /\b(?<!other |secondary )insurance(?= (?:adj|disc|patient|you|bal|amount due)|$)/i;
 /** A payment column under the insurer's own name, which no vocabulary can list. */
 const PAYER_HEADING_PATTERN = /^(?:[a-z]+ ){1,2}(?:pays|paid)$/i;
 
@@ -38,9 +40,11 @@ export function isHeadingLine(text: string): boolean {
   return words.length > 0 && words.filter(isLabelWord).length >= words.length * 0.7;
 }
 
-/** Keeps a percent sign as a word, since "Co-Pay %" heads no amounts. */
+/** Keeps a percent sign as a word, since "Co-Pay %" heads no amounts; nor does "Approved?". */
 function getHeadingPhrase(text: string): string {
-  return splitWords(text.replace(/%(?<!\d%)/g, ' percent')).join(' ');
+  return splitWords(
+    text.replace(/%(?<!\d%)/g, ' percent').replace(/\b(?:approved|covered)\?/gi, 'status'),
+  ).join(' ');
 }
 
 /** A column of pending or earlier amounts is often empty, or a caption rather than a column. */
@@ -162,6 +166,10 @@ function listReadings(lines: SourceLine[]): Role[][] {
       ? cellReadings.filter(hasPhrase).flatMap((cells) => readSequence(cells.join(' ')))
       : []),
     ...readSequence(texts.join(' ')),
+    // A bare "Insurance" heads its payments, unless it is part of the next heading.
+    ...(BARE_INSURANCE_PATTERN.test(texts.join(' '))
+      ? readSequence(texts.join(' ').replace(BARE_INSURANCE_PATTERN, '$& paid'))
+      : []),
     readCells(texts),
     isStacked && lines.length > 1
       ? readCells(joinByIndex(texts.map((text) => text.split(' '))))

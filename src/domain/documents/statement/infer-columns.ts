@@ -1,5 +1,5 @@
 import { sumCents } from '../../money';
-import { findMisreadRoles, isPlausible } from './cells';
+import { findMisreadRoles, isPlausible, type Cells } from './cells';
 import type { Header } from './headings';
 import type { LabeledAmount, Row } from './reader-state';
 import type { Role } from './roles';
@@ -85,11 +85,12 @@ function findColumns(rows: Row[], labeledAmounts: LabeledAmount[]): Columns {
 /** True when the headings gave most rows no charge, or amounts that cannot be. */
 function hasFailedReading(rows: Row[], header: Header | undefined): boolean {
   if (!header) return true;
+  const isImpossible = (cells: Cells): boolean =>
+    !isPlausible(cells) && findMisreadRoles(cells).length === 0;
   const failedRows = rows.filter(
     ({ cells, amounts }) =>
       amounts.length > 2 &&
-      (Object.keys(cells).length < 2 ||
-        (header.isWrapped && !isPlausible(cells) && findMisreadRoles(cells).length === 0)),
+      (Object.keys(cells).length < 2 || (header.isWrapped && isImpossible(cells))),
   );
   return failedRows.length * 2 >= rows.length;
 }

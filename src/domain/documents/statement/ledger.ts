@@ -2,12 +2,14 @@ import { classifyLabel } from './roles';
 import type { ServiceRow } from './describe-row';
 
 const LEDGER_WORD_PATTERN = /pay|pmt|paid|adj|discount|write|balance|credit|contractual/i;
-/** A transfer, a refund, or the due date above an amount. */
+/** A transfer, a refund, a claim sent to the insurer, or the due date above an amount. */
 const NON_SERVICE_PATTERN =
-  /^(?:balance )?transfer(?:red)? (?:to|from) (?:pat|pt|ins|guarantor|self)|\brefund\b|^(?:please )?(?:pay|due)(?: by| date| before)?$/i;
+  /^(?:balance )?transfer(?:red)? (?:to|from) (?:pat|pt|ins|guarantor|self)|\brefund\b|\b(?:pri\w*|sec\w*|ins\w*) claim\b|\bclaim (?:filed|sent|submitted)|^(?:please )?(?:pay|due)(?: by| date| before)?$/i;
+/** The headings of a balance that is split by its age. */
+const AGING_PATTERN = /\b(?:31 ?- ?60|61 ?- ?90|over (?:60|90|120))\b(?! min)/i;
 
 function hasLedgerDescription({ details: { description } }: ServiceRow): boolean {
-  if (NON_SERVICE_PATTERN.test(description)) return true;
+  if (NON_SERVICE_PATTERN.test(description) || AGING_PATTERN.test(description)) return true;
   if (!LEDGER_WORD_PATTERN.test(description)) return false;
   const role = classifyLabel(description)?.role;
   return role !== undefined && role !== 'billedCents';

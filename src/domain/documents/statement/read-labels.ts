@@ -3,10 +3,16 @@ import { findProcedureCodes } from '../text/codes';
 import { joinText, MAX_ROW_TEXT_LINES, type Block, type LabeledAmount } from './reader-state';
 import { classifyLabel, isTitle, type Label } from './roles';
 
-const AGING_HEADING_PATTERN = /^current\b.{0,40}\b60\b.{0,60}(?:\d\+?|days) ([a-z ]{6,30})$/i;
+/** The last heading of a strip of balances, such as "Current 30 Days 60 Days Total Due". */
+const LAST_HEADING_PATTERN =
+  /\s(?:please pay|pay this amount|(?:total|amount|balance|patient) due|(?:total|patient|account) balance)$/i;
+const MIN_STRIP_LENGTH = 3;
 
 /** After an amount, these words make it a rate, whatever its label. */
 const RATE_PATTERN = /^(?: per | ?\/ ?)(?:unit|visit|session|dose|mile|hour|day|month)\b/i;
+
+/** In "You pay a $45 copay", the amount is one part of the share. */
+const PART_PATTERN = /^ (?:co-?pay(?:ment)?|coinsurance|deductible)(?= [a-z]{2,3} [a-z]|\.?$)/;
 
 function hasCode(text: string): boolean {
   return findProcedureCodes(text).length > 0;
@@ -32,14 +38,21 @@ function pairLabels(
   return labeledAmounts;
 }
 
-/** Reads the last amount below headings such as "Current 30 Days 60 Days", if it is the others' sum. */
-export function readAgingTotal({ lead, amounts }: Block): LabeledAmount[] {
-  const labelText = AGING_HEADING_PATTERN.exec(lead[lead.length - 1]?.text ?? '')?.[1];
-  const label = labelText === undefined ? undefined : classifyLabel(labelText);
+/** Reads the last amount of a strip of balances, if the amounts before it come to it. */
+export function readBalanceStrip({ lead, line, amounts }: Block): LabeledAmount[] {
+  if (!line.isAmountOnly || amounts.length < MIN_STRIP_LENGTH) return [];
+  const headings = lead[lead.length - 1]?.text ?? '';
+  const label = /\bcurrent|\b[36]0\b/i.test(headings)
+    ? classifyLabel(LAST_HEADING_PATTERN.exec(headings)?.[0] ?? '')
+    : undefined;
+  if (!label) return [];
   const amount = amounts[amounts.length - 1]!;
-  if (label?.role !== 'amountDue' && label?.role !== 'balance') return [];
-  const isSum = sumCents(amounts.slice(0, -1).map(({ cents }) => cents)) === amount.cents;
-  return isSum ? [{ ...label, amount, leadText: '' }] : [];
+  const earlierCents = amounts.slice(0, -1).map(({ cents }) => cents);
+  const [balanceCents = 0, estimateCents = 0] = earlierCents.slice(-2);
+  const isConfirmed =
+    sumCents(earlierCents) === amount.cents ||
+    balanceCents - Math.abs(estimateCents) === amount.cents;
+  return isConfirmed ? [{ ...label, amount, leadText: '' }] : [];
 }
 
 /** Reads amounts whose labels are on the lines above them, one label a line. */
@@ -77,9 +90,11 @@ export function readInlineLabels(block: Block): LabeledAmount[] {
 
   const labels = labelTexts.map((text, index): Label | undefined => {
     const label = classifyLabel(text);
-    return label && RATE_PATTERN.test(block.line.gaps[index + 1]!)
-      ? { ...label, role: 'unitPrice' }
-      : label;
+    if (!label) return undefined;
+    const after = block.line.gaps[index + 1]!;
+    if (RATE_PATTERN.test(after)) return { ...label, role: 'unitPrice' };
+    const partName = label.role === 'youOweCents' ? PART_PATTERN.exec(after)?.[0] : undefined;
+    return partName ? classifyLabel(partName) : label;
   });
   // In "99213 Office visit Billed $150.00 Paid $90.00", the first label is the last word.
   if (secondText !== undefined && (isService || !labels[0])) {

@@ -3,7 +3,7 @@ import { findServiceDateRange } from '../claim-dates';
 import { findProcedureCodes } from '../text/codes';
 import { DATE_SOURCE, findDates } from '../text/dates';
 import { readHeader, type Header } from './headings';
-import { readAgingTotal, readInlineLabels, readStackedLabels } from './read-labels';
+import { readBalanceStrip, readInlineLabels, readStackedLabels } from './read-labels';
 import { readTableBlock } from './read-table';
 import {
   joinText,
@@ -23,7 +23,7 @@ const MEDICARE_CLAIM_DATE_PATTERN = new RegExp(
   'im',
 );
 const VISIT_TITLE_PATTERN = new RegExp(
-  String.raw`^[# ]{0,5}(${DATE_SOURCE}) - [a-z ]{0,40}\b(?:visit|consult\w*|exam|surgery)$`,
+  String.raw`^[# ]{0,5}(${DATE_SOURCE})(?: - |\n)[a-z ]{0,40}\b(?:visit|consult\w*|exam|surgery)(?: (?:at|with|to) .{1,60})?$`,
   'im',
 );
 /** A coverage percentage in a cell of its own, which would split its row. */
@@ -155,10 +155,13 @@ export function readRows(lines: ScannedLine[]): StatementContent {
     headersByText: new Map(),
   };
   const { blocks, tail } = splitBlocks(lines);
+  let rowCount = 0;
   for (let index = 0; index < blocks.length; index++) {
     const block = blocks[index]!;
+    state.isAfterRow = state.rows.length > rowCount && block.lead.length === 0;
+    rowCount = state.rows.length;
     updateSectionDate(state, block.lead);
-    const stacked = readStackedLabels(block).concat(readAgingTotal(block));
+    const stacked = readStackedLabels(block).concat(readBalanceStrip(block));
     if (stacked.length > 0) {
       addLabeledAmounts(state, stacked);
       continue;

@@ -17,6 +17,8 @@ export type Row = {
   /** The service date printed above the row. */
   sectionDate?: CalendarDate;
   header?: Header;
+  /** True when the line above belongs to the previous row. */
+  followsRow?: boolean;
 };
 
 export type LabeledAmount = Label & {
@@ -47,6 +49,8 @@ export type ReaderState = StatementContent & {
   isTextAbove?: boolean;
   /** The amount count of this table's first row that added up. */
   fullRowLength?: number;
+  /** True when the current block starts on the line below a row. */
+  isAfterRow?: boolean;
   sectionDate?: CalendarDate;
 };
 

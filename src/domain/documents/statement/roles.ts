@@ -135,7 +135,8 @@ const UNRELATED_LABEL_PATTERN =
   /\b(?:ytd|year|totals? for 20\d\d(?! \d)|annual|met|remaining (?:ded|out)\w*|limit|lifetime|pocket max\w*|oop|previous|prior (?:bal|state|amount)\w*|forward|last (?:payment|statement)|minimum|min due|past due|overdue|enclosed|monthly|installment|if (?:you |not )?pa(?:y|id)|(?:will|would|could) (?:\w+ )?(?:reduce|increase|change|drop)\w*|prompt pay|you owed|due after|not (?:owe|responsible)|(?:hsa|fsa|hra) (?:account )?bal\w*|finance|interest|late fee|(?:over|\d+) \d+ days)\b|^(?:individual|family)(?: in| out|$)|(?:^|(?:ded|max|pocket|individual|family)\w* )(?:in|out of|non) network$/;
 /** Services whose names contain the words of labels. */
 const SERVICE_NAME_PATTERN =
-  /\btotal (?:knee|hip|shoulder|joint|body|protein|bili\w*|cholesterol|t[34]|psa|iron|\w+(?:ectomy|plasty))\b|\b(?:chiro\w*|spinal) adjust|\bannual (?:\w+ )?(?:visit|exam|physical)|^(?:facility|hospital|doctor|drug|medication) (?:fees?|charges?)$|\bdisc \w+y$/;
+  /\btotal (?:knee|hip|shoulder|joint|body|protein|bili\w*|cholesterol|t[34]|psa|iron|\w+(?:ectomy|plasty))\b|\b(?:chiro\w*|spinal) adjust|\bannual (?:\w+ )?(?:visit|exam|physical)|\bdisc \w+y$/;
+const FEE_NAME_PATTERN = /^(?:facility|hospital|doctor|drug|medication) (?:fees?|charges?)$/;
 /** These roles are named by words that descriptions use too, as in "Room charges". */
 const AMBIGUOUS_ROLES: Role[] = ['billedCents', 'generic', 'unitPrice', 'balance'];
 const SUBTOTAL_PATTERN = /sub ?total|^(?:medical|hospital|facility|doctor|drug) total$/;
@@ -167,6 +168,7 @@ export function classifyLabel(text: string): Label | undefined {
     ? splitWords(clause.replace(/\([^)]*\)|\S*\d\S*/g, ' '))
     : allWords;
   const phrase = words.join(' ');
+  if (FEE_NAME_PATTERN.test(phrase)) return undefined;
   const role = selectLabelRole(findRoles(phrase).map((match) => match.role));
   if (role === undefined) return undefined;
   const isTotal = words.includes('total') || words.includes('totals');

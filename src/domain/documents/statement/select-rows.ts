@@ -1,6 +1,8 @@
 import type { CalendarDate } from '../../calendar-date';
 import { isMisreadOf, type Amount } from '../text/amounts';
+import { isBalanced } from './cells';
 import { describeRow, type ServiceRow } from './describe-row';
+import { isHeadingLine } from './headings';
 import { inferColumns } from './infer-columns';
 import { removeLedgerEntries, removeUnmatchedCredits } from './ledger';
 import type { LabeledAmount, StatementContent } from './reader-state';
@@ -8,6 +10,8 @@ import { CREDIT_ROLES } from './roles';
 import { isSentence } from './row-text';
 import { separateSummaryRows } from './summary-rows';
 import { listPrintedTotals, sumCharges, sumCredits } from './totals';
+
+const MAX_ROW_LENGTH_COUNT = 2;
 
 function hasMisreadAmount(rows: ServiceRow[], total: Amount): boolean {
   const lineSumCents = sumCharges(rows);
@@ -43,23 +47,53 @@ function isServiceDescription(description: string): boolean {
   return description !== '' && !isSentence(description);
 }
 
+/** True when `row` continues a list of services, though it has neither a code nor a date. */
+function continuesServices(row: ServiceRow, previous: ServiceRow | undefined): boolean {
+  const { followsRow, amounts, details, text } = row;
+  return (
+    followsRow === true &&
+    amounts.length === previous?.amounts.length &&
+    amounts[0]!.cents > 0 &&
+    isServiceDescription(details.description) &&
+    !text.includes(':') &&
+    !isHeadingLine(details.description)
+  );
+}
+
 /** Returns the rows that are services whatever the totals say. */
 function listCertainRows(rows: ServiceRow[]): ServiceRow[] {
   const hasIdentifiedRow = rows.some(({ details }) => details.isIdentified);
   const hasTable = rows.some(({ header }) => header);
-  return rows.filter(({ header, details, amounts, cells, text, noteText }) => {
+  const isService = ({ header, details, amounts, cells, text, noteText }: ServiceRow): boolean => {
     if (details.code) return true;
     // Only a sentence has a period after its date.
     if (amounts.length === 1 && details.description.endsWith(' .')) return false;
-    if (details.isIdentified && (header || isServiceDescription(details.description))) return true;
-    return header
-      ? (amounts.length > 1 && cells.billedCents !== undefined) || !hasIdentifiedRow
-      : amounts.length > 2 &&
-          !hasTable &&
-          !text.startsWith(' ') &&
-          isServiceDescription(details.description) &&
-          !/[a-z]{4}/.test(noteText);
+    const isDescribed = isServiceDescription(details.description);
+    if (details.isIdentified) return header !== undefined || isDescribed;
+    if (!header) {
+      const hasOnlyAmountsAfterText = !text.startsWith(' ') && !/[a-z]{4}/i.test(noteText);
+      return amounts.length > 2 && !hasTable && isDescribed && hasOnlyAmountsAfterText;
+    }
+    if (!cells.billedCents) return !hasIdentifiedRow && isDescribed;
+    if (!isDescribed) return amounts.length > 2 && isBalanced(cells);
+    return amounts.length > 1 || !hasIdentifiedRow;
+  };
+  let previous: ServiceRow | undefined;
+  const certainRows = rows.filter((row) => {
+    previous = isService(row) || continuesServices(row, previous) ? row : undefined;
+    return previous !== undefined;
   });
+  return removeUnmatchedCredits(certainRows);
+}
+
+/** Without headings, rows of many different lengths were read out of order. */
+function removeScrambledCharges(rows: ServiceRow[]): ServiceRow[] {
+  const unheadedRows = rows.filter(
+    ({ header, amounts, cells }) => !header && amounts.length > 1 && Object.keys(cells).length < 2,
+  );
+  if (new Set(unheadedRows.map(({ amounts }) => amounts.length)).size > MAX_ROW_LENGTH_COUNT)
+    for (const row of unheadedRows) row.cells = {};
+  return rows;
 }
 
 /** A bare "Total" below a payment or a discount is the balance, not the charges. */
@@ -102,8 +136,9 @@ export function selectServiceRows(
 
   // Other text with an amount counts as a line only when the printed total confirms it.
   const printed = listPrintedTotals(labeledAmounts, 'billedCents').map(({ amount }) => amount);
+  const certainRows = listCertainRows(rows);
   const selections = [
-    removeUnmatchedCredits(listCertainRows(rows)),
+    certainRows,
     rows,
     removeUnmatchedCredits(rows.filter(({ details }) => isServiceDescription(details.description))),
     rows.filter(({ header }) => header),
@@ -115,6 +150,9 @@ export function selectServiceRows(
   const confirmed = selections.find((selection) => totals.includes(sumCharges(selection) ?? NaN));
   // Rows that miss the total only by a typical misreading are kept, so that the user is warned.
   const isMisread =
-    selections[0]!.length === 0 && printed.some((total) => hasMisreadAmount(rows, total));
-  return { rows: confirmed ?? (isMisread ? rows : selections[0]!), labeledAmounts };
+    certainRows.length === 0 && printed.some((total) => hasMisreadAmount(rows, total));
+  return {
+    rows: confirmed ?? (isMisread ? rows : removeScrambledCharges(certainRows)),
+    labeledAmounts,
+  };
 }
