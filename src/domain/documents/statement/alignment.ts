@@ -1,10 +1,10 @@
 import type { Amount } from '../text/amounts';
-import { assignRoles, isBalanced, isPlausible, type Cells } from './cells';
+import { assignRoles, isBalanced, isCoherent, isPlausible, type Cells } from './cells';
 import type { Role } from './roles';
 import { alignUnequal } from './unequal-rows';
 
 function scoreCells(cells: Cells): number {
-  return (isPlausible(cells) ? 2 : 0) + (isBalanced(cells) ? 1 : 0);
+  return Number(isPlausible(cells)) + Number(isCoherent(cells)) + Number(isBalanced(cells));
 }
 
 function alignUnequalRow(readings: Role[][], amounts: Amount[]): Cells {

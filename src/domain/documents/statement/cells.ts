@@ -1,3 +1,4 @@
+import { sumCents } from '../../money';
 import { removeMisreadSign, type Amount } from '../text/amounts';
 import { COST_SHARE_ROLES, type Role } from './roles';
 
@@ -69,6 +70,23 @@ export function isPlausible(cells: Cells): boolean {
     allowedCents <= billedCents &&
     getMagnitude(cells, 'planPaidCents') <= allowedCents &&
     PART_ROLES.every((role) => getMagnitude(cells, role) <= billedCents)
+  );
+}
+
+/** True when the row is plausible, and its discount and the parts of its share fit their wholes. */
+export function isCoherent(cells: Cells): boolean {
+  const allowedCents = getMagnitude(cells, 'allowedCents');
+  const partsCents = sumCostShare(cells) ?? 0;
+  const shareRoles = ['youOweCents', 'otherPaidCents', 'credit'] as const;
+  const restCents =
+    getMagnitude(cells, 'billedCents') - getMagnitude(cells, 'discountCents') - allowedCents;
+  const hasBothParts = allowedCents > 0 && cells.billedCents && cells.discountCents?.cents;
+  return (
+    isPlausible(cells) &&
+    (!cells.allowedCents || partsCents <= allowedCents) &&
+    (!cells.youOweCents ||
+      partsCents <= sumCents(shareRoles.map((role) => getMagnitude(cells, role)))) &&
+    (!hasBothParts || restCents === 0 || restCents === getMagnitude(cells, 'notCoveredCents'))
   );
 }
 

@@ -14,6 +14,8 @@ export type Header = {
   isWrapped: boolean;
   /** True when the last heading on one of the lines names the patient's share. */
   endsWithShare: boolean;
+  /** True for the plan year's running totals, which are not part of the claim. */
+  isYearToDate: boolean;
 };
 
 const MAX_HEADING_LENGTH = 300;
@@ -213,6 +215,9 @@ export function readHeader(headingLines: SourceLine[]): Header | undefined {
     readings,
     hasDescriptionColumn,
     isTextLast: descriptionIndex > roles[roles.length - 1]!.startIndex,
+    isYearToDate:
+      /\b(?:annual|ytd|(?:year|applied|used|met) to date)\b/.test(phrase) &&
+      !/\b(?:services?|code|desc\w*)\b/.test(phrase),
     isWrapped: lines.length > 1,
     endsWithShare: lines.some(
       ({ text }) => findRoles(getHeadingPhrase(text)).pop()?.role === 'youOweCents',

@@ -1,5 +1,5 @@
 import { sumCents } from '../../money';
-import { findMisreadRoles, isPlausible, type Cells } from './cells';
+import { findMisreadRoles, isBalanced, isCoherent } from './cells';
 import type { Header } from './headings';
 import type { LabeledAmount, Row } from './reader-state';
 import type { Role } from './roles';
@@ -26,10 +26,16 @@ function hasLargestAmountAt(row: Row, column: number): boolean {
 function findTotaledColumns(rows: Row[], labeledAmounts: LabeledAmount[]): Columns {
   const sums = rows[0]!.amounts.map((_, column) => sumColumnAt(rows, column));
   const columns: Columns = {};
+  // A reversal cancels its charge, which leaves sums that match by chance.
+  if (rows.some(({ amounts }) => amounts[0]!.cents < 0)) return columns;
   for (const role of TOTALED_ROLES) {
     const printed = listPrintedTotals(labeledAmounts, role).map(({ amount }) => amount.cents);
-    const matches = sums.filter((cents) => printed.includes(cents));
-    if (new Set(matches).size === 1) columns[role] = sums.lastIndexOf(matches[0]!);
+    const [column, ...others] = [...sums.keys()].filter((index) => printed.includes(sums[index]!));
+    if (column === undefined) continue;
+    const isOnlyMatch = others.every((other) =>
+      rows.every((row) => getCents(row, other) === getCents(row, column)),
+    );
+    if (isOnlyMatch) columns[role] = others.pop() ?? column;
   }
   return columns;
 }
@@ -72,8 +78,10 @@ function findColumns(rows: Row[], labeledAmounts: LabeledAmount[]): Columns {
   const hasAllowedColumn = header?.readings.some((roles) => roles.includes('allowedCents'));
   if (!hasAllowedColumn || columns.billedCents === undefined) return columns;
 
-  const youOweCents =
-    columns.youOweCents ?? (header?.endsWithShare ? amounts.length - 1 : undefined);
+  // The last column is not the share when its sum misses the printed share.
+  const isShareLast =
+    header?.endsWithShare && listPrintedTotals(labeledAmounts, 'youOweCents').length === 0;
+  const youOweCents = columns.youOweCents ?? (isShareLast ? amounts.length - 1 : undefined);
   const knownColumn = youOweCents ?? columns.planPaidCents;
   const found =
     knownColumn === undefined ? undefined : findRemainder(rows, columns.billedCents, knownColumn);
@@ -82,15 +90,25 @@ function findColumns(rows: Row[], labeledAmounts: LabeledAmount[]): Columns {
   return { allowedCents: found.allowed, planPaidCents, youOweCents, ...columns };
 }
 
-/** True when the headings gave most rows no charge, or amounts that cannot be. */
+/** The order of wrapped headings is a guess, which the row's arithmetic must not contradict. */
+function contradictsHeadings({ cells, amounts }: Row): boolean {
+  // A role that heads two columns of different amounts shows that one heading was cut in two.
+  const placedCents = Object.values(cells).map(({ cents }) => cents);
+  const hasUnplacedAmount = amounts.some(
+    ({ cents }) => cents !== 0 && !placedCents.includes(cents),
+  );
+  const isContradicted =
+    !isCoherent(cells) || (hasUnplacedAmount && Boolean(cells.allowedCents) && !isBalanced(cells));
+  return isContradicted && findMisreadRoles(cells).length === 0;
+}
+
+/** True when the headings placed few amounts in most rows, or placed them impossibly. */
 function hasFailedReading(rows: Row[], header: Header | undefined): boolean {
   if (!header) return true;
-  const isImpossible = (cells: Cells): boolean =>
-    !isPlausible(cells) && findMisreadRoles(cells).length === 0;
   const failedRows = rows.filter(
-    ({ cells, amounts }) =>
-      amounts.length > 2 &&
-      (Object.keys(cells).length < 2 || (header.isWrapped && isImpossible(cells))),
+    (row) =>
+      row.amounts.length > 2 &&
+      (Object.keys(row.cells).length < 2 || (header.isWrapped && contradictsHeadings(row))),
   );
   return failedRows.length * 2 >= rows.length;
 }

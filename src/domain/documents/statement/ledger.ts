@@ -5,6 +5,8 @@ const LEDGER_WORD_PATTERN = /pay|pmt|paid|adj|discount|write|balance|credit|cont
 /** A transfer, a refund, a claim sent to the insurer, or the due date above an amount. */
 const NON_SERVICE_PATTERN =
   /^(?:balance )?transfer(?:red)? (?:to|from) (?:pat|pt|ins|guarantor|self)|\brefund\b|\b(?:pri\w*|sec\w*|ins\w*) claim\b|\bclaim (?:filed|sent|submitted)|^(?:please )?(?:pay|due)(?: by| date| before)?$/i;
+/** A total that is printed beside a service's code, in the next column of the page. */
+const TOTAL_PATTERN = /^total (?:covered|charges?|allowed|paid)$/i;
 /** The headings of a balance that is split by its age. */
 const AGING_PATTERN = /\b(?:31 ?- ?60|61 ?- ?90|over (?:60|90|120))\b(?! min)/i;
 
@@ -25,10 +27,10 @@ function lowersBalance({ amounts, header }: ServiceRow, previous: ServiceRow | u
 
 /** Removes the payments, adjustments and balances that are listed among the charges. */
 export function removeLedgerEntries(rows: ServiceRow[]): ServiceRow[] {
-  return rows.filter(
-    (row, index) =>
-      row.details.code !== undefined ||
-      !(hasLedgerDescription(row) || lowersBalance(row, rows[index - 1])),
+  return rows.filter((row, index) =>
+    row.details.code === undefined
+      ? !hasLedgerDescription(row) && !lowersBalance(row, rows[index - 1])
+      : !TOTAL_PATTERN.test(row.details.description),
   );
 }
 

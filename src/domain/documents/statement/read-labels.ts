@@ -12,7 +12,7 @@ const MIN_STRIP_LENGTH = 3;
 const RATE_PATTERN = /^(?: per | ?\/ ?)(?:unit|visit|session|dose|mile|hour|day|month)\b/i;
 
 /** In "You pay a $45 copay", the amount is one part of the share. */
-const PART_PATTERN = /^ (?:co-?pay(?:ment)?|coinsurance|deductible)(?= [a-z]{2,3} [a-z]|\.?$)/;
+const PART_PATTERN = /^ (?:co-?pay(?:ment)?|coinsurance|deductible)(?= [a-z]{2,3} [a-z]|\.?$)/i;
 
 function hasCode(text: string): boolean {
   return findProcedureCodes(text).length > 0;

@@ -99,8 +99,7 @@ function consumeHeader(state: ReaderState, lead: ScannedLine[]): ScannedLine[] {
     }
     endIndex = startIndex - 1;
   }
-  extendPreviousRow(state, lead);
-  return lead;
+  return extendPreviousRow(state, lead);
 }
 
 /** A Medicare Summary Notice heads each claim with its date of service alone on a line. */
@@ -163,6 +162,9 @@ export function readRows(lines: ScannedLine[]): StatementContent {
     updateSectionDate(state, block.lead);
     const stacked = readStackedLabels(block).concat(readBalanceStrip(block));
     if (stacked.length > 0) {
+      // A ledger can open with a balance, directly below its headings.
+      if (!state.header && stacked[0]!.role === 'ignored')
+        consumeHeader(state, block.lead.slice(0, -stacked.length));
       addLabeledAmounts(state, stacked);
       continue;
     }

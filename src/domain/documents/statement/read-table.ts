@@ -82,6 +82,7 @@ function readTotalsRow(state: ReaderState, { amounts }: Block, isSubtotal: boole
 
 /** Reads amounts that have no labels of their own: service rows, or a row of totals. */
 export function readTableBlock(state: ReaderState, block: Block): void {
+  if (state.isTableOpen && state.header?.isYearToDate) return;
   if (readSeveralRows(state, block)) return;
   const { line, lead, amounts } = block;
   const { header } = state;

@@ -141,12 +141,14 @@ function isOwedMisread(
 /** Checks `cellRows` against the printed totals. Removes the cells that look misread. */
 export function reconcileTotals(cellRows: Cells[], labeledAmounts: LabeledAmount[]): Totals {
   const warnings: ParseWarning[] = [];
-  const selectPrinted = (role: Role): Amount | undefined =>
-    selectTotal(listPrintedTotals(labeledAmounts, role), sumColumn(cellRows, role));
-
   cellRows.forEach(removeUnconfirmedBlanks);
-  const printedBilled = selectPrinted('billedCents');
   const lineSumCents = sumColumn(cellRows, 'billedCents');
+  const printedBilled = selectTotal(listPrintedTotals(labeledAmounts, 'billedCents'), lineSumCents);
+  // Lines that miss the total of charges may be only some of the lines, and confirm no other total.
+  const confirmingRows =
+    printedBilled && printedBilled.cents > (lineSumCents ?? Infinity) ? [] : cellRows;
+  const selectPrinted = (role: Role): Amount | undefined =>
+    selectTotal(listPrintedTotals(labeledAmounts, role), sumColumn(confirmingRows, role));
   if (printedBilled && lineSumCents !== undefined && lineSumCents !== printedBilled.cents) {
     warnings.push({
       kind: 'total_mismatch',
@@ -164,7 +166,7 @@ export function reconcileTotals(cellRows: Cells[], labeledAmounts: LabeledAmount
   const billed = reconcileColumn(cellRows, 'billedCents', printedBilled);
   const allowed = reconcileColumn(cellRows, 'allowedCents', selectPrinted('allowedCents'));
   const planPaid = reconcileColumn(cellRows, 'planPaidCents', selectPrinted('planPaidCents'));
-  const printedOwed = selectAmountOwed(labeledAmounts, cellRows);
+  const printedOwed = selectAmountOwed(labeledAmounts, confirmingRows);
   deriveShares(cellRows, printedOwed?.cents);
   const owed = reconcileColumn(cellRows, 'youOweCents', printedOwed);
   if (
@@ -201,7 +203,8 @@ export function reconcileTotals(cellRows: Cells[], labeledAmounts: LabeledAmount
     ({ role }) => role === 'amountDue' || role === 'youOweCents',
   );
   return {
-    totalBilledCents: getTotal('billedCents', billed.cents, billedLabels.length > 0),
+    // No claim is for nothing: zero belongs to another column.
+    totalBilledCents: getTotal('billedCents', billed.cents, billedLabels.length > 0) || undefined,
     totalAllowedCents: getTotal('allowedCents', allowed.cents, false),
     totalPlanPaidCents: getTotal('planPaidCents', planPaid.cents, false),
     youOweCents: getTotal('youOweCents', owed.cents, isOwedPrinted),

@@ -8,7 +8,11 @@ const REMARK_CELL_PATTERN =
   /^(?:[A-Z]{1,3}|[A-Z]{1,2}-?\d{1,3}|paid|denied|Paid|Denied|PAID|DENIED)$/;
 const SENTENCE_PATTERN =
   /\b(?:you|your|we|our|is|are|was|were|will|please|must|if|pay|save|call)\b/i;
+/** A code that is printed below its service's description. */
+const CODE_CAPTION_PATTERN =
+  /^(?:\([a-z :]{0,16}\w\d{3}\w\)|(?:cpt|hcpcs)(?: code)?:? \w\d{3}\w)$/i;
 const MAX_CONTINUATION_LINES = 3;
+const MAX_UNHEADED_CELL_LINES = 4;
 
 export function isSentence(text: string): boolean {
   return SENTENCE_PATTERN.test(text);
@@ -22,22 +26,35 @@ export function startsWithDate(text: string): boolean {
   return DATE_LINE_PATTERN.test(text);
 }
 
-/** Gives the previous row the lines below it: its last cells, or its wrapped text. */
-export function extendPreviousRow(state: ReaderState, lines: ScannedLine[]): void {
+/** Gives the previous row its last cells or its wrapped text. Returns the lines that the next row may use. */
+export function extendPreviousRow(state: ReaderState, lines: ScannedLine[]): ScannedLine[] {
   const row = state.rows[state.rows.length - 1];
-  if (!row || !state.isTableOpen || lines.length === 0) return;
+  if (!row || !state.isTableOpen || lines.length === 0) return lines;
+  const firstText = lines[0]!.text;
   if (row.text.trim() === '' && row.header?.isTextLast) {
     row.text = joinText(lines.slice(0, MAX_ROW_TEXT_LINES));
-  } else if (!row.noteText.trim() && isRemarkCell(lines[0]!.text)) {
-    row.noteText = lines[0]!.text;
+  } else if (!row.noteText.trim() && isRemarkCell(firstText)) {
+    row.noteText = firstText;
+  } else if (CODE_CAPTION_PATTERN.test(firstText) && findProcedureCodes(row.text).length === 0) {
+    row.continuationText ||= firstText;
+    return lines.slice(1);
   } else if (!state.isTextAbove && lines.length <= MAX_CONTINUATION_LINES) {
     row.continuationText ||= joinText(lines);
   }
+  return lines;
 }
 
-/** Outside a table, a row's text is the line above, and one more when that line is only a code. */
+/** Outside a table, a row's text is the line above, or starts at the cells of its date and code. */
 function countUnheadedTextLines(lead: ScannedLine[]): number {
-  return /^(?:cpt(?: code)?:? )?\S+$/i.test(lead[lead.length - 1]?.text ?? '') ? 2 : 1;
+  const texts = lead.slice(-MAX_UNHEADED_CELL_LINES).map(({ text }) => text);
+  const codeIndex = texts.findIndex((text) => /^\w\d{3}\w$/.test(text));
+  if (codeIndex < 0)
+    return /^(?:cpt(?: code)?:? )?\S+$/i.test(texts[texts.length - 1] ?? '') ? 2 : 1;
+  const cellCount = texts.length - codeIndex;
+  const isDated =
+    startsWithDate(lead[lead.length - cellCount - 1]?.text ?? '') &&
+    !lead[lead.length - cellCount - 2]?.isHeading;
+  return Math.max(2, cellCount + Number(isDated));
 }
 
 /** Returns the text of the row in `block`: from its own line, and from the lines above if needed. */

@@ -20,7 +20,7 @@ const TRAILING_INTEGER_PATTERN = /\d{1,4}$/;
 const TOTAL_LABEL_PATTERN = /\b(?:total|due|owe|billed|charges|paid|allowed):? \d{1,4}$/i;
 const TYPED_ROW_PATTERN = /^(?:\d{4}-\d\d-\d\d )?[\dA-V]\d{4} \D+ (?:\d )?\d{2,4}$/i;
 const COMMENT_PATTERN =
-  /\((?=[^()]{0,120}[a-z]{3})[^()]{8,160}\)| \$[\d,.]+ (?:applied|was applied) to\b/i;
+  /\((?=[^()]{0,120}[a-z]{3})[^()]{8,160}\)| \$?[\d,.]+ (?:applied|was applied) to\b/i;
 
 function createAmount(dollars: number, startIndex: number, length: number): Amount {
   return { cents: dollars * 100, startIndex, endIndex: startIndex + length, hasDollarSign: false };

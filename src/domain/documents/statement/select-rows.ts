@@ -44,7 +44,7 @@ function applyExtendedPrice({ cells, amounts, details }: ServiceRow): void {
 
 /** A wrapped sentence can hold a date and an amount, like a row outside a table. */
 function isServiceDescription(description: string): boolean {
-  return description !== '' && !isSentence(description);
+  return /[a-z]/i.test(description) && !isSentence(description);
 }
 
 /** True when `row` continues a list of services, though it has neither a code nor a date. */

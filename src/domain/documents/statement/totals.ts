@@ -27,6 +27,14 @@ export function selectTotal(
   const amounts = candidates.map(({ amount }) => amount);
   const [first] = amounts;
   if (!first) return undefined;
+  const largest = amounts.reduce((best, amount) => (amount.cents > best.cents ? amount : best));
+  const partsCents = amounts.map(({ cents }) => cents).filter((cents) => cents !== largest.cents);
+  // A grand total outranks one claim's, even when only that claim's lines were read.
+  if (
+    partsCents.length > 1 &&
+    [partsCents, [...new Set(partsCents)]].some((parts) => sumCents(parts) === largest.cents)
+  )
+    return largest;
   const confirmed = amounts.find(({ cents }) => cents === lineSumCents);
   if (confirmed) return confirmed;
   const candidateSumCents = sumCents(amounts.map(({ cents }) => cents));
@@ -37,9 +45,6 @@ export function selectTotal(
   if (amounts.every(({ cents }) => cents === first.cents)) {
     return candidates[0]!.isSubtotal && candidates[0]!.isTotal ? undefined : first;
   }
-  const largest = amounts.reduce((best, amount) => (amount.cents > best.cents ? amount : best));
-  const parts = amounts.filter(({ cents }) => cents !== largest.cents);
-  if (sumCents(parts.map(({ cents }) => cents)) === largest.cents) return largest;
   const totals = candidates.filter(({ isTotal, amount }) => isTotal && !amount.isInferred);
   return totals.length < candidates.length ? selectTotal(totals) : undefined;
 }

@@ -44,9 +44,8 @@ export function isLabelWord(word: string): boolean {
 
 /** Rejoins each label word that a narrow column hyphenated, such as `Coinsur-` above `ance`. */
 export function joinHyphenatedWords(text: string): string {
-  if (!text.includes('-\n')) return text;
   return text.replace(
-    /-\n(?<=\b([a-z]{3,12})-\n)([a-z]{2,8})\b/gi,
+    /-(?<=\b([a-z]{3,12})-) {0,2}\n\s{0,4}([a-z]{2,8})\b/gi,
     (match, head: string, tail: string) =>
       isLabelWord((head + tail).toLowerCase()) ? tail : match,
   );
