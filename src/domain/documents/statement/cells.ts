@@ -4,7 +4,7 @@ import { COST_SHARE_ROLES, type Role } from './roles';
 
 export type Cells = Partial<Record<Role, Amount>>;
 
-const PART_ROLES: Role[] = ['discountCents', 'youOweCents', ...COST_SHARE_ROLES];
+const PART_ROLES: Role[] = ['discountCents', 'youOweCents', 'credit', ...COST_SHARE_ROLES];
 
 export function getMagnitude(cells: Cells, role: Role): number {
   return Math.abs(cells[role]?.cents ?? 0);

@@ -3,7 +3,7 @@ import { findRowRemarkCodes } from '../remarks';
 import { findProcedureCodes } from '../text/codes';
 import { findDates, findYearlessDate, removeDates } from '../text/dates';
 import type { StatementLine } from '../types';
-import type { Row } from './reader-state';
+import type { LabeledAmount, Row } from './reader-state';
 
 type RowDescription = Pick<
   StatementLine,
@@ -14,6 +14,7 @@ type RowDescription = Pick<
 };
 
 export type ServiceRow = Row & { details: RowDescription };
+export type Services = { rows: ServiceRow[]; labeledAmounts: LabeledAmount[] };
 
 const MAX_DESCRIPTION_LENGTH = 120;
 const MAX_POSTING_DELAY_DAYS = 730;

@@ -12,7 +12,7 @@ export type Header = {
   isTextLast: boolean;
   /** True when the headings take several lines, so that their order is a guess. */
   isWrapped: boolean;
-  /** True when the last heading on one of the lines names the patient's share. */
+  /** True when the last heading on one of the lines names the patient's share, or starts to. */
   endsWithShare: boolean;
   /** True for the plan year's running totals, which are not part of the claim. */
   isYearToDate: boolean;
@@ -32,7 +32,7 @@ const PAYER_HEADING_PATTERN = /^(?:[a-z]+ ){1,2}(?:pays|paid)$/i;
 export function isHeadingLine(text: string): boolean {
   if (
     text.length > MAX_HEADING_LENGTH ||
-    /\d\d(?!%)|:(?<!\b(?:from|to):) ?[a-z\d]|[a-z]{3}\.$(?<!amt\.|amts\.|adj\.|ins\.|resp\.)/i.test(
+    /\d\d(?!%)(?<!icd-?10)|:(?<!\b(?:from|to):) ?[a-z\d]|[a-z]{3}\.$(?<!amt\.|amts\.|adj\.|ins\.|resp\.)/i.test(
       text,
     )
   )
@@ -220,7 +220,8 @@ export function readHeader(headingLines: SourceLine[]): Header | undefined {
       !/\b(?:services?|code|desc\w*)\b/.test(phrase),
     isWrapped: lines.length > 1,
     endsWithShare: lines.some(
-      ({ text }) => findRoles(getHeadingPhrase(text)).pop()?.role === 'youOweCents',
+      ({ text }) =>
+        findRoles(getHeadingPhrase(text)).pop()?.role === 'youOweCents' || / your?$/i.test(text),
     ),
     hasUnits: /\b(?:qty|quantity|units?)\b/.test(phrase),
   };

@@ -1,5 +1,5 @@
 import { sumCents } from '../../money';
-import { findMisreadRoles, isBalanced, isCoherent } from './cells';
+import { findMisreadRoles, isBalanced, isCoherent, isPlausible, type Cells } from './cells';
 import type { Header } from './headings';
 import type { LabeledAmount, Row } from './reader-state';
 import type { Role } from './roles';
@@ -113,6 +113,16 @@ function hasFailedReading(rows: Row[], header: Header | undefined): boolean {
   return failedRows.length * 2 >= rows.length;
 }
 
+/** A row of totals fills every column, so it can fit headings that its sparse rows do not. */
+function hasSoundTotals(header: Header, labeledAmounts: LabeledAmount[]): boolean {
+  const totals: Cells = Object.fromEntries(
+    labeledAmounts
+      .filter((labeled) => labeled.header === header)
+      .map(({ role, amount }) => [role, amount]),
+  );
+  return isBalanced(totals) && isCoherent(totals);
+}
+
 function groupByHeader(rows: Row[]): Map<Header | undefined, Row[]> {
   const tables = new Map<Header | undefined, Row[]>();
   for (const row of rows) {
@@ -132,9 +142,14 @@ export function inferColumns(rows: Row[], labeledAmounts: LabeledAmount[]): Labe
   const failedTables = [...groupByHeader(unreadRows)].filter(([header, tableRows]) =>
     hasFailedReading(tableRows, header),
   );
-  const trusted = labeledAmounts.filter(
-    ({ header }) => !header || !failedTables.some(([failed]) => failed === header),
+  const failedHeaders = failedTables.flatMap(([header]) =>
+    header && !hasSoundTotals(header, labeledAmounts) ? header : [],
   );
+  const trusted = labeledAmounts.filter(({ header }) => !header || !failedHeaders.includes(header));
+  for (const row of rows) {
+    if (row.header?.isWrapped && !isPlausible(row.cells) && contradictsHeadings(row))
+      row.cells = {};
+  }
   for (const [header, tableRows] of failedTables) {
     const columnCount = tableRows[0]!.amounts.length;
     const isDense = columnCount > 1 && tableRows.every((row) => row.amounts.length === columnCount);

@@ -7,6 +7,7 @@ import { classifyLabel, isTitle, type Label } from './roles';
 const LAST_HEADING_PATTERN =
   /\s(?:please pay|pay this amount|(?:total|amount|balance|patient) due|(?:total|patient|account) balance)$/i;
 const MIN_STRIP_LENGTH = 3;
+const DUE_LABEL_PATTERN = /\b(?:(?:total|amount|balance) due|pay this amount|please pay):? $/i;
 
 /** After an amount, these words make it a rate, whatever its label. */
 const RATE_PATTERN = /^(?: per | ?\/ ?)(?:unit|visit|session|dose|mile|hour|day|month)\b/i;
@@ -86,7 +87,11 @@ export function readInlineLabels(block: Block): LabeledAmount[] {
   if (block.line.isAmountOnly) return [];
   if (secondText !== undefined && !/[a-z]{3}/i.test(secondText)) return [];
   const isService = hasCode(firstText);
-  if (isService && secondText === undefined) return [];
+  if (isService && secondText === undefined) {
+    // A ZIP code in the next column of the page looks like a service's code.
+    const dueText = DUE_LABEL_PATTERN.exec(firstText)?.[0];
+    return dueText ? pairLabels([classifyLabel(dueText)], block, '') : [];
+  }
 
   const labels = labelTexts.map((text, index): Label | undefined => {
     const label = classifyLabel(text);

@@ -1,3 +1,4 @@
+import type { CalendarDate } from '../../calendar-date';
 import { findDueDate, findStatementDate } from '../claim-dates';
 import { readClaimFields } from '../claim-fields';
 import { classifyDenialCode, classifyDenialText } from '../denial/reason';
@@ -5,7 +6,8 @@ import { readRemarks } from '../remarks';
 import type { Source } from '../text/source';
 import type { LineAmounts, ParsedStatement, Remark, StatementLine } from '../types';
 import { getMagnitude, isBalanced, sumCostShare, type Cells } from './cells';
-import type { ServiceRow } from './describe-row';
+import { readChargeColumn } from './charge-column';
+import type { ServiceRow, Services } from './describe-row';
 import { attachDetachedColumns } from './detached-columns';
 import { groupLabeledRows } from './labeled-rows';
 import { readProseTotals } from './prose-totals';
@@ -13,7 +15,7 @@ import { readRows } from './read-rows';
 import type { LabeledAmount } from './reader-state';
 import { reconcileTotals } from './reconcile';
 import { moveLabelsAboveAmounts } from './reorder-labels';
-import { scanLines } from './scan-lines';
+import { scanLines, type ScannedLine } from './scan-lines';
 import { selectServiceRows } from './select-rows';
 import { transposeServiceColumns } from './service-columns';
 import { transposeColumns } from './transpose';
@@ -114,6 +116,14 @@ function assignPaymentToPlan(cells: Cells): void {
   delete cells.credit;
 }
 
+function readServices(lines: ScannedLine[], anchorDate: CalendarDate | undefined): Services {
+  const services = selectServiceRows(groupLabeledRows(readRows(lines)), anchorDate);
+  const chargeColumn = services.rows.length === 0 ? readChargeColumn(lines) : undefined;
+  if (!chargeColumn) return services;
+  const labeledAmounts = [...services.labeledAmounts, ...chargeColumn.labeledAmounts];
+  return selectServiceRows({ rows: chargeColumn.rows, labeledAmounts }, anchorDate);
+}
+
 /** Reads the lines, totals and claim fields of `source`. */
 export function readStatement(source: Source): ParsedStatement {
   const fields = readClaimFields(source);
@@ -121,8 +131,7 @@ export function readStatement(source: Source): ParsedStatement {
   const scannedLines = moveLabelsAboveAmounts(
     transposeServiceColumns(transposeColumns(scanLines(source))),
   );
-  const content = groupLabeledRows(readRows(scannedLines));
-  const { rows, labeledAmounts } = selectServiceRows(content, fields.serviceDate ?? statementDate);
+  const { rows, labeledAmounts } = readServices(scannedLines, fields.serviceDate ?? statementDate);
   attachDetachedColumns(source, rows);
   const cellRows = rows.map(({ cells }) => cells);
   const isReceipt =

@@ -78,6 +78,9 @@ function readTotalsRow(state: ReaderState, { amounts }: Block, isSubtotal: boole
   if (state.header) addTotals(state, alignAmounts(state.header.readings, amounts), isSubtotal);
   else if (isFirstLargest) addTotals(state, { billedCents: amounts[0] }, isSubtotal);
   state.isTableOpen &&= isSubtotal;
+  // Only a table of charges resumes below its totals.
+  const hasCharges = state.header?.readings.some((roles) => roles.includes('billedCents'));
+  if (!state.isTableOpen && !hasCharges) state.header = undefined;
 }
 
 /** Reads amounts that have no labels of their own: service rows, or a row of totals. */
@@ -102,8 +105,6 @@ export function readTableBlock(state: ReaderState, block: Block): void {
     state.isTableOpen && header ? alignAmounts(header.readings, amounts, state.fullRowLength) : {};
   if (state.fullRowLength === undefined && isBalanced(cells)) state.fullRowLength = amounts.length;
   const isPaymentStub = state.isTableOpen && !header?.hasDescriptionColumn && !cells.billedCents;
-  if (!isPaymentStub) return addRow(state, { cells, amounts, ...readRowText(state, block) });
-  addTotals(state, cells);
-  // A stub has one row, so its headings say nothing about the amounts further down.
-  Object.assign(state, { header: undefined, isTableOpen: false });
+  if (isPaymentStub) addTotals(state, cells);
+  else addRow(state, { cells, amounts, ...readRowText(state, block) });
 }

@@ -40,11 +40,14 @@ const ROLE_SOURCES: [Role, string][] = [
     String.raw`${INSURER} (?:pending|balance|due|owes)|ins\w* (?:resp|responsibility|liability)|pending(?! (?:or|and) not)(?: ins\w*)?|(?:(?:amount|balance) )?due from ins\w*|(?:billed|balance) to ins\w*|(?:previous|prior|beginning|opening) balance|balance forward|balance(?: amount)?(?= paid at)`,
   ],
   // The words that follow these headings override their usual role.
-  ['allowedCents', String.raw`due to your \w+ max allowed|covered by plan(?=.{0,80} paid at\b)`],
+  [
+    'allowedCents',
+    String.raw`due to your \w+ max allowed|amount due to provider(?= percent| plan paid)|total cost(?= amount)|covered by plan(?=.{0,80} paid at\b)`,
+  ],
   ['coinsuranceCents', String.raw`your share of the cost coinsurance`],
   [
     'youOweCents',
-    String.raw`(?:maximum )?(?:you (?:can|might|will)|(?:you )?may) be (?:billed|charged)|(?:your|self pay|cash) price|(?:provider|doctor) (?:may|can) bill(?: you)?|${PATIENT} (?:(?:may|might|will|should|total|estimated|est|net|are|need|have|to) ){0,3}(?:owes?|owed|pay|pays|resp|responsibility|responsible|liability|share|portion|costs?(?: share)?|out of pocket|amount(?! (?:paid|due))|total)|patient payment(?:(?= pay to)|${ENDS_BENEFIT_HEADINGS})|owed?|owes|responsibility|liability`,
+    String.raw`(?:maximum )?(?:you (?:can|might|will)|(?:you )?may) be (?:billed|charged)|(?:your|self pay|cash) price|(?:provider|doctor) (?:may|can) bill(?: you)?|${PATIENT} (?:(?:may|might|will|should|total|estimated|est|net|are|need|have|to) ){0,3}(?:owes?|owed|pay|pays|resp|responsibility|responsible|liability|share|portion|costs?(?: share)?|out of pocket|amount(?! (?:paid|due))|total(?! drug))|patient payment(?:(?= pay to)|${ENDS_BENEFIT_HEADINGS})|owed?|owes|responsibility|liability`,
   ],
   [
     'amountDue',
@@ -76,7 +79,7 @@ const ROLE_SOURCES: [Role, string][] = [
   ],
   [
     'allowedCents',
-    String.raw`(?:allow(?:ed|able|ance)?|approved|eligible|covered|negotiated|contract(?:ed)?(?= rate| amount| fee| price)|member(?= rate)|plan(?= rate))(?: (?:charges?|rate|fee|price|cost)(?! (?:billed|submitted)))?(?! (?:discount|savings))`,
+    String.raw`(?:allow(?:ed|able|ance)?|approved|eligible|covered|negotiated|contract(?:ed)?(?= rate| amount| fee| price)|member(?= rate)|plan(?= rate))(?: rate| (?:charges?|fee|price|cost)(?! (?:billed|submitted)))?(?! (?:discount|savings))`,
   ],
   [
     'discountCents',
@@ -91,7 +94,7 @@ const ROLE_SOURCES: [Role, string][] = [
     String.raw`(?:billed|submitted)(?: charges?| fees?)?|charge[sd]?(?: (?:billed|submitted))?|chgs?|fees?|price|costs?`,
   ],
   ['credit', String.raw`payments?|pmts?|credits?`],
-  ['balance', String.raw`balance|bal|due`],
+  ['balance', String.raw`(?:outstanding )?balance|bal|due|outstanding`],
   ['generic', String.raw`amounts?|amts?|totals?|subtotal|ext(?:ended)?`],
 ];
 const ROLE_PATTERN = new RegExp(

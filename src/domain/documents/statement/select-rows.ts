@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../../calendar-date';
 import { isMisreadOf, type Amount } from '../text/amounts';
 import { isBalanced } from './cells';
-import { describeRow, type ServiceRow } from './describe-row';
+import { describeRow, type ServiceRow, type Services } from './describe-row';
 import { isHeadingLine } from './headings';
 import { inferColumns } from './infer-columns';
 import { removeLedgerEntries, removeUnmatchedCredits } from './ledger';
@@ -63,6 +63,7 @@ function continuesServices(row: ServiceRow, previous: ServiceRow | undefined): b
 /** Returns the rows that are services whatever the totals say. */
 function listCertainRows(rows: ServiceRow[]): ServiceRow[] {
   const hasIdentifiedRow = rows.some(({ details }) => details.isIdentified);
+  const hasWideRow = rows.some(({ header, amounts }) => header && amounts.length > 2);
   const hasTable = rows.some(({ header }) => header);
   const isService = ({ header, details, amounts, cells, text, noteText }: ServiceRow): boolean => {
     if (details.code) return true;
@@ -76,7 +77,7 @@ function listCertainRows(rows: ServiceRow[]): ServiceRow[] {
     }
     if (!cells.billedCents) return !hasIdentifiedRow && isDescribed;
     if (!isDescribed) return amounts.length > 2 && isBalanced(cells);
-    return amounts.length > 1 || !hasIdentifiedRow;
+    return amounts.length > 1 || !(hasIdentifiedRow || hasWideRow);
   };
   let previous: ServiceRow | undefined;
   const certainRows = rows.filter((row) => {
@@ -126,7 +127,7 @@ function listImpliedCharges(labeledAmounts: LabeledAmount[]): number[] {
 export function selectServiceRows(
   content: StatementContent,
   anchorDate: CalendarDate | undefined,
-): { rows: ServiceRow[]; labeledAmounts: LabeledAmount[] } {
+): Services {
   const entries = removeLedgerEntries(
     content.rows.map((row) => Object.assign(row, { details: describeRow(row, anchorDate) })),
   );

@@ -1,4 +1,4 @@
-import type { ServiceRow } from './describe-row';
+import type { ServiceRow, Services } from './describe-row';
 import type { LabeledAmount } from './reader-state';
 import type { Role } from './roles';
 import { sumCharges } from './totals';
@@ -57,10 +57,7 @@ function findSummaryTable(rows: ServiceRow[]): ServiceRow[] {
 }
 
 /** Takes the rows that sum up other rows out of `rows`, so that no charge counts twice. */
-export function separateSummaryRows(
-  rows: ServiceRow[],
-  labeledAmounts: LabeledAmount[],
-): { rows: ServiceRow[]; labeledAmounts: LabeledAmount[] } {
+export function separateSummaryRows(rows: ServiceRow[], labeledAmounts: LabeledAmount[]): Services {
   const [onlyRow] = rows;
   const isStrip =
     rows.length === 1 &&
