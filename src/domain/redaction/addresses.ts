@@ -1,110 +1,37 @@
+import { findFieldEnd, isFieldStart } from './fields';
 import { isVocabulary } from './lexicon/classify-word';
 import { isState, isZipOfState } from './lexicon/states';
 import type { NormalizedText } from './normalize';
-import { findPatternSpans, mergeSpans, type Span } from './span';
+import { mergeSpans, type Span } from './span';
+import { findStreets, isHouseNumber, type Street } from './streets';
 import { isLineStart, type Word } from './words';
 
-const MAX_STREET_WORD_COUNT = 5;
 const MAX_CITY_WORD_COUNT = 4;
-const STREET_TYPES = new Set(
-  'street avenue ave road rd boulevard blvd lane ln parkway pkwy highway hwy terrace crescent mews turnpike plaza'.split(
-    ' ',
-  ),
-);
-/** Also medical abbreviations or ordinary words: `1 Head CT`, `2 visits Dr`. */
-const AMBIGUOUS_STREET_TYPES = new Set(
-  'st dr drive ct court way pl place cir circle loop trail trl ter square sq pike row run path cove ridge crossing alley route broadway'.split(
-    ' ',
-  ),
-);
-/** These come before the street's name: `1200 Avenue K`, `88 Camino Real`. */
-const LEADING_STREET_TYPES = new Set(
-  'avenida avenue ave calle camino paseo highway hwy'.split(' '),
-);
-const ALL_STREET_TYPES = new Set([
-  ...STREET_TYPES,
-  ...AMBIGUOUS_STREET_TYPES,
-  ...LEADING_STREET_TYPES,
-]);
+const MAX_STREET_LINE_WORD_COUNT = 10;
+/** A street's line can also hold a field of another column. */
+const MAX_LINE_WORD_COUNT = 20;
 /** These start the line above a city in place of a house number. */
-const DELIVERY_WORDS = new Set('bldg cmr lot one psc rr space spc trlr unit urb'.split(' '));
-const LEADING_STREET_NAME_PATTERN = / (?:(?:del?|las?|los) ){0,2}[a-z\d]+/y;
-const STREET_SUFFIX_PATTERN =
-  /(?:\.? (?:[ns][ew]|[nsew]|north|south|east|west)\b)?(?:\.?,?[ \n](?:(?:apt|apartment|unit|suite|ste|lot|bldg|floor|fl)\b\.? ?#? ?|# ?)(?:[a-z]?-?\d{1,5}-?[a-z]?|[a-z])\b)?/y;
-const BOX_PATTERN =
-  /\b(?:p\.? ?[o0]\.? ?|post office |(?:rr|hc|psc) \d{1,4},? )b[o0]x ?#?\d{1,7}\b/g;
-const APARTMENT_PATTERN = /\b(?:apt|apartment)\.? ?#?[a-z]?\d{1,5}[a-z]?\b/g;
-const LABELLED_STREET_PATTERN =
-  /\b(?:address|addr|street|live at|lives at)(?: is)?[ :\n]{1,3}(\d{1,6}[a-z]? [a-z][^\n,.:$]{2,40}?)(?=[\n,.]|$| [a-z]+:| and )/g;
+const DELIVERY_WORDS = new Set(
+  'bldg box cmr general lot one pmb psc rr space spc trlr unit urb'.split(' '),
+);
+/** `The Woodlands`, `King of Prussia` */
+const CITY_FUNCTION_WORDS = new Set(['the', 'of', 'or', 'on']);
 /** `5-DIGIT` and `AADC` are in the presort line above a mailing address. */
-const LABELLED_ZIP_PATTERN =
-  /\b(?:(?:zip|postal)(?: ?code)?(?: is)?|5-digit|aadc)[ :\n]{1,3}(\d{5}(?:-\d{4})?)\b/g;
+const ZIP_LABEL_PATTERN = /(?<=\b(?:(?:zip|postal)(?: ?code)?(?: is)?|5-digit|aadc)[ :\n]{1,3})/y;
+/** A city with the postal code of Canada, the UK, Australia, India or most of Europe. */
+const FOREIGN_LOCALITY_PATTERN =
+  /^(?:[a-z][a-z .,'-]{2,30} (?:[a-z]\d[a-z] ?\d[a-z]\d|[a-z]{1,2}\d[a-z\d]? \d[a-z]{2}|\d{4}|\d{3} ?\d{3})|\d{4,5} [a-z][a-z '-]{2,24})$/;
+/** The rest of a line, then a line that could hold a postal code other than a ZIP code. */
+const POSTAL_LINE_PATTERN = /[^\n]{0,120}\n(?:\d{4}|[^\n\d]{3,36}(?!\d{5}\b)\d)/y;
 const CITY_AND_STATE_PATTERN =
   /^\.?(?:,| in) [a-z .'-]{3,24}, (?:(?:new|north|south|west|rhode) )?([a-z]+)(?=[.,\n]|$)/;
 const MAX_LOCALITY_LENGTH = 50;
 /** These stand before a procedure code, where a state stands before a ZIP code. */
-const SERVICE_ABBREVIATIONS = new Set([
-  'ct',
-  'dx',
-  'er',
-  'im',
-  'iv',
-  'lt',
-  'mr',
-  'ot',
-  'pt',
-  'rt',
-  'us',
-  'xr',
-]);
+const SERVICE_ABBREVIATIONS = new Set('ct dx er im iv lt mr ot pt rt us xr'.split(' '));
+const ZIP_LENGTH = 5;
 const ZIP_WORD_PATTERN = /^[\do]{5}(?:\d{4})?$/;
 const ZIP_EXTENSION_PATTERN = /^ ?- ?\d{4}\b/;
 const ADDRESS_GAP_PATTERN = /^\.?,? ?$|^-$|^'$/;
-
-function isHouseNumber({ key, gap }: Word): boolean {
-  return /^(?:[nsew]\d{1,4})?[nsew]?\d{1,6}[a-z]?$/.test(key) && !/[$/.,]$/.test(gap);
-}
-
-/** Returns the index of the house number before the street type at `typeIndex`, or -1. */
-function findHouseNumberIndex(words: Word[], typeIndex: number, isTypeCertain: boolean): number {
-  const minIndex = Math.max(0, typeIndex - MAX_STREET_WORD_COUNT);
-  for (let index = typeIndex - 1; index >= minIndex; index -= 1) {
-    const word = words[index];
-    if (!word || !/^\.? $|^[-']$/.test(words[index + 1]?.gap ?? '')) break;
-    if (index < typeIndex - 1 && isHouseNumber(word)) {
-      const isHyphenated = word.gap === '-' && words[index - 1]?.wordClass === 'number';
-      return isHyphenated ? index - 1 : index;
-    }
-    if (word.wordClass === 'number' && !/^\d{1,3}(?:st|nd|rd|th)?$/.test(word.key)) break;
-    if (word.wordClass === 'function' && word.key !== 'of' && word.key !== 'any') break;
-    const isOrdinary = word.wordClass === 'common' || word.key === 'head';
-    if (isOrdinary && !isTypeCertain && word.key !== 'main') break;
-  }
-  return -1;
-}
-
-function findTypeFirstStreet(text: string, type: Word, previous: Word | undefined): Span[] {
-  if (!LEADING_STREET_TYPES.has(type.key) || type.gap !== ' ') return [];
-  if (!previous || !isHouseNumber(previous)) return [];
-  LEADING_STREET_NAME_PATTERN.lastIndex = type.end;
-  const name = LEADING_STREET_NAME_PATTERN.exec(text)?.[0];
-  return name ? [{ start: previous.start, end: type.end + name.length, kind: 'ADDRESS' }] : [];
-}
-
-function findStreets(text: string, words: Word[]): Span[] {
-  const spans: Span[] = [];
-  words.forEach((word, index) => {
-    if (!ALL_STREET_TYPES.has(word.key)) return;
-    spans.push(...findTypeFirstStreet(text, word, words[index - 1]));
-    const isTypeCertain = STREET_TYPES.has(word.key);
-    const houseNumber = words[findHouseNumberIndex(words, index, isTypeCertain)];
-    if (!houseNumber) return;
-    STREET_SUFFIX_PATTERN.lastIndex = word.end;
-    const suffixLength = STREET_SUFFIX_PATTERN.exec(text)?.[0].length ?? 0;
-    spans.push({ start: houseNumber.start, end: word.end + suffixLength, kind: 'ADDRESS' });
-  });
-  return spans;
-}
 
 /** Returns the index of the first word of the city before the state at `stateIndex`. */
 function findCityIndex(words: Word[], stateIndex: number): number {
@@ -115,8 +42,15 @@ function findCityIndex(words: Word[], stateIndex: number): number {
     // With one cell per line, the state has a line of its own.
     const isStateCell = index === stateIndex && gap === '\n' && words[index + 1]?.gap === '\n';
     if (!previous || !(isStateCell || ADDRESS_GAP_PATTERN.test(gap))) break;
-    if (previous.wordClass === 'number' || previous.wordClass === 'function') break;
-    if (previous.letterCase === 'lower' && words[stateIndex]?.letterCase !== 'lower') break;
+    if (previous.wordClass === 'number') break;
+    const isInCityName =
+      CITY_FUNCTION_WORDS.has(previous.key) &&
+      index < stateIndex &&
+      (isLineStart(previous) || isLineStart(words[index - 2]));
+    if (previous.wordClass === 'function' && !isInCityName) break;
+    const hasOtherCase =
+      previous.letterCase === 'lower' && words[stateIndex]?.letterCase !== 'lower';
+    if (hasOtherCase && !isInCityName) break;
     index -= 1;
   }
   return index;
@@ -124,7 +58,7 @@ function findCityIndex(words: Word[], stateIndex: number): number {
 
 /** Returns the index of a house number that starts the line, or the clause, before `cityIndex`. */
 function findLeadingStreetIndex(words: Word[], cityIndex: number): number {
-  const minIndex = Math.max(0, cityIndex - 2 * MAX_STREET_WORD_COUNT);
+  const minIndex = Math.max(0, cityIndex - MAX_STREET_LINE_WORD_COUNT);
   for (let index = cityIndex - 1; index >= minIndex; index -= 1) {
     const word = words[index];
     if (!word) break;
@@ -140,34 +74,111 @@ function findLeadingStreetIndex(words: Word[], cityIndex: number): number {
   return -1;
 }
 
-/** Finds `City, ST 12345`, with the street before it even when its type is unknown. */
-function findLocalities(text: string, words: Word[], streetEnds: Set<number>): Span[] {
-  const spans: Span[] = [];
-  words.forEach((zip, zipIndex) => {
-    if (zip.wordClass !== 'number') return;
-    const state = words[zipIndex - 1];
-    if (!state || state.wordClass === 'number' || !ZIP_WORD_PATTERN.test(zip.key)) return;
-    if (!isState(state.key) && state.key.length !== 2 && state.key !== 'usa') return;
-    if (!/^[.,]?[ \n]$/.test(zip.gap)) return;
-    const cityIndex = findCityIndex(words, zipIndex - 1);
-    const city = words.slice(cityIndex, zipIndex - 1);
-    const followsStreet = [words[cityIndex - 1], ...city].some(
-      (word) => word && streetEnds.has(word.end),
-    );
-    const hasComma = state.gap.includes(',');
-    const hasProperName = city.some((word) => !isVocabulary(word.wordClass));
-    const extension = ZIP_EXTENSION_PATTERN.exec(text.slice(zip.end, zip.end + 8))?.[0] ?? '';
-    const isWholeLine =
-      isLineStart(words[cityIndex]) && isLineStart(words[zipIndex + (extension ? 2 : 1)]);
-    const isLocality = isZipOfState(zip.key.replaceAll('o', '0'), state.key)
-      ? hasProperName || (hasComma && state.letterCase !== 'lower') || state.key.length > 2
-      : isWholeLine && hasComma && hasProperName && !SERVICE_ABBREVIATIONS.has(state.key);
-    if (!isLocality && !(followsStreet && city.length > 0)) return;
+/** Finds the street that starts the line above a city, when another column's text ends that line. */
+function findStreetAbove(normalized: NormalizedText, words: Word[], cityIndex: number): Span[] {
+  if (!isLineStart(words[cityIndex])) return [];
+  const minIndex = Math.max(0, cityIndex - MAX_LINE_WORD_COUNT);
+  let index = cityIndex - 1;
+  while (index > minIndex && !isLineStart(words[index])) index -= 1;
+  const first = words[index];
+  if (!first || !isLineStart(first) || words[index + 1]?.gap !== ' ') return [];
+  if (!isHouseNumber(first) && !DELIVERY_WORDS.has(first.key)) return [];
+  const endIndex = findFieldEnd(normalized, words, index, MAX_STREET_LINE_WORD_COUNT) ?? 0;
+  const last = words[endIndex - 1];
+  if (!last || last === first || /\$|\d\.\d/.test(normalized.text.slice(first.start, last.end))) {
+    return [];
+  }
+  return [{ start: first.start, end: last.end, kind: 'ADDRESS' }];
+}
 
-    const first = words[findLeadingStreetIndex(words, cityIndex)] ?? city[0] ?? state;
-    spans.push({ start: first.start, end: zip.end + extension.length, kind: 'ADDRESS' });
+/** Returns the state that ends at `index`, with `N.Y.` joined into one word, and its first index. */
+function readState(words: Word[], index: number): { state?: Word; stateIndex: number } {
+  const first = words[index - 1];
+  const last = words[index];
+  if (first?.wordClass !== 'initial' || last?.wordClass !== 'initial' || last.gap !== '.') {
+    return { state: last, stateIndex: index };
+  }
+  return { state: { ...first, key: first.key + last.key }, stateIndex: index - 1 };
+}
+
+/** Finds the `City, ST 12345` that ends at `zipIndex`, with its street even if the type is unknown. */
+function findLocality(
+  normalized: NormalizedText,
+  words: Word[],
+  zipIndex: number,
+  streetEnds: Set<number>,
+): Span[] {
+  const zip = words[zipIndex];
+  if (!zip) return [];
+  const text = normalized.lowerCaseText;
+  const extension = ZIP_EXTENSION_PATTERN.exec(text.slice(zip.end, zip.end + 8))?.[0] ?? '';
+  const end = zip.end + extension.length;
+  ZIP_LABEL_PATTERN.lastIndex = zip.start;
+  if (ZIP_LABEL_PATTERN.test(text)) return [{ start: zip.start, end, kind: 'ADDRESS' }];
+
+  const { state, stateIndex } = readState(words, zipIndex - 1);
+  if (!state || !/^[.,]?[ \n]$/.test(zip.gap)) return [];
+  if (!isState(state.key) && state.key.length !== 2 && state.key !== 'usa') return [];
+  const cityIndex = findCityIndex(words, stateIndex);
+  const city = words.slice(cityIndex, stateIndex);
+  const followsStreet =
+    city.length > 0 &&
+    [words[cityIndex - 1], ...city].some((word) => word && streetEnds.has(word.end));
+  const hasComma = state.gap.includes(',');
+  const hasProperName = city.some((word) => !isVocabulary(word.wordClass));
+  const next = words[zipIndex + (extension ? 2 : 1)];
+  const startsLine = city.length > 0 && isLineStart(city[0]);
+  const isWholeField = startsLine && isFieldStart(normalized, next);
+  const isStateCapitalized = state.letterCase !== 'lower' || city[0]?.letterCase === 'lower';
+  const isLocality = isZipOfState(zip.key.replaceAll('o', '0'), state.key)
+    ? hasProperName ||
+      state.key.length > 2 ||
+      extension !== '' ||
+      (hasComma && state.letterCase !== 'lower') ||
+      (isWholeField && isStateCapitalized && state.key !== 'or')
+    : startsLine &&
+      isLineStart(next) &&
+      hasComma &&
+      hasProperName &&
+      !SERVICE_ABBREVIATIONS.has(state.key);
+  if (!isLocality && !followsStreet) return [];
+
+  const houseNumber = words[findLeadingStreetIndex(words, cityIndex)];
+  if (houseNumber) return [{ start: houseNumber.start, end, kind: 'ADDRESS' }];
+  const start = (city[0] ?? state).start;
+  return [...findStreetAbove(normalized, words, cityIndex), { start, end, kind: 'ADDRESS' }];
+}
+
+function findLocalities(normalized: NormalizedText, words: Word[], streets: Street[]): Span[] {
+  const streetEnds = new Set(streets.map((street) => street.end));
+  const spans: Span[] = [];
+  words.forEach((word, index) => {
+    if (word.wordClass !== 'number' || word.key.length < ZIP_LENGTH) return;
+    if (words[index - 1]?.wordClass === 'number') return;
+    if (ZIP_WORD_PATTERN.test(word.key))
+      spans.push(...findLocality(normalized, words, index, streetEnds));
   });
   return spans;
+}
+
+/** Finds a foreign city and postal code at the start of the line below `street`. */
+function findForeignLocality(normalized: NormalizedText, words: Word[], street: Street): Span[] {
+  POSTAL_LINE_PATTERN.lastIndex = street.end;
+  if (!POSTAL_LINE_PATTERN.test(normalized.text)) return [];
+  const lineOffset = words
+    .slice(street.wordIndex, street.wordIndex + MAX_LINE_WORD_COUNT)
+    .findIndex((word) => word.start > street.end && isLineStart(word));
+  if (lineOffset < 0) return [];
+  const startIndex = street.wordIndex + lineOffset;
+  const endIndex = findFieldEnd(normalized, words, startIndex, MAX_CITY_WORD_COUNT + 1);
+  const field = words.slice(startIndex, endIndex ?? startIndex);
+  const start = field[0]?.start ?? 0;
+  const end = field.at(-1)?.end ?? 0;
+  if (!FOREIGN_LOCALITY_PATTERN.test(normalized.lowerCaseText.slice(start, end))) return [];
+  const hasOrdinaryWord = field.some(({ wordClass }) => wordClass === 'common');
+  const isDate = /\b20[23]\d$/.test(normalized.text.slice(start, end));
+  const isLineItem = /^ [$\d]/.test(normalized.text.slice(end, end + 2));
+  return hasOrdinaryWord || isDate || isLineItem ? [] : [{ start, end, kind: 'ADDRESS' }];
 }
 
 /** Finds `, Salem, Oregon` after a street, where no ZIP code marks the end of the address. */
@@ -180,17 +191,12 @@ function findCitiesAfterStreets(text: string, streets: Span[]): Span[] {
 }
 
 /** Finds street addresses, post office boxes and localities, in text order. */
-export function findAddresses({ lowerCaseText: text }: NormalizedText, words: Word[]): Span[] {
-  const streets = [
-    ...findStreets(text, words),
-    ...findPatternSpans(text, BOX_PATTERN, 'ADDRESS'),
-    ...findPatternSpans(text, LABELLED_STREET_PATTERN, 'ADDRESS'),
-  ];
+export function findAddresses(normalized: NormalizedText, words: Word[]): Span[] {
+  const streets = findStreets(normalized.lowerCaseText, words);
   return mergeSpans([
     ...streets,
-    ...findLocalities(text, words, new Set(streets.map((street) => street.end))),
-    ...findPatternSpans(text, APARTMENT_PATTERN, 'ADDRESS'),
-    ...findCitiesAfterStreets(text, streets),
-    ...findPatternSpans(text, LABELLED_ZIP_PATTERN, 'ADDRESS'),
+    ...findLocalities(normalized, words, streets),
+    ...streets.flatMap((street) => findForeignLocality(normalized, words, street)),
+    ...findCitiesAfterStreets(normalized.lowerCaseText, streets),
   ]);
 }

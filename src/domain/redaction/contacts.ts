@@ -2,8 +2,8 @@ import { LETTER, type NormalizedText } from './normalize';
 import { findPatternSpans, type Span } from './span';
 
 const PHONE_PATTERN =
-  /(?:\+ ?1[ .-]?|\b1[ .-])?(?:\( ?\d{3} ?\)[ .-]?|\b\d{3}(?: ?[./•·-] ?| ))\d{3}(?: ?[.•·-] ?| )?\d{4}(?!\d|\.\d)(?: ?(?:x|ext\.?) ?\d{1,5}\b)?/g;
-const INTERNATIONAL_PHONE_PATTERN = /\+\d{1,3}(?:[ -]?\d){8,12}(?!\d|\.\d)/g;
+  /(?:\+ ?1[ .-]?|\b1[ .-])?(?:\( ?\d{3} ?\)[\s.-]?|\b\d{3}(?: ?[./•·-] ?| ))\d{3}(?: ?[.•·-] ?| )?\d{4}(?!\d|\.\d)(?: ?(?:x|ext\.?) ?\d{1,5}\b)?/g;
+const INTERNATIONAL_PHONE_PATTERN = /\+\d{1,3}(?:[ -]?\d|\n\d(?=\d\d[ -]\d{4})){8,12}(?!\d|\.\d)/g;
 /** Seven digits need a label, since `500-1000` is otherwise a price range. */
 const LABELLED_PHONE_PATTERN =
   /\b(?:(?:tele)?phone|tel|cell|mobile|fax|call|text|reach|line)\b[^\d$]{0,16}(\d{3}[.-]\d{4}|1?\d{10})\b/g;
@@ -16,9 +16,10 @@ const MAX_EMAIL_LOCAL_LENGTH = 64;
 
 /** Searches from the `@` backwards: a forward search would rescan every word of the text. */
 function findEmails(text: string): Span[] {
-  const domains = [EMAIL_DOMAIN_PATTERN, SPELLED_DOMAIN_PATTERN].flatMap((pattern) =>
-    findPatternSpans(text, pattern, 'EMAIL'),
-  );
+  const domains = [
+    ...findPatternSpans(text, EMAIL_DOMAIN_PATTERN, 'EMAIL'),
+    ...(text.includes('dot') ? findPatternSpans(text, SPELLED_DOMAIN_PATTERN, 'EMAIL') : []),
+  ];
   return domains.map((domain) => {
     let start = text[domain.start - 1] === ' ' ? domain.start - 1 : domain.start;
     const minStart = start - MAX_EMAIL_LOCAL_LENGTH;

@@ -7,20 +7,18 @@ const DIGIT = '[\\dol]';
 const DAY = `${DIGIT}{1,2}(?:st|nd|rd|th)?`;
 const SEPARATOR = ' ?[-/.] ?';
 
-/** Returns the source of a pattern for a lower-case date whose year matches `year`. */
-function buildDateSource(year: string): string {
-  const spellings = [
-    `${DIGIT}{1,2}${SEPARATOR}${DIGIT}{1,2}${SEPARATOR}${year}`,
-    `${year}${SEPARATOR}${DIGIT}{1,2}${SEPARATOR}${DIGIT}{1,2}`,
-    `${MONTH}[ -]?${DAY}(?:, ?|[ -])${year}`,
-    `${DAY}[ -]?(?:of )?${MONTH},?[ -]?${year}`,
-  ];
-  return `(?:${spellings.join('|')})(?!\\d)`;
-}
+const YEAR = `(?:${DIGIT}{4}|${DIGIT}{2})`;
+/** The part of a lower-case date before its year. A line can wrap inside it. */
+const BEFORE_YEAR = [
+  `${DIGIT}{1,2}${SEPARATOR}${DIGIT}{1,2}${SEPARATOR}`,
+  `${MONTH}[\\s-]?${DAY}(?:,\\s?|[\\s-])`,
+  `${DAY}[\\s-]?(?:of )?${MONTH},?[\\s-]?`,
+].join('|');
+const AFTER_YEAR = `${SEPARATOR}${DIGIT}{1,2}${SEPARATOR}${DIGIT}{1,2}`;
 
-export const DATE_SOURCE = buildDateSource(`(?:${DIGIT}{4}|${DIGIT}{2})`);
+export const DATE_SOURCE = `(?:(?:${BEFORE_YEAR})${YEAR}|${YEAR}${AFTER_YEAR})(?!\\d)`;
 export const BIRTH_LABEL_SOURCE =
-  '\\b(?:d\\.? ?[o0]\\.? ?b|date ?[o0]f ?b[il1]rth|b[il1]rth ?(?:date|day|dt)|b-?day|born|nacimiento)';
+  '\\b(?:d\\.? ?[o0]\\.? ?b|date\\s?[o0]f\\s?b[il1]rth|b[il1]rth\\s?(?:date|day|dt)|b-?day|born|nacimiento)';
 
 /** After a birth label, spellings that would be too loose anywhere else count too. */
 const LABELLED_BIRTH_DATE_PATTERN = new RegExp(
@@ -28,12 +26,20 @@ const LABELLED_BIRTH_DATE_PATTERN = new RegExp(
     `(${DATE_SOURCE}|\\d\\d? \\d\\d? \\d{4}|\\d{6,8}|\\d\\d?/\\d{1,4}|${MONTH} \\d{1,4}|\\d{4}\\b)`,
   'g',
 );
-/** No claim that can still be disputed has a service date before 2010. */
-const OLD_DATE_PATTERN = new RegExp(`\\b${buildDateSource('(?:19\\d|200)\\d')}`, 'g');
+/**
+ * No claim that can still be disputed has a service date before 2010. The pattern starts at the
+ * year, which is rare, and captures backwards from there. A year with cents is an amount.
+ */
+const OLD_DATE_PATTERN = new RegExp(
+  `(?:19\\d|200)\\d(?:(?<=\\b(${BEFORE_YEAR})\\d{4})(?!\\.\\d)|(?<=\\b\\d{4})${AFTER_YEAR})(?!\\d)`,
+  'g',
+);
 
 export function findBirthDates({ lowerCaseText: text }: NormalizedText): Span[] {
   return [
     ...findPatternSpans(text, LABELLED_BIRTH_DATE_PATTERN, 'BIRTH_DATE'),
-    ...findPatternSpans(text, OLD_DATE_PATTERN, 'BIRTH_DATE'),
+    ...Array.from(text.matchAll(OLD_DATE_PATTERN), ({ 0: value, 1: before = '', index }): Span => {
+      return { start: index - before.length, end: index + value.length, kind: 'BIRTH_DATE' };
+    }),
   ];
 }

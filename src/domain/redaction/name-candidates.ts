@@ -1,3 +1,4 @@
+import { isLabelWord } from './fields';
 import { isDistinctive, isVocabulary } from './lexicon/classify-word';
 import { findNameCue, type NameCue } from './name-cues';
 import type { NormalizedText } from './normalize';
@@ -8,11 +9,34 @@ export type NameCandidate = { startIndex: number; endIndex: number; cue: NameCue
 
 const MAX_NAME_WORD_COUNT = 12;
 export const NAME_PARTICLES = new Set(
-  'al bin da de del della den der di dos du el la las le los st ter van von y'.split(' '),
+  'al bin da das de del della den der di dos du el la las le los st ten ter van von y'.split(' '),
 );
 export const GENERATION_SUFFIXES = new Set(['jr', 'sr', 'ii', 'iii', 'iv']);
 /** Vietnamese, Chinese and Korean names that are spelled like English function words. */
-const FUNCTION_WORD_NAMES = new Set(['an', 'do', 'he', 'her', 'my', 'no', 'so', 'to', 'you']);
+export const FUNCTION_WORD_NAMES = new Set([
+  'an',
+  'do',
+  'he',
+  'her',
+  'my',
+  'no',
+  'so',
+  'to',
+  'you',
+]);
+
+/** Credentials, and words of forms and organizations, which stand beside a name without joining it. */
+export const NON_NAME_PATTERN =
+  /^(?:aprn|crna|dds|dmd|dpm|dpt|esq|fnp|lcsw|md|np|pa|phd|rn|spouse|dependent|male|female|paid|owes|needs|takes|center|clinic|hospital|health|medical|dental|office|regional|behavioral|business|community)$|(?:olog(?:y|ists?)|[rtd]ics|metry)$/;
+
+/** `Dr. Key`, but not `I saw my Dr. Surgery is next`. */
+function isTitle(words: Word[], index: number): boolean {
+  const word = words[index];
+  if (word?.letterCase !== 'title' || !/^(?:mrs?|ms|dr)$/.test(word.key)) return false;
+  return !/^(?:the|my|a|our)$/.test(words[index - 1]?.key ?? '');
+}
+
+const CUE_END_PATTERN = /^(?:na(?:m|rn)e|is|s|of|mrs?|ms|mx|miss|dr|sra|prof)$/;
 
 function canBeNameWord({ wordClass }: Word): boolean {
   return wordClass !== 'number' && !isVocabulary(wordClass);
@@ -24,13 +48,26 @@ function isFunctionWordName(word: Word, next: Word | undefined): boolean {
   return word.letterCase === 'title' || (next?.gap !== ' ' && !next?.gap.includes(':'));
 }
 
-/** After a person's label, the first word can be vocabulary: `Do Thi Lan`, `Major Payne`. */
-function isVocabularyName(word: Word, next: Word | undefined): boolean {
-  if (word.wordClass !== 'common') return isFunctionWordName(word, next);
-  return word.letterCase !== 'lower' && next?.gap === ' ' && isDistinctive(next.wordClass);
+/** Vocabulary that a name encloses: `Al-Sayed`, `Ana dos Santos`. */
+function isInnerNamePart(previous: Word, word: Word, next: Word | undefined): boolean {
+  if (word.gap === '-') return NAME_PARTICLES.has(previous.key) && word.wordClass === 'common';
+  return NAME_PARTICLES.has(word.key) && next?.gap === ' ' && isDistinctive(next.wordClass);
 }
 
-function isJoined(first: Word, previous: Word, word: Word): boolean {
+/** After a person's label, the first word can be vocabulary: `Do Thi Lan`, `Major Payne`. */
+function isVocabularyName(word: Word, words: Word[], index: number): boolean {
+  const next = words[index + 1];
+  if (word.wordClass !== 'common') return isFunctionWordName(word, next);
+  if (word.letterCase === 'lower' || isLabelWord(word)) return false;
+  // Inside a line, only these words end a person's cue; finding the cue itself costs more.
+  if (word.gap === ' ' && !CUE_END_PATTERN.test(words[index - 1]?.key ?? '')) return false;
+  if (word.gap === '. ' && isTitle(words, index - 1)) return !NON_NAME_PATTERN.test(word.key);
+  if (next?.gap !== ' ' && next?.gap !== ', ' && next?.gap !== ',') return false;
+  if (next.wordClass === 'initial') return next.letterCase === 'upper';
+  return canBeNameWord(next) && (isDistinctive(next.wordClass) || next.letterCase !== 'lower');
+}
+
+function isJoined(previous: Word, word: Word): boolean {
   if (word.gap === ' ' || word.gap === '-') return true;
   if (word.gap === '. ' || word.gap === '.') {
     return previous.wordClass === 'initial' || previous.key === 'st' || previous.key === 'ma';
@@ -38,17 +75,14 @@ function isJoined(first: Word, previous: Word, word: Word): boolean {
   // `OKONKWO, ADAEZE`
   return (
     /^ ?, ?$/.test(word.gap) &&
-    (word.letterCase === first.letterCase || word.wordClass === 'initial')
+    (word.letterCase === previous.letterCase || word.wordClass === 'initial')
   );
 }
 
 function hasMatchingCase(first: Word, word: Word): boolean {
-  if (word.gap === '-' || NAME_PARTICLES.has(word.key) || NAME_PARTICLES.has(first.key))
-    return true;
-  if (first.letterCase === 'lower' || word.letterCase === 'lower') {
-    return first.letterCase === word.letterCase;
-  }
-  return true;
+  if (word.letterCase === first.letterCase || word.gap === '-') return true;
+  if (NAME_PARTICLES.has(word.key) || NAME_PARTICLES.has(first.key)) return true;
+  return first.letterCase !== 'lower' && word.letterCase !== 'lower';
 }
 
 /** Drops what cannot end a name: the article in `gave Emma a`, the particle in `Emma de`. */
@@ -70,10 +104,14 @@ function findCandidateEnd(
   for (; endIndex - startIndex < MAX_NAME_WORD_COUNT; endIndex += 1) {
     const word = words[endIndex];
     if (!word) break;
-    if (!canBeNameWord(word) && !(cue && isFunctionWordName(word, words[endIndex + 1]))) break;
-    if (!isJoined(first, previous, word) || !hasMatchingCase(first, word)) break;
+    const isNamePart =
+      canBeNameWord(word) ||
+      isInnerNamePart(previous, word, words[endIndex + 1]) ||
+      (cue !== undefined && isFunctionWordName(word, words[endIndex + 1]));
+    if (!isNamePart) break;
+    if (!isJoined(previous, word) || !hasMatchingCase(first, word)) break;
     // `Son` and `Child` are surnames, but also cues that start another name.
-    if (previous.wordClass !== 'unknown' && findNameCue(normalized, word.start)) break;
+    if (!isDistinctive(previous.wordClass) && findNameCue(normalized, word.start)) break;
     if (word.gap.includes(',')) {
       if (hasComma || (cue === 'prose' && word.wordClass !== 'initial')) break;
       hasComma = true;
@@ -90,7 +128,7 @@ export function findNameCandidates(normalized: NormalizedText, words: Word[]): N
   words.forEach((word, startIndex) => {
     if (startIndex < endIndex || word.wordClass === 'number') return;
     const needsPersonCue = isVocabulary(word.wordClass);
-    if (needsPersonCue && !isVocabularyName(word, words[startIndex + 1])) return;
+    if (needsPersonCue && !isVocabularyName(word, words, startIndex)) return;
     const isArticleOrPronoun = word.key === 'a' || word.key === 'i' || word.gap === "'";
     if (isArticleOrPronoun && words[startIndex + 1]?.gap !== '. ') return;
     const cue = findNameCue(normalized, word.start);

@@ -11,7 +11,7 @@ const NAME_CUES = ['person', 'party', 'subject', 'prose'] as const;
 export type NameCue = (typeof NAME_CUES)[number];
 
 const PERSON_ROLE =
-  'pat[il1]ent|pt|(?:m|rn)e(?:m|rn)ber|subscriber|insured|guarantor|enrollee|beneficiary|claimant|policy ?holder|(?:card|account) ?holder|dependent|employee|customer|client|spouse|parent|guardian|child|party|person|paciente|miembro';
+  'pat[il1]ent|pt|(?:m|rn)e(?:m|rn)ber|subscriber|insured|guarantor|enrollee|beneficiary|claimant|policy ?holder|(?:card|account) ?holder|dependent|employee|customer|client|spouse|parent|guardian|child|party|person|sponsor|participant|recipient|applicant|appellant|paciente|miembro';
 const PARTY_ROLE =
   'provider|physician|doctor|surgeon|therapist|prescriber|clinician|attending|(?:ordering|referring)(?: md)?|rendering|pcp|reviewer|director|representative|rep|agent|contact|manager|payee|signature|signed|attn|attention|cc|by|prepared for|bill to';
 const RELATION =
@@ -23,7 +23,7 @@ const CUE_SOURCES: Record<NameCue, string[]> = {
   person: [
     `(?:${NAME_LABEL})(?:${LABEL_END}|[ -]{1,3})`,
     `(?:${PERSON_ROLE})(?:\\(s\\))? ?:[ \\n|*]{0,3}`,
-    '(?:mr|mrs|ms|mx|miss|dr)(?:\\. ?| )',
+    '(?:mr|mrs|ms|mx|miss|dr|sra|prof)(?:\\.\\s?| )',
     // `s` is the end of a possessive, as in `my son's name is`.
     "(?:my|his|her|their|s) (?:full |first |last )?name(?: is|'s) ",
     '(?:(?:guardian|parent)(?:s|\\(s\\))?|estate|behalf) of:?[ \\n]',
@@ -40,7 +40,7 @@ const CUE_SOURCES: Record<NameCue, string[]> = {
     '(?:sincerely|regards|respectfully|cordially|truly|yours|thanks|thank you|best)(?:,[ \\n]|\\n)',
     '(?:c/o|s/|attn\\.?|(?:prepared|statement|summary|notice) for|bill to|ship to) ',
   ],
-  subject: ['(?:re|to|from|for) ?:[ \\n]?', '(?<![^\\n])for '],
+  subject: ['(?:re|to|from|for) ?:[ \\n]?', '(?<![^\\n])for ', '(?:details?|totals?) for '],
   prose: [
     `(?:${RELATION})(?:,| is| named| called)? \\(?`,
     `(?:${PERSON_ROLE})(?: is)? `,
@@ -63,6 +63,8 @@ export function findNameCue(
   { text, lowerCaseText }: NormalizedText,
   endIndex: number,
 ): NameCue | undefined {
+  // No cue ends in a digit, and `CUE_PATTERN` would try each alternative to find that out.
+  if (/^\d[ \n]$/.test(lowerCaseText.slice(endIndex - 2, endIndex))) return undefined;
   CUE_PATTERN.lastIndex = endIndex;
   const cueTexts = CUE_PATTERN.exec(lowerCaseText)?.slice(1);
   if (!cueTexts) return undefined;

@@ -1,6 +1,22 @@
 import { isDistinctive } from './lexicon/classify-word';
 import { THING_LABEL_PATTERN, type NameCue } from './name-cues';
+import {
+  CREDENTIAL_PATTERN,
+  DOSE_PATTERN,
+  DRUG_VERB_PATTERN,
+  EPONYM_PATTERN,
+  LABEL_PATTERN,
+  LINE_ITEM_END_PATTERN,
+  NAME_PREPOSITION_PATTERN,
+  ORGANIZATION_PATTERN,
+  ORGANIZATION_WORD_PATTERN,
+  PERSONAL_DETAIL_PATTERN,
+  PERSONAL_PREDICATE_PATTERN,
+  TABLE_CELL_PATTERN,
+  VERB_PATTERN,
+} from './name-patterns';
 import { AUXILIARY_NAMES, DETERMINERS, isUsedAsName } from './name-words';
+import type { IdentifierKind } from './placeholders';
 import { isLineStart, isSentenceStart, type Word } from './words';
 
 /** A name candidate with its surroundings. */
@@ -15,31 +31,25 @@ export type NameContext = {
   /** The text that follows the candidate, in lower case and in its original case. */
   after: string;
   originalAfter: string;
-  /** Whether an address, birth date or number follows directly. */
-  precedesIdentifier: boolean;
+  /** Whether an address, birth date or number comes directly before. */
+  followsIdentifier: boolean;
+  /** The kind of the address, birth date or number that follows directly. */
+  nextValueKind: IdentifierKind | undefined;
   isInDocument: boolean;
   hasCapitals: boolean;
 };
 
-const ORGANIZATION_PATTERN =
-  /^(?:'s)?(?: (?:&|[a-z]+)){0,3}? (?:hospital|clinic|center|health(?:care)?|medical|medicine|group|associates|pharmacy|insurance|plan|mutual|imaging|radiology|lab(?:s|oratory|oratories)?|care|services|university|institute|partners|physicians|inc|llc|company|drugs|advantage|[hpe][mp]o)\b(?! ?(?:[a-z]+ ?){0,2}[:#])/;
-const EPONYM_PATTERN =
-  /^(?:'s)? (?:disease|syndrome|palsy|disorder|lymphoma|sarcoma|esophagus|cyst|fracture|procedure|reflex|monitor|catheter|drain|act|county)\b|^ surgery/;
-const CREDENTIAL_PATTERN =
-  /^(?:,? (?:m\.?d|d\.o|r\.?n|ph\.?d|psy\.?d|pa-c|f?np|aprn|crna|lcsw|lmft|lpc|dds|dmd|dpm|dpt|pharmd|esq|jr|sr|iii)|, (?:do|pa|pt|od|dc))\b(?! (?:you|i|we|not)\b)/;
-const PERSONAL_DETAIL_PATTERN =
-  /^(?:,? \(?(?:dob|d\.o\.b|date of birth|born|age \d|mrn|member id|relationship:|acct|(?:account|reference|claim) (?:n[ou]|#))|, you(?:r (?:claim|appeal|bill|account|payment|request))?\b| \((?:self|spouse|son|daughter|child|dependent|subscriber)\)|,? \(?my (?:son|daughter|child|wife|husband)|[.,] s?he\b|'s (?:therap|doctor|claim|appointment|visit|school|mother|father|mom|dad|surgery|plan|insurance|bill))/;
-const LABEL_PATTERN = /^ (?:[a-z]+ ){0,2}[a-z]+ ?[:#]|^ (?:\||page \d|this is not a bill)/;
-const TABLE_CELL_PATTERN = /^\n(?:\$|\d+(?:\n|[.,]\d))/;
-/** A code or amount follows an abbreviated service such as `Hep B Surf Ag`. */
-const LINE_ITEM_END_PATTERN = /^(?: \w+){0,3}?[ \n](?:\w\d{4}\b|\$|[\d,]+\.\d\d)/;
-const VERB_PATTERN = /^(?:is|was|has|had|needs?|takes)$/;
 const MONTH_NAMES = new Set(['april', 'may', 'june', 'august', 'jan']);
 /** Shorter capitalized words are abbreviations as often as names. */
 const MIN_UNLISTED_NAME_LENGTH = 3;
 
 function hasDistinctiveWord({ fullWords }: NameContext): boolean {
   return fullWords.some(({ wordClass }) => isDistinctive(wordClass));
+}
+
+/** In a document without any capital, lower case says nothing against a name. */
+function isCapitalized({ first, isInDocument, hasCapitals }: NameContext): boolean {
+  return first.letterCase !== 'lower' || (isInDocument && !hasCapitals);
 }
 
 function hasGivenName({ fullWords }: NameContext): boolean {
@@ -94,16 +104,33 @@ function isIntroducedName({ first, fullWords, previous, next }: NameContext): bo
   return first.wordClass === 'unknown' && VERB_PATTERN.test(next?.key ?? '');
 }
 
+/** Where all words are capitalized, the words on both sides show a sentence: `FOR ABENA ADJEI ON`. */
+function isInUpperCaseSentence({ first, fullWords, previous, next, after }: NameContext): boolean {
+  if (first.letterCase !== 'upper') return false;
+  const precedesVerb = next?.gap === ' ' && VERB_PATTERN.test(next.key);
+  const endsPhrase = next?.gap !== ' ' || next.wordClass === 'function';
+  const followsPreposition = endsPhrase && NAME_PREPOSITION_PATTERN.test(previous?.key ?? '');
+  if (!precedesVerb && !followsPreposition) return false;
+  return (
+    fullWords.every(({ wordClass }) => isDistinctive(wordClass)) &&
+    !LINE_ITEM_END_PATTERN.test(after)
+  );
+}
+
 /** Two or more capitalized words inside a sentence: `services for Perpetua Lindqvist on`. */
-function isProperNounInSentence({ first, fullWords, previous, next }: NameContext): boolean {
-  const isInSentence =
-    (/^,? $/.test(first.gap) && previous?.letterCase === 'lower') ||
-    (next?.gap === ' ' && next.letterCase === 'lower');
+function isProperNounInSentence(context: NameContext): boolean {
+  const { first, fullWords, previous, next, after } = context;
   const longWords = fullWords.filter(
     ({ key, gap }, index) =>
       key.length >= MIN_UNLISTED_NAME_LENGTH && (index === 0 || !/[-,]/.test(gap)),
   );
-  return isInSentence && first.letterCase !== 'lower' && longWords.length > 1;
+  if (first.letterCase === 'lower' || longWords.length < 2) return false;
+  if (DRUG_VERB_PATTERN.test(previous?.key ?? '') || DOSE_PATTERN.test(after)) return false;
+  return (
+    (/^,? $/.test(first.gap) && previous?.letterCase === 'lower') ||
+    (next?.gap === ' ' && next.letterCase === 'lower') ||
+    isInUpperCaseSentence(context)
+  );
 }
 
 /** Capitalized words outside the vocabulary, after a label that no cue lists: `Payor of record:`. */
@@ -116,19 +143,20 @@ function isLabelledProperNoun({ first, fullWords, previous }: NameContext): bool
 
 /** A candidate that fills its line, or its column of the line. */
 function isStandaloneName(context: NameContext): boolean {
-  const { first, next, initialCount, after, isInDocument, hasCapitals } = context;
-  if (!isLineStart(first) || !(isLineStart(next) || LABEL_PATTERN.test(after))) return false;
+  const { first, next, initialCount, after, isInDocument } = context;
+  // A charge code precedes a service, as an account number precedes a name.
+  const startsField = isLineStart(first) || (context.followsIdentifier && first.gap.includes('|'));
+  if (!startsField || !(isLineStart(next) || LABEL_PATTERN.test(after))) return false;
   if (initialCount > 0) return true;
   // Two unknown words alone in a form field or a table cell are more often a drug or a procedure.
-  const isCapitalized = first.letterCase !== 'lower' || !hasCapitals;
-  return isInDocument && isCapitalized && !TABLE_CELL_PATTERN.test(after);
+  return isInDocument && isCapitalized(context) && !TABLE_CELL_PATTERN.test(after);
 }
 
 /** A name of several words, none of them in the name lists, that no label announces. */
 function isUnlistedFullName(context: NameContext): boolean {
-  const { cue, first, fullWords, initialCount, after, precedesIdentifier } = context;
+  const { cue, first, fullWords, initialCount, after, nextValueKind } = context;
   if (fullWords.length < 2) return false;
-  if (precedesIdentifier || cue === 'subject') return true;
+  if (nextValueKind !== undefined || cue === 'subject') return true;
   if (!hasDistinctiveWord(context)) return false;
   const isInitialDistinct =
     first.letterCase === 'title' || fullWords.some(({ gap }, index) => index > 0 && gap === '. ');
@@ -153,6 +181,27 @@ function isVocative(context: NameContext): boolean {
   );
 }
 
+/** One unlisted word as the subject of what only a person does: `Ignatius was admitted`. */
+function isPersonalSubject({ first, fullWords, previous, after }: NameContext): boolean {
+  if (first.key.length < MIN_UNLISTED_NAME_LENGTH || fullWords.length === 0) return false;
+  const followsDeterminer = first.gap === ' ' && DETERMINERS.has(previous?.key ?? '');
+  if (followsDeterminer || (first.letterCase === 'lower' && !isDistinctive(first.wordClass))) {
+    return false;
+  }
+  return PERSONAL_PREDICATE_PATTERN.test(after);
+}
+
+/** Decides for a candidate that includes vocabulary, which needs stronger evidence than `isName`. */
+export function isAnchoredName(context: NameContext): boolean {
+  const { first, fullWords, initialCount, after, nextValueKind } = context;
+  if (CREDENTIAL_PATTERN.test(after)) return true;
+  if (fullWords.some(({ key }) => ORGANIZATION_WORD_PATTERN.test(key))) return false;
+  if (PERSONAL_DETAIL_PATTERN.test(after)) return true;
+  if (nextValueKind === 'ADDRESS') return isLineStart(first) && !/^\sp\.? ?o\b/.test(after);
+  if (nextValueKind === 'BIRTH_DATE') return true;
+  return initialCount > 0 && nextValueKind !== undefined && hasDistinctiveWord(context);
+}
+
 /** Decides from the strongest evidence down. */
 export function isName(context: NameContext): boolean {
   const { cue, first, fullWords, initialCount, after, previous, next } = context;
@@ -160,7 +209,8 @@ export function isName(context: NameContext): boolean {
   if (fullWords.length === 0) return false;
   // `Provider May Bill You`
   if (AUXILIARY_NAMES.has(first.key) && fullWords[1]?.key === 'bill') return false;
-  if (CREDENTIAL_PATTERN.test(after)) return first.letterCase !== 'lower' || fullWords.length > 1;
+  if (CREDENTIAL_PATTERN.test(after))
+    return first.letterCase !== 'lower' || fullWords.length + initialCount > 1;
   if (cue === undefined && EPONYM_PATTERN.test(after)) return false;
   if (isListedFullName(context)) return true;
   if (cue !== 'prose' && isOrganization(context)) return false;
@@ -168,6 +218,6 @@ export function isName(context: NameContext): boolean {
   if (hasGivenName(context) || isAmbiguousGivenName(context)) return previous?.key !== 'st';
   if (cue === 'party') return hasDistinctiveWord(context) || next?.gap !== ' ';
   if (cue === 'prose' && isIntroducedName(context)) return true;
-  if (first.letterCase !== 'lower' && PERSONAL_DETAIL_PATTERN.test(after)) return true;
-  return isVocative(context) || isUnlistedFullName(context);
+  if (isCapitalized(context) && PERSONAL_DETAIL_PATTERN.test(after)) return true;
+  return isPersonalSubject(context) || isVocative(context) || isUnlistedFullName(context);
 }

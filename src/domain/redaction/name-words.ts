@@ -1,7 +1,10 @@
-import { isDistinctive } from './lexicon/classify-word';
+import { isDistinctive, isVocabulary } from './lexicon/classify-word';
 import { GENERATION_SUFFIXES, NAME_PARTICLES } from './name-candidates';
 import type { Span } from './span';
 import { isSentenceStart, type Word } from './words';
+
+/** The words of a request's names. Those outside `standalone` count only beside another. */
+export type NameKeys = { all: Set<string>; standalone: Set<string> };
 
 export const AUXILIARY_NAMES = new Set(['will', 'may']);
 export const DETERMINERS = new Set(['a', 'an', 'the', 'my', 'your', 'our', 'this']);
@@ -17,7 +20,7 @@ const FREQUENT_WORDS = new Set([
 ]);
 const SUBJECT_PATTERN = /^(?:i|it|my|the|this|that|they|we|you|he|she)$/;
 const MIN_DISTINCTIVE_LENGTH = 3;
-const NAME_GAP_PATTERN = /^(?:,? |-|\. )$/;
+const NAME_GAP_PATTERN = /^(?:, ?| |-|\. )$/;
 
 /** Whether a capitalized word that is both a name and an ordinary word is the name here. */
 export function isUsedAsName(
@@ -51,15 +54,28 @@ function isTypedAsName(word: Word, previous: Word | undefined, next: Word | unde
   return next?.key !== 'period' && next?.key !== 'visit';
 }
 
-function isNameWord(words: Word[], index: number, nameKeys: Set<string>): boolean {
+/** Whether the word at `index + step`, or the one past an initial there, is in `nameKeys`. */
+function hasNameNeighbor(
+  words: Word[],
+  index: number,
+  step: 1 | -1,
+  nameKeys: Set<string>,
+): boolean {
+  const isJoined = (from: number): boolean =>
+    NAME_GAP_PATTERN.test(words[Math.max(from, from + step)]?.gap ?? '');
+  const neighbor = words[index + step];
+  if (!neighbor || !isJoined(index)) return false;
+  if (neighbor.wordClass !== 'initial') return nameKeys.has(neighbor.key);
+  return isJoined(index + step) && nameKeys.has(words[index + 2 * step]?.key ?? '');
+}
+
+function isNameWord(words: Word[], index: number, { all, standalone }: NameKeys): boolean {
   const previous = words[index - 1];
   const word = words[index];
   const next = words[index + 1];
   if (!word) return false;
-  const isNextToNameWord =
-    (previous && nameKeys.has(previous.key) && NAME_GAP_PATTERN.test(word.gap)) ||
-    (next && nameKeys.has(next.key) && NAME_GAP_PATTERN.test(next.gap));
-  if (isNextToNameWord) return true;
+  if (hasNameNeighbor(words, index, -1, all) || hasNameNeighbor(words, index, 1, all)) return true;
+  if (!standalone.has(word.key)) return false;
   if (NAME_PARTICLES.has(word.key) || GENERATION_SUFFIXES.has(word.key)) return false;
   if (isDistinctive(word.wordClass) && word.key.length >= MIN_DISTINCTIVE_LENGTH) return true;
   if (word.letterCase === 'lower') return isTypedAsName(word, previous, next);
@@ -72,11 +88,20 @@ function getStartWithInitial(word: Word, previous: Word | undefined): number {
   return hasInitial ? previous.start : word.start;
 }
 
+/** A detected surname such as `Card` is vocabulary elsewhere; the profile's words are certain. */
+export function collectNameKeys(profileKeys: string[], detectedWords: Word[]): NameKeys {
+  const standaloneWords = detectedWords.filter(({ wordClass }) => !isVocabulary(wordClass));
+  return {
+    all: new Set([...profileKeys, ...detectedWords.map(({ key }) => key)]),
+    standalone: new Set([...profileKeys, ...standaloneWords.map(({ key }) => key)]),
+  };
+}
+
 /** Finds every further use of the words in `nameKeys`. Adjacent words form one span. */
-export function findNameWords(words: Word[], nameKeys: Set<string>): Span[] {
+export function findNameWords(words: Word[], nameKeys: NameKeys): Span[] {
   const spans: Span[] = [];
   words.forEach((word, index) => {
-    if (!nameKeys.has(word.key) || !isNameWord(words, index, nameKeys)) return;
+    if (!nameKeys.all.has(word.key) || !isNameWord(words, index, nameKeys)) return;
     const previousSpan = spans.at(-1);
     const isAdjacent =
       previousSpan?.end === word.start - word.gap.length && NAME_GAP_PATTERN.test(word.gap);

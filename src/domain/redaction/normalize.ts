@@ -10,8 +10,8 @@ export type NormalizedText = {
   getSourceIndex: (index: number) => number;
 };
 
-/** From `index` of the normalized text on, source indexes are larger by `shift`. */
-type IndexShift = { index: number; shift: number };
+/** From `indexes[i]` of the normalized text on, source indexes are larger by `shifts[i]`. */
+type IndexShifts = { indexes: number[]; shifts: number[] };
 
 const IRREGULAR_PATTERN = /\s{2,}|[^\n -~]|[._]{4,}|\*\*(?=:)/g;
 const INVISIBLE_PATTERN = /[\u00ad\u0300-\u036f\u200b-\u200f\u2060\ufeff]/;
@@ -32,35 +32,38 @@ function normalizeFragment(fragment: string): string {
   return fragment;
 }
 
-function findShift(shifts: IndexShift[], index: number): number {
+function findShift({ indexes, shifts }: IndexShifts, index: number): number {
   let low = 0;
-  let high = shifts.length;
+  let high = indexes.length;
   while (low < high) {
     const middle = (low + high) >> 1;
-    if ((shifts[middle]?.index ?? 0) <= index) low = middle + 1;
+    if ((indexes[middle] ?? 0) <= index) low = middle + 1;
     else high = middle;
   }
-  return shifts[low - 1]?.shift ?? 0;
+  return shifts[low - 1] ?? 0;
 }
 
 /** Reduces `source` to the one spelling that the detectors match. */
 export function normalizeText(source: string): NormalizedText {
-  const shifts: IndexShift[] = [];
+  const indexShifts: IndexShifts = { indexes: [], shifts: [] };
   const replacements = new Map<string, string>();
   let shift = 0;
   const text = source.replace(IRREGULAR_PATTERN, (fragment, sourceIndex: number) => {
-    const replacement = replacements.get(fragment) ?? normalizeFragment(fragment);
-    replacements.set(fragment, replacement);
+    let replacement = replacements.get(fragment);
+    if (replacement === undefined) {
+      replacement = normalizeFragment(fragment);
+      replacements.set(fragment, replacement);
+    }
     if (replacement.length < fragment.length) {
-      const index = sourceIndex - shift + replacement.length;
+      indexShifts.indexes.push(sourceIndex - shift + replacement.length);
       shift += fragment.length - replacement.length;
-      shifts.push({ index, shift });
+      indexShifts.shifts.push(shift);
     }
     return replacement;
   });
   return {
     text,
     lowerCaseText: text.toLowerCase(),
-    getSourceIndex: (index) => index + findShift(shifts, index),
+    getSourceIndex: (index) => index + findShift(indexShifts, index),
   };
 }

@@ -60,6 +60,7 @@ export class PlaceholderRegistry {
 }
 
 export function findTokens(text: string): Span[] {
+  if (!text.includes('[')) return [];
   return Array.from(text.matchAll(TOKEN_PATTERN), ({ 0: token, index }) => ({
     start: index,
     end: index + token.length,

@@ -9,7 +9,7 @@ import {
   type KnownIdentifiers,
   type KnownValue,
 } from './known-identifiers';
-import { findNameWords } from './name-words';
+import { collectNameKeys, findNameWords } from './name-words';
 import { findNames } from './names';
 import { normalizeText, type NormalizedText } from './normalize';
 import { findTokens, PlaceholderRegistry, type Placeholders } from './placeholders';
@@ -72,10 +72,10 @@ export function redactTexts(
 ): { texts: string[]; placeholders: Placeholders } {
   const knownValues = compileKnownValues(known);
   const analyses = texts.map((text) => analyzeText(text, knownValues));
-  const nameKeys = new Set([
-    ...(known.names ?? []).flatMap(getWordKeys).filter((key) => key.length > 1),
-    ...analyses.flatMap(({ nameWords }) => nameWords.map((word) => word.key)),
-  ]);
+  const nameKeys = collectNameKeys(
+    (known.names ?? []).flatMap(getWordKeys).filter((key) => key.length > 1),
+    analyses.flatMap(({ nameWords }) => nameWords),
+  );
   const repeatedSpans = findRepeatedValues(analyses);
   const registry = new PlaceholderRegistry();
   const redactedTexts = analyses.map((analysis, index) => {

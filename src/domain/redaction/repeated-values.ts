@@ -1,5 +1,5 @@
-import { isQuantity } from './id-numbers';
 import type { NormalizedText } from './normalize';
+import { isQuantity } from './number-shapes';
 import type { IdentifierKind } from './placeholders';
 import type { Span } from './span';
 import type { Word } from './words';
@@ -25,8 +25,9 @@ export function findRepeatedValues(texts: SearchedText[]): Span[][] {
       if (length < MIN_VALUE_LENGTH || length > MAX_VALUE_LENGTH) continue;
       if (EXCLUDED_KINDS.includes(kind)) continue;
       const value = normalized.lowerCaseText.slice(start, end);
-      if (!kindsByValue.has(value)) kindsByValue.set(value, kind);
-      firstWords.add(value.split(/\W/, 1).join(''));
+      if (kindsByValue.has(value)) continue;
+      kindsByValue.set(value, kind);
+      firstWords.add(value.split(/[\W_]/, 1).join(''));
     }
   }
 
@@ -34,7 +35,8 @@ export function findRepeatedValues(texts: SearchedText[]): Span[][] {
     const spans: Span[] = [];
     words.forEach(({ key, start }, index) => {
       if (!firstWords.has(key)) return;
-      for (const { end } of words.slice(index, index + MAX_VALUE_WORD_COUNT)) {
+      for (let offset = 0; offset < MAX_VALUE_WORD_COUNT; offset += 1) {
+        const end = words[index + offset]?.end ?? start;
         const kind = kindsByValue.get(lowerCaseText.slice(start, end));
         if (kind) spans.push({ start, end, kind });
       }

@@ -15,10 +15,13 @@ export type WordClass =
 const INFLECTION_PATTERN = /(?:ies|ied|es|s|ed|ing|ly)$/;
 const MIN_STEM_LENGTH = 3;
 const CONTRACTION_PATTERN = /'(?:t|m|d|ve|ll|re)$/;
-/** Endings of medical terms, generic drug names and abstract nouns. */
+/** Endings of medical terms, generic drug names and abstract nouns, matched from the end. */
 const TECHNICAL_SUFFIX_PATTERN =
-  /(?:tomy|scop(?:y|ic)|plasty|graph(?:y|ic)|[dilmo]ogram|itis|[oya]sis|emia|algia|plasia|olog(?:y|ist)|opathy|therapy|metry|hamine|ated|centesis|tripsy|[iu]mab|nib|[aio]pril|sartan|statin|olol|azole|cillin|m[iy]cin|cycline|floxacin|etine|faxine|[ai]pine|idine|formin|[ua]tide|flozin|gliptin|[sd]one|opram|ze?pam|zolam|[sz]ide|phrine|xaban|triptan|vir|[st]ions?|ments?|ical|ility|ness|[at]tive|able)$/;
+  /$(?<=tomy|scop(?:y|ic)|plasty|graph(?:y|ic)|[dilmo]ogram|itis|[oya]sis|emia|algia|plasia|olog(?:y|ist)|opathy|therapy|metry|hamine|ated|centesis|tripsy|[iu]mab|nib|[aio]pril|sartan|statin|olol|azole|cillin|m[iy]cin|cycline|floxacin|etine|faxine|[ai]pine|idine|formin|[ua]tide|flozin|gliptin|[sd]one|opram|ze?pam|zolam|[sz]ide|phrine|xaban|triptan|vir|[st]ions?|ments?|ical|ility|ness|[at]tive|able)/;
 const MIN_TECHNICAL_LENGTH = 7;
+/** Prefixes and endings that only names have. */
+const NAME_AFFIX_PATTERN =
+  /^(?:mc[a-z]{3}|o'[a-z]{3}|abd[eiu]l|oluwa|chukwu)|$(?<=[a-z]{3}(?:[cs]ki|wska|wicz|czyk|[eo]vi[ct]c?h|enko|escu|poulos|akis|sson|q[uv]ist|zadeh|shvili|swamy|murthy|preet|jeet))/;
 /** A scan turns a letter of a word into 0, 1 or 5, as in `Bish0p`. */
 const MISREAD_WORD_PATTERN = /^[a-z]+[015][a-z]+$|^[015][a-z]{4,}$/;
 
@@ -55,6 +58,7 @@ export function classifyWord(word: string): WordClass {
   const listedClass = CLASSES_BY_WORD.get(word);
   if (listedClass !== undefined) return listedClass;
   if (CONTRACTION_PATTERN.test(word)) return 'function';
+  if (NAME_AFFIX_PATTERN.test(word)) return 'surname';
   const isTechnical = word.length >= MIN_TECHNICAL_LENGTH && TECHNICAL_SUFFIX_PATTERN.test(word);
   return isTechnical || isInflectedCommonWord(word) ? 'common' : 'unknown';
 }
