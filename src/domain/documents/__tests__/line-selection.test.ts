@@ -46,6 +46,16 @@ describe('is a line:', () => {
     expect(listCharges(text)).toEqual([900_00, 200_00]);
   });
 
+  it('a late fee in the table', () => {
+    expect(
+      listCharges('Code Description Amount\n99214 Office visit 300.00\nLate fee 25.00'),
+    ).toEqual([300_00, 25_00]);
+  });
+
+  it('a row whose description names a rate', () => {
+    expect(listCharges('A0425 Mileage (10 miles at $21 each) $210.00')).toEqual([210_00]);
+  });
+
   it('a row in whole dollars', () => {
     expect(listCharges('45378 Colonoscopy 1 2,100\n99070 Supplies 1 450')).toEqual([
       2_100_00, 450_00,
@@ -82,6 +92,11 @@ describe('totals', () => {
     const text =
       'Total charges $460.00\nClaim 1\nTotal charges $100.00\nClaim 2\n99214 Office visit $360.00\nTotal charges $360.00';
     expect(parseStatement(text).totalBilledCents).toBe(460_00);
+  });
+
+  it("are the statement's, not those of one visit's table", () => {
+    const text = `Amount due $70.00\n${TABLE}\nTotals 360.00 290.00 70.00\n05/04/2026 99212 Recheck 90.00 90.00 0.00\nTotals 90.00 90.00 0.00\nPlease pay $70.00`;
+    expect(parseStatement(text).youOweCents).toBe(70_00);
   });
 
   it('are not the copay that a note names', () => {

@@ -50,6 +50,11 @@ describe('headings that wrap out of order', () => {
     ]);
   });
 
+  it('takes a rate between the charge and the payment for the allowed amount', () => {
+    const text = 'Code Billed Rate Plan paid You owe\n99214 300.00 180.00 150.00 30.00';
+    expect(parseStatement(text).lines).toMatchObject([LINES[0]!]);
+  });
+
   it('rejoins a hyphenated heading', () => {
     const text = 'Code Billed Allowed Plan paid Coinsur-\nance\n99214 300.00 180.00 144.00 36.00';
     expect(parseStatement(text).lines[0]?.coinsuranceCents).toBe(36_00);

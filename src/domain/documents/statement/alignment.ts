@@ -1,5 +1,6 @@
 import type { Amount } from '../text/amounts';
 import { assignRoles, isBalanced, isCoherent, isPlausible, type Cells } from './cells';
+import type { Row } from './reader-state';
 import type { Role } from './roles';
 import { alignUnequal } from './unequal-rows';
 
@@ -18,16 +19,23 @@ function alignUnequalRow(readings: Role[][], amounts: Amount[]): Cells {
 
 /**
  * Gives each of a row's `amounts` its role, by the reading that fits the arithmetic best.
- * `fullRowLength` is the amount count of an earlier row that added up: a shorter row lacks a cell.
+ * `modelRow` is an earlier row that added up: its reading wins a tie, and a shorter row lacks a cell.
  */
-export function alignAmounts(readings: Role[][], amounts: Amount[], fullRowLength = 0): Cells {
+export function alignAmounts(
+  readings: Role[][],
+  amounts: Amount[],
+  modelRow?: Pick<Row, 'cells' | 'amounts'>,
+): Cells {
   const candidates = readings
     .filter((roles) => roles.length === amounts.length)
     .map((roles) => assignRoles(roles, amounts));
   if (candidates.length === 0) return alignUnequalRow(readings, amounts);
-  const rank = (cells: Cells): number => scoreCells(cells) + Object.keys(cells).length * 4;
+  const rank = (cells: Cells): number =>
+    Object.keys(cells).length * 8 +
+    scoreCells(cells) * 2 +
+    Number(Object.keys(cells).join() === Object.keys(modelRow?.cells ?? {}).join());
   const best = candidates.reduce((first, second) => (rank(second) > rank(first) ? second : first));
-  const isShort = amounts.length < fullRowLength && !isBalanced(best);
+  const isShort = amounts.length < (modelRow?.amounts.length ?? 0) && !isBalanced(best);
   return isShort ? alignUnequalRow(readings, amounts) : best;
 }
 

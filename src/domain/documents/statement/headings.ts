@@ -69,6 +69,18 @@ function resolveGenericRoles(roles: Role[]): Role[] {
   });
 }
 
+/** Between the charge and the plan's payment, a "Rate" is the allowed amount, not a unit price. */
+function resolveRate(roles: Role[]): Role[] {
+  const index = roles.indexOf('unitPrice');
+  const isAllowed =
+    roles[index - 1] === 'billedCents' &&
+    roles.includes('planPaidCents', index) &&
+    !roles.includes('allowedCents');
+  return isAllowed
+    ? roles.map((role, roleIndex) => (roleIndex === index ? 'allowedCents' : role))
+    : roles;
+}
+
 function removeRepeats(roles: Role[]): Role[] {
   return roles.filter((role, index) => role !== roles[index - 1]);
 }
@@ -204,7 +216,9 @@ export function readHeader(headingLines: SourceLine[]): Header | undefined {
   const candidates = [
     ...fullReadings,
     ...untitledReadings.filter((reading) => countClaimRoles(reading) >= roleCount),
-  ].flatMap(addReadingWithoutIgnored);
+  ]
+    .map(resolveRate)
+    .flatMap(addReadingWithoutIgnored);
   // Joined headings, such as "Copay/Deductible", make a reading up to two roles shorter.
   const isComplete = (reading: Role[]): boolean =>
     countClaimRoles(reading) >= Math.max(roleCount - 2, Math.min(roleCount, 2));

@@ -13,6 +13,10 @@ const SHARE_PATTERN = new RegExp(
   String.raw`\b(?<!\b(?:not|no|if|minimum) )(?:you (?:still |now |may )?owe|${SHARE_NOUN}${LINKING_WORD})${LINKING_WORD}{0,4} ${AMOUNT}`,
   'gi',
 );
+const SHARE_LAST_PATTERN = new RegExp(
+  String.raw`${AMOUNT} is (?:your (?:share|portion|responsibility)|now due|past due)`,
+  'gi',
+);
 
 function findOnlyAmount(text: string, pattern: RegExp): number | undefined {
   const amounts = new Set(
@@ -28,7 +32,8 @@ export function readProseTotals({ frontMatter }: Source): {
 } {
   const text = frontMatter.replace(/\n/g, ' ');
   const totalBilledCents = findOnlyAmount(text, CHARGE_PATTERN);
-  const youOweCents = findOnlyAmount(text, SHARE_PATTERN);
+  const youOweCents =
+    findOnlyAmount(text, SHARE_PATTERN) ?? findOnlyAmount(text, SHARE_LAST_PATTERN);
   const isPartialCharge = findAmounts(text).some(
     ({ cents }) => cents > (totalBilledCents ?? Infinity),
   );

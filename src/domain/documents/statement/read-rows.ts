@@ -93,7 +93,7 @@ function consumeHeader(state: ReaderState, lead: ScannedLine[]): ScannedLine[] {
         header: isTextLast === header.isTextLast ? header : { ...header, isTextLast },
         isTableOpen: true,
         isTextAbove: undefined,
-        fullRowLength: undefined,
+        modelRow: undefined,
       });
       return lead.slice(endIndex);
     }

@@ -102,8 +102,8 @@ export function readTableBlock(state: ReaderState, block: Block): void {
   if (!(fitsHeader && amounts.length > 1) && !startsWithDate(line.text) && isSentence(line.text))
     return;
   const cells =
-    state.isTableOpen && header ? alignAmounts(header.readings, amounts, state.fullRowLength) : {};
-  if (state.fullRowLength === undefined && isBalanced(cells)) state.fullRowLength = amounts.length;
+    state.isTableOpen && header ? alignAmounts(header.readings, amounts, state.modelRow) : {};
+  if (!state.modelRow && isBalanced(cells)) state.modelRow = { cells, amounts };
   const isPaymentStub = state.isTableOpen && !header?.hasDescriptionColumn && !cells.billedCents;
   if (isPaymentStub) addTotals(state, cells);
   else addRow(state, { cells, amounts, ...readRowText(state, block) });

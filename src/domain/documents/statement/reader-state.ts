@@ -47,8 +47,8 @@ export type ReaderState = StatementContent & {
   isTableOpen: boolean;
   /** True when this table prints a row's text on the lines above its amounts. */
   isTextAbove?: boolean;
-  /** The amount count of this table's first row that added up. */
-  fullRowLength?: number;
+  /** This table's first row that added up. */
+  modelRow?: Pick<Row, 'cells' | 'amounts'>;
   /** True when the current block starts on the line below a row. */
   isAfterRow?: boolean;
   sectionDate?: CalendarDate;

@@ -64,8 +64,9 @@ const ROLE_SOURCES: [Role, string][] = [
   ],
   [
     'credit',
-    String.raw`${PATIENT} (?:already |have )?(?:paid|payments?|pmts?|receipts)|(?:paid|payments?) by (?:you|patient|member|beneficiary)`,
+    String.raw`${PATIENT} (?:already |have )?(?:paid|payments?|pmts?|receipts)|(?:paid|payments?) by (?:you|patient|member|beneficiary)|est(?:imated)? coverage`,
   ],
+  ['costShare', String.raw`cost shar(?:e|ing)`],
   ['copayCents', String.raw`co ?pay(?:ments?|s)?`],
   ['coinsuranceCents', String.raw`co ?ins(?:urance)?`],
   ['deductibleCents', String.raw`ded(?:uct(?:ible)?)?`],
@@ -79,7 +80,7 @@ const ROLE_SOURCES: [Role, string][] = [
   ],
   [
     'allowedCents',
-    String.raw`(?:allow(?:ed|able|ance)?|approved|eligible|covered|negotiated|contract(?:ed)?(?= rate| amount| fee| price)|member(?= rate)|plan(?= rate))(?: rate| (?:charges?|fee|price|cost)(?! (?:billed|submitted)))?(?! (?:discount|savings))`,
+    String.raw`(?:allow(?:ed|able|ance)?|approved|eligible|covered|negotiated|contract(?:ed)?(?= rate| amount| fee| price)|(?:member|plan|discounted|network)(?= rate))(?: rate| (?:charges?|fee|price|cost)(?! (?:billed|submitted)))?(?! (?:discount|savings))`,
   ],
   [
     'discountCents',
@@ -135,11 +136,11 @@ export type Label = {
 
 /** Amounts that belong to the plan year, an earlier statement or an offer, not to this claim. */
 const UNRELATED_LABEL_PATTERN =
-  /\b(?:ytd|year|totals? for 20\d\d(?! \d)|annual|met|remaining (?:ded|out)\w*|limit|lifetime|pocket max\w*|oop|previous|prior (?:bal|state|amount)\w*|forward|last (?:payment|statement)|minimum|min due|past due|overdue|enclosed|monthly|installment|if (?:you |not )?pa(?:y|id)|(?:will|would|could) (?:\w+ )?(?:reduce|increase|change|drop)\w*|prompt pay|you owed|due after|not (?:owe|responsible)|(?:hsa|fsa|hra) (?:account )?bal\w*|finance|interest|late fee|(?:over|\d+) \d+ days)\b|^(?:individual|family)(?: in| out|$)|(?:^|(?:ded|max|pocket|individual|family)\w* )(?:in|out of|non) network$/;
+  /\b(?:ytd|year|totals? for 20\d\d(?! \d)|annual|met|remaining (?:ded|out)\w*|limit|lifetime|pocket max\w*|oop|previous|prior (?:bal|state|amount)\w*|forward|last (?:payment|statement)|minimum|min due|past due|overdue|enclosed|monthly|installment|if (?:you |not )?pa(?:y|id)|(?:will|would|could) (?:\w+ )?(?:reduce|increase|change|drop)\w*|prompt pay|you owed|due after|not (?:owe|responsible)|(?:hsa|fsa|hra) (?:account )?bal\w*|finance|interest|late fee (?=\D)|(?:over|\d+) \d+ days)\b|^(?:individual|family)(?: in| out|$)|(?:^|(?:ded|max|pocket|individual|family)\w* )(?:in|out of|non) network$/;
 /** Services whose names contain the words of labels. */
 const SERVICE_NAME_PATTERN =
   /\btotal (?:knee|hip|shoulder|joint|body|protein|bili\w*|cholesterol|t[34]|psa|iron|\w+(?:ectomy|plasty))\b|\b(?:chiro\w*|spinal) adjust|\bannual (?:\w+ )?(?:visit|exam|physical)|\bdisc \w+y$/;
-const FEE_NAME_PATTERN = /^(?:facility|hospital|doctor|drug|medication) (?:fees?|charges?)$/;
+const FEE_NAME_PATTERN = /^(?:facility|hospital|doctor|drug|medication|late) (?:fees?|charges?)$/;
 /** These roles are named by words that descriptions use too, as in "Room charges". */
 const AMBIGUOUS_ROLES: Role[] = ['billedCents', 'generic', 'unitPrice', 'balance'];
 const SUBTOTAL_PATTERN = /sub ?total|^(?:medical|hospital|facility|doctor|drug) total$/;
@@ -176,7 +177,11 @@ export function classifyLabel(text: string): Label | undefined {
   if (role === undefined) return undefined;
   const isTotal = words.includes('total') || words.includes('totals');
   const isSubtotal = SUBTOTAL_PATTERN.test(phrase);
-  if (!AMBIGUOUS_ROLES.includes(role) || words.every(isLabelWord) || phrase.endsWith('balance')) {
+  if (
+    !AMBIGUOUS_ROLES.includes(role) ||
+    words.every(isLabelWord) ||
+    /(?:balance|submitted|billed|charged)$/.test(phrase)
+  ) {
     return { role, isTotal, isSubtotal };
   }
   // "Pharmacy charges" is a line, and "Total pharmacy charges" a subtotal.

@@ -40,14 +40,15 @@ function addBlankCells(text: string, amounts: Amount[]): Amount[] {
   return [...amounts, ...blanks].sort((first, second) => first.startIndex - second.startIndex);
 }
 
-/** Drops the amounts in a comment after the first one, as in `$0.00 (deductible met: $500)`. */
+/** Drops the amounts in a comment on another amount, as in `$0.00 (deductible met: $500)`. */
 function removeCommentAmounts(text: string, amounts: Amount[]): Amount[] {
   const comment = amounts.length > 1 ? COMMENT_PATTERN.exec(text) : null;
   if (!comment) return amounts;
   const endIndex = comment.index + comment[0].length;
-  return amounts.filter(
-    ({ startIndex }, index) => index === 0 || startIndex < comment.index || startIndex >= endIndex,
+  const outside = amounts.filter(
+    ({ startIndex }) => startIndex < comment.index || startIndex >= endIndex,
   );
+  return outside.length > 0 ? outside : amounts;
 }
 
 /** Reads whole dollars without a sign, as people type them. */

@@ -45,6 +45,9 @@ export function selectTotal(
   if (amounts.every(({ cents }) => cents === first.cents)) {
     return candidates[0]!.isSubtotal && candidates[0]!.isTotal ? undefined : first;
   }
+  // Each visit's table has its own row of totals, and the labels outside them are the statement's.
+  const outside = candidates.filter(({ header }) => !header);
+  if (outside.length > 1 && outside.length < candidates.length) return selectTotal(outside);
   const totals = candidates.filter(({ isTotal, amount }) => isTotal && !amount.isInferred);
   return totals.length < candidates.length ? selectTotal(totals) : undefined;
 }
