@@ -1,12 +1,9 @@
-import { findServiceDateRange } from './claim-dates';
+import { findClaimNumber } from './claim-number';
+import { findServiceDate } from './service-date';
 import { findFirstCapture, type Source } from './text/source';
 import { isLabelWord } from './text/vocabulary';
 import type { ClaimFields } from './types';
 
-const CLAIM_NUMBER_PATTERN =
-  /\b(?:claim|clm|icn)(?: (?:reference|ref|control))?\.? ?(?:number(?:\(s\))?|num|nbr|no|[il1]d|#)?[\s:#.]{0,4}(?!\d{4}-\d\d-\d\d\b)((?=[a-z-]{0,12}\d)(?:[a-z\d][a-z\d-]{3,28}[a-z\d]|\d{4}(?= \d{4} \d{3}))(?: \d{3,8}(?![\w.,/-]| [a-z])){0,3})(?![\w]|[.,]\d)/i;
-const STACKED_LABEL_PATTERN = /^(?:(?:[a-z]+ ){1,2}(?:name|number|no\.?|id|#)|patient|member):?$/i;
-const CLAIM_COLUMN_PATTERN = /^([a-z #.]{4,80} claim (?:number|no\.?|id|#))\n([^:\n]{5,120})$/im;
 const PROVIDER_PATTERN =
   /(?:^|\b(?:care|rendering|servicing|billing|treating|requesting|service) |(?<=\d ))(?:provider|facility|physician|doctor|hospital|pharmacy)(?: name)?:\s?(.{2,120})/im;
 const INSURER_PATTERN =
@@ -80,55 +77,16 @@ function findPatientName(text: string): string | undefined {
   return lastName ? `${givenNames} ${lastName}` : name;
 }
 
-/** Reads a column of labels that text recognition returned before its column of values. */
-function findStackedClaimNumber(text: string): string | undefined {
-  const lines = text.split('\n');
-  const labelIndex = lines.findIndex((line) => /^claim (?:number|no\.?|id|#):?$/i.test(line));
-  if (labelIndex < 0) return undefined;
-  const isLabel = (index: number): boolean => STACKED_LABEL_PATTERN.test(lines[index] ?? '');
-  let startIndex = labelIndex;
-  while (isLabel(startIndex - 1)) startIndex--;
-  let endIndex = labelIndex + 1;
-  while (isLabel(endIndex)) endIndex++;
-  const values = lines.slice(endIndex, endIndex * 2 - startIndex);
-  // A name among the numbers, or a number among the names, shows that the columns are misaligned.
-  const isAligned = values.every(
-    (value, index) =>
-      /\d/.test(value) !== /(?:name|patient|member):?$/i.test(lines[startIndex + index]!),
-  );
-  const value = isAligned ? values[labelIndex - startIndex] : undefined;
-  return value && CLAIM_NUMBER_PATTERN.exec(`Claim ${value}`)?.[1]?.toUpperCase();
-}
-
-/** Reads the last column of a header row, if the row below has one value for each ID label. */
-function findTabularClaimNumber(text: string): string | undefined {
-  const [, labels = '', values = ''] = CLAIM_COLUMN_PATTERN.exec(text) ?? [];
-  const labelCount = labels.match(/\b(?:id|number|no)\b|#/gi)?.length;
-  const ids = values.split(' ').filter((value) => /\d/.test(value));
-  return ids.length === labelCount ? findClaimNumber(`Claim ${ids[ids.length - 1]}`) : undefined;
-}
-
-function findClaimNumber(text: string): string | undefined {
-  const match = CLAIM_NUMBER_PATTERN.exec(text);
-  if (!match) return undefined;
-  // Below a row of labels, the first value belongs to the first label.
-  const before = text.slice(Math.max(0, match.index - 30), match.index);
-  const isLaterLabel =
-    match[0].includes('\n') && /(?:\b(?:id|number|no|name|date)|#)[.:]?\s$/i.test(before);
-  return isLaterLabel ? undefined : match[1]!.toUpperCase();
-}
-
 /** Reads the fields that statements and denials share. */
 export function readClaimFields(source: Source): ClaimFields {
   const text = source.frontMatter;
   return {
-    claimNumber:
-      findClaimNumber(text) ?? findStackedClaimNumber(text) ?? findTabularClaimNumber(text),
+    claimNumber: findClaimNumber(text),
     provider:
       cleanValue(PROVIDER_PATTERN.exec(text)?.[1]) ??
       findLetterhead(source, PROVIDER_WORD_PATTERN, INSURER_WORD_PATTERN),
     insurer: findInsurer(source),
     patientName: findPatientName(text),
-    serviceDate: findServiceDateRange(text)?.startDate,
+    serviceDate: findServiceDate(text),
   };
 }
