@@ -19,12 +19,15 @@ const CHARGE_MENTION_PATTERN =
   /\b(?<!\b(?:be|not) )(?:billed|charged)(?: at| for)? (\$[\d,.]{1,14})(?![\d,.]| ?\/| (?:per|each|an?)\b)/i;
 
 const CLAIM_MENTION_PATTERN = /\b(?:the|your|this) (\$[\d,.]{1,14}) claim\b/i;
+const BILL_MENTION_PATTERN =
+  /\b(?<!\b(?:payment|paid|check|refund|owe)\b[^.]{0,60})(?:(?:bill|claim|charges?)\s(?:for|of|totall?ing)|in\sthe\samount\sof)\s(\$[\d,.]{1,14})/i;
 
 /** Returns the charge that a sentence names, if it is the only amount in the letter. */
 function findMentionedCharge({ text }: Source): number | undefined {
   if (text.indexOf('$') !== text.lastIndexOf('$')) return undefined;
   return findAmounts(
-    findFirstCapture(text, [CHARGE_MENTION_PATTERN, CLAIM_MENTION_PATTERN]) ?? '',
+    findFirstCapture(text, [CHARGE_MENTION_PATTERN, CLAIM_MENTION_PATTERN, BILL_MENTION_PATTERN]) ??
+      '',
   )[0]?.cents;
 }
 

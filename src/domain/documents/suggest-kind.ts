@@ -18,24 +18,32 @@ const SIGNALS: Record<DocumentKind, [RegExp, number][]> = {
   bill: [
     [/\b(?:amount|balance|total|payment) due|please pay|pay this amount/, 4],
     [
-      /^(?:\w+ )?bill\b|itemized|invoice|(?:patient|billing|account) (?:statement|summary)|guarantor|receipt/,
+      /^(?:\w+ )?bill\b|itemized|invoice|(?:patient|billing|account|payment) (?:statement|summary)|guarantor|receipt/,
       3,
     ],
     [/\btotal (?:charges|billed)|\bdue date|\bacc(?:oun)?t\b/, 2],
   ],
   denial: [
     [
-      /adverse (?:benefit )?determination|notice of denial|denial (?:reason|notice|letter|of)|reason for denial/,
+      /adverse (?:benefit )?determination|notice of (?:denial|non-?coverage|action)|denial (?:reason|notice|letter|of)|reason for denial/,
       5,
     ],
-    [/\bdenied\b|not medically necessary|(?:unable to|cannot|can't|did not) approve/, 3],
-    [/\bappeal/, 2],
+    [
+      /\bden(?:ied|ying)\b|not medically necessary|(?:unable to|cannot|can't|did not)\s(?:approve|pay|cover)/,
+      3,
+    ],
+    [/\bappeal|reconsideration|grievance/, 2],
     [/^dear\b/m, 1],
   ],
   sbc: [
     [/summary ?of ?benefits|overall ?deductible|benefit summary|schedule of benefits/, 7],
     [/coverage ?period|plan ?type/, 2],
     [/out.of.pocket (?:limit|max)/, 2],
+    // Only a claim names what was billed.
+    [
+      /^(?![\s\S]*\b(?:billed|charge[ds]|you owe|claim (?:number|no|id|#)))(?=[\s\S]*deductible)[\s\S]*out.of.pocket/,
+      4,
+    ],
   ],
 };
 
