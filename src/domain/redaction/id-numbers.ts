@@ -52,7 +52,7 @@ const LABELLED_ID_PATTERN = new RegExp(
  * amount follows `#`.
  */
 const LETTER_ID_PATTERN = new RegExp(
-  `(${ID_LABEL_SOURCE})\\.?(?:(?: ?(?:${NUMBER_WORD_SOURCE}|#)\\.?){1,2}(?: is|:)?|:)[ \\n|*]{0,3}` +
+  `(${ID_LABEL_SOURCE}|number)\\.?(?:(?: ?(?:${NUMBER_WORD_SOURCE}|#)\\.?){1,2}(?: is|:)?|:)[ \\n|*]{0,3}` +
     `((?<![a-z])(?:[a-z]{5,16}|[a-z]{2,8}(?:-[a-z]{2,8}){1,3})\\b(?![:'-]| ?#| (?:id|number|no)\\b)|(?<=#:? )\\$\\d{4,9}\\b(?![.,]\\d))`,
   'y',
 );

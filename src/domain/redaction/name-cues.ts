@@ -13,7 +13,7 @@ export type NameCue = (typeof NAME_CUES)[number];
 const PERSON_ROLE =
   'pat[il1]ent|pt|(?:m|rn)e(?:m|rn)ber|subscriber|insured|guarantor|enrollee|beneficiary|claimant|policy ?holder|(?:card|account) ?holder|dependent|employee|customer|client|spouse|parent|guardian|child|party|person|sponsor|participant|recipient|applicant|appellant|paciente|miembro';
 const PARTY_ROLE =
-  'provider|physician|doctor|surgeon|therapist|prescriber|clinician|attending|(?:ordering|referring)(?: md)?|rendering|pcp|reviewer|director|representative|rep|agent|contact|manager|payee|signature|signed|attn|attention|cc|by|prepared for|bill to';
+  'provider|physician|doctor|dentist|surgeon|therapist|prescriber|clinician|attending|(?:ordering|referring)(?: md)?|rendering|pcp|reviewer|director|representative|rep|agent|contact|manager|payee|signature|signed|attn|attention|cc|by|prepared for|bill to';
 const RELATION =
   'son|daughter|child|kid|baby|teen(?:ager)?|wife|husband|spouse|partner|fiancee?|(?:boy|girl)?friend|mother|father|mom|dad|brother|sister|aunt|uncle|niece|nephew|cousin|(?:grand|step)(?:son|daughter|child|mother|father|ma|pa)|year[ -]old|dependent|representative|caregiver|doctor|therapist|counselor|psychiatrist|prescriber|physician|surgeon|nurse|manager|agent';
 const NAME_LABEL = `(?:${PERSON_ROLE}|first|last|middle|full)(?:'?s|\\(s\\))? ?na(?:m|rn)e|name of (?:${PERSON_ROLE})`;

@@ -216,7 +216,11 @@ export function isName(context: NameContext): boolean {
   if (cue !== 'prose' && isOrganization(context)) return false;
   if (cue === undefined && !hasGivenName(context) && isQuestionOpening(context)) return false;
   if (hasGivenName(context) || isAmbiguousGivenName(context)) return previous?.key !== 'st';
-  if (cue === 'party') return hasDistinctiveWord(context) || next?.gap !== ' ';
+  if (cue === 'party') {
+    // A name of ambiguous words has an initial, or is inverted: `Name: RICE, REED R`.
+    const isFormal = initialCount > 0 || fullWords[1]?.gap.includes(',') === true;
+    return hasDistinctiveWord(context) || next?.gap !== ' ' || isFormal;
+  }
   if (cue === 'prose' && isIntroducedName(context)) return true;
   if (isCapitalized(context) && PERSONAL_DETAIL_PATTERN.test(after)) return true;
   return isPersonalSubject(context) || isVocative(context) || isUnlistedFullName(context);

@@ -12,7 +12,7 @@ const NAME_COLUMN_PATTERN =
   /\b(?:date|dos)[ |]{1,3}(?:patient(?: name)?|name|provider)[ |]{1,3}(?:desc|code|cpt|service|proc|provider)/;
 /** A family's ledger names the patient between the description and the amount of each row. */
 const LATE_NAME_COLUMN_PATTERN =
-  /description[ |]{1,3}patient(?: name)?[ |]{1,3}(?:charge|fee|amount)/;
+  /description[ |]{1,3}patient(?:(?:'s)? name)?[ |]{1,3}(?:charge|fee|amount)/;
 const ROW_AMOUNT_PATTERN = /^[ |]{1,3}[$(-]{0,2}[\d,]+\.\d\d/;
 const ROW_DATE_PATTERN = new RegExp(`\\n[ |]{0,2}${DATE_SOURCE}[ |]{1,3}$`);
 const CONTEXT_LENGTH = 48;

@@ -40,7 +40,7 @@ function isCodeInContext(value: string, before: string): boolean {
 function listCandidateIndexes(words: Word[]): number[] {
   const indexes: number[] = [];
   words.forEach((word, index) => {
-    if (word.wordClass !== 'number') return;
+    if (word.wordClass !== 'number' && word.gap !== '-') return;
     const { key, gap } = word;
     const previous = words[index - 1];
     const followsPrefix = gap === ' ' && previous?.wordClass === 'unknown';

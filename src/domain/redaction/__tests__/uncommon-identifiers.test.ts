@@ -30,8 +30,10 @@ describe('in a statement', () => {
     ['a name in the last cell of a header', 'Acct: «K77120» | «TADHG BRANDVOLD»'],
     [
       'a name between a description and an amount',
-      'Date  Description  Patient  Charge\n03/04/2026  Periodic exam  «Tadhg»  84.00',
+      "Date  Description  Patient's name  Fee\n03/04/2026  Periodic exam  «Tadhg»  84.00",
     ],
+    ['an inverted name of ambiguous words', 'Name: «RICE, REED R» DOB: «03/04/2015»'],
+    ['an unlabelled ID with letters between its hyphens', '«61-KW-40417»'],
     ['an ID made of letters', 'Member ID: «ABEKULOP»'],
     ['an ID made of groups of letters', 'Claim: «WKRT-PLMA» was denied'],
     ['an ID with letters between its groups', 'Claim No. «3104477 TX 55120»'],
