@@ -12,10 +12,10 @@ function createDatePattern(labelSource: string): RegExp {
 }
 
 const SERVICE_EVENT =
-  'service|visit|care|admission|exam|surgery|call|transport|treatment|procedure|collection';
-export const SERVICE_LABEL_SOURCE = String.raw`\b(?:dates?(?:\(s\))?\sof\s(?:${SERVICE_EVENT})s?|(?:${SERVICE_EVENT}|svc|admit|encounter|fill) dates?(?:\(s\))?|service period|date (?:filled|seen|collected|admitted)|dos|visit(?:ed)?|admitted|services?\s(?:(?:provided|received|rendered)\s)?(?:on|from|between)|services? (?:provided|rendered))(?<!(?:next|last|previous|follow-up|member|customer) \w+(?: date| on)?)`;
+  'service|svc|visit|care|admission|exam|surgery|call|transport|treatment|procedure|collection';
+export const SERVICE_LABEL_SOURCE = String.raw`\b(?:dates?(?:\(s\))?\sof\s(?:${SERVICE_EVENT})s?|(?:${SERVICE_EVENT}|service start|admit|encounter|fill) dates?(?:\(s\))?|service period|episode of care|incurred(?=:)|date (?:filled|seen|collected|admitted)|dos|visit(?:ed)?|admitted|services?\s(?:(?:provided|received|rendered)\s)?(?:on|from|between)|services? (?:provided|rendered))(?<!(?:next|last|previous|follow-up|member|customer|(?:notes|records) from \w+) \w+(?: date| on)?)`;
 const SERVICE_DATE_PATTERN = new RegExp(
-  String.raw`${SERVICE_LABEL_SOURCE}[\s:.-]{0,4}(?:(?:on|from|of|was|is):?\s)?(?:${WEEKDAY},?\s)?(${DATE_SOURCE})(?:\s?(?:-|to|through|thru|,|and|discharged?(?: date)?:?)\s?(${DATE_SOURCE}))?`,
+  String.raw`${SERVICE_LABEL_SOURCE}[\s:.)-]{0,4}(?:(?:on|from|of|was|is):?\s)?(?:${WEEKDAY},?\s)?(${DATE_SOURCE})(?:\s?(?:-|to|through|thru|,|and|discharged?(?: date)?:?)\s?(${DATE_SOURCE}))?`,
   'i',
 );
 const NOT_EARLIER = String.raw`\b(?<!(?:original|initial|previous|prior) )`;
@@ -29,9 +29,9 @@ const APPEAL_DECISION_PATTERN = createDatePattern(
 const DECISION_DATE_PATTERN = createDatePattern(
   String.raw`${NOT_EARLIER}(?:date\sof\s(?:this\s|the\s)?(?:denial|determination|decision)|(?:denial|determination|decision) date|date denied)`,
 );
-/** An e-mail's header, or the time stamp of a portal message. */
+/** An e-mail's header, or the time stamp of a portal message. A fax machine's stamp is neither. */
 const MESSAGE_DATE_PATTERN = createDatePattern(
-  String.raw`^(?:sent|date):|^(?=(?:${WEEKDAY},? )?${DATE_SOURCE},? (?:at )?\d\d?:\d\d)`,
+  String.raw`^(?:sent|date):|^(?=(?:${WEEKDAY},? )?${DATE_SOURCE},? (?:at )?\d\d?:\d\d(?!.*\b(?:fax|p\. ?\d|page)))`,
 );
 /** In the answer to an appeal, this is the earlier denial. */
 const DENIED_ON_PATTERN = createDatePattern(String.raw`\bdenied on`);
@@ -40,14 +40,14 @@ const STATEMENT_DATE_PATTERN = createDatePattern(
 );
 /** "Date:" that no other word qualifies. */
 const BARE_DATE_PATTERN = createDatePattern(
-  String.raw`(?<!(?:service|birth|due|visit|effective|received|request|admit|admission|discharge|start|end|paid|payment|claim|fill|termination|submission|deadline|appeal|procedure|to|denial|exam|order|[a-z]{3}ion|surgery|injury|delivery|review|reviewed|submitted|requested|written|processed|expiry) |(?:service|birth|due|effective|visit)\n)\bdated?(?=:)|(?<!(?:service|birth|due|effective)\n)^dated?(?= )`,
+  String.raw`(?<!(?:service|birth|due|visit|effective|received|request|admit|admission|discharge|start|end|paid|payment|claim|fill|termination|submission|deadline|appeal|procedure|to|denial|exam|order|[a-z]{3}ion|surgery|injury|delivery|review|reviewed|submitted|requested|written|processed|expiry) |(?:service|birth|due|effective|visit)\n)\bdated?(?=:)|(?<!(?:service|birth|due|effective)\n)^dated?(?= |\n${DATE_SOURCE}\n[a-z])`,
 );
 /**
- * A date alone on its line, unless the line above is its label or an unfinished sentence.
+ * A date alone on its line, or beside another column's label, unless the line above is its label or an unfinished sentence.
  * A date before 2010 is taken for a birth date.
  */
 const UNLABELED_DATE_PATTERN = new RegExp(
-  String.raw`(?<!(?::|\b(?:dob|dos|birth|service|date|on|by|than|of|from|to|received|effective|code|description|amount|charges?)|(?<!(?:since|birth|dob|effective|request): )${DATE_SOURCE})\n)^(?:${WEEKDAY},? )?(?=20[1-9])(${DATE_SOURCE})(?: page \d.*)?$`,
+  String.raw`(?<!(?::|\b(?:dob|dos|birth|service|date|on|by|than|of|from|to|received|effective|code|description|amount|charges?)|(?<!(?:since|birth|dob|effective|request): )${DATE_SOURCE})\n)^(?:${WEEKDAY},? )?(?=20[1-9])(${DATE_SOURCE})(?: page \d.*| [a-z][a-z #]{2,24}: .*)?$`,
   'im',
 );
 /** A date at the end of the first line, or of an address line: the letterhead's right-hand column. */

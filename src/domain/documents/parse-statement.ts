@@ -10,7 +10,8 @@ export function parseStatement(text: string): ParsedStatement {
   const source = createSource(text);
   const statement = readStatement(source);
   const isDenied =
-    statement.lines.some((line) => line.isDenied) || /\bdenied\b/i.test(source.frontMatter);
+    statement.lines.some((line) => line.isDenied) ||
+    /\b(?:denied|denial (?:code|reason)|not paid)\b/i.test(source.frontMatter);
   return {
     ...statement,
     denialReason: isDenied ? findDenialReason(source, statement.remarks).denialReason : undefined,

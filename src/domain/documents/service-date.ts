@@ -27,7 +27,7 @@ const FOLLOWING_VERB_PATTERN =
 const HANDLING_PATTERN =
   /\b(?:receiv|review|den[iy]|request|submit|process|pa(?:id|yment)|sent|mail|approv|authoriz|bill|file|appeal|call|order|schedul|decid|determin|end(?:ed|s)|terminat|expir|effective|letter|notice|record|information|due)/;
 const OTHER_VISIT_PATTERN =
-  /\b(?:next|last|previous|earlier|upcoming|will be|member services|customer (?:service|care))\b/;
+  /\b(?:next|last|previous|earlier|upcoming|will be|same|(?:notes|records) (?:from|of|show)|member services|customer (?:service|care))\b/;
 /** A row that starts with its date and a procedure code, or a date below the title of a visit. */
 const UNLABELED_PATTERN = new RegExp(
   String.raw`^(?:(?:line )?\d\d? )?(${DATE_SOURCE}) [a-z\d]\d{4} [a-z]|^(?:[a-z]+ )?visit (?:with|to|at) [^\d\n]{3,60}\n(${DATE_SOURCE})$`,

@@ -97,3 +97,29 @@ describe('a summary of benefits', () => {
     expect(suggestDocumentKind(text)).toBe('sbc');
   });
 });
+
+describe('text that is not part of the decision', () => {
+  it('takes no notice date from the stamp of a fax machine', () => {
+    const text =
+      '06/12/2026 09:15 FAX 3305550100 P.001\nLakeview Health\nJune 8, 2026\nDear member,';
+    expect(parseDenial(text).denialDate).toBe('2026-06-08');
+  });
+
+  it('takes no reason from an unchecked box', () => {
+    const text =
+      'Your request is denied.\n☐ It is not medically necessary.\n☒ It is experimental, so\n☐ Other';
+    expect(parseDenial(text).reasonText).toContain('experimental');
+    expect(parseDenial(text.replace('experimental', 'excluded')).denialReason).toBe('excluded');
+  });
+
+  it('takes no service date from the records that the reviewer cites', () => {
+    const text = 'We denied the brace. The notes from your visit on May 4, 2026 show no injury.';
+    expect(parseDenial(text).serviceDate).toBeUndefined();
+  });
+
+  it('takes no duplicate from a condition on the amount owed', () => {
+    expect(
+      parseDenial('Denied. You may owe (if not already paid): $40.00').denialReason,
+    ).toBeUndefined();
+  });
+});

@@ -30,7 +30,7 @@ const NUMBERS_BY_WORD: Record<string, number> = {
 const WINDOW_PATTERN =
   /(day|month|year)(?<=\b((?:([1-9l][\dol]{0,2})\)?|(hundred[\s-](?:and\s)?(?:twenty|eighty)|forty[\s-]five|sixty[\s-]five|one|two|four|six|twelve|thirty|sixty|ninety))[\s-]?(?:\(?calendar\)?[\s-])?)(?:day|month|year))s?\b/g;
 const DEADLINE_PATTERN = new RegExp(
-  String.raw`\b(?:by|before|than|until|deadline(?: (?:to|for) (?:\w+ ){0,2}appeals?)?(?:\sis)?|last day to (?:\w+ ){0,2}appeal(?:\sis)?|due|appeal due date):?\s(${DATE_SOURCE})`,
+  String.raw`\b(?:by|before|than|until|deadline(?: (?:to|for) (?:\w+ ){0,2}appeals?)?(?:\sis)?|last day to (?:\w+ ){0,3}appeal(?:\sis)?|due|appeal due date):?\s(${DATE_SOURCE})`,
   'g',
 );
 const CONTEXT_LENGTH = 200;

@@ -47,7 +47,7 @@ export const EXPLICIT_PATTERNS: ReasonPatterns = [
   [
     'prior_authorization',
     anyOf(
-      String.raw`\b(?:no|nobody|without|lack of|absence of|missing|(?:not|never|\w+n't) (?:get|obtain|receive|request|have|find|ask|seek)\w*|fail\w* to \w+)\b(?: \w+){0,4} ${AUTHORIZATION}`,
+      String.raw`\b(?:no(?! further)|nobody|without|lack of|absence of|missing|(?:not|never|\w+n't) (?:get|obtain|receive|request|have|find|ask|seek)\w*|fail\w* to \w+)\b(?: \w+){0,4} ${AUTHORIZATION}`,
       String.raw`${AUTHORIZATION}\S*(?: \S+){0,9}? (?:(?:not|\w+n't) (?:been )?(?:obtained|requested|received|on (?:file|record)|cover|match|found|given|secured|issued|supplied|in place)|never|none|absent|missing|expired|exceeded)`,
       String.raw`exceed\w* (?:\w+ ){0,4}(?:authorized|authorization)`,
       String.raw`${NOT} (?:been )?(?:pre-?|prior )?(?:authorized|certified)\b(?! at this time)|${NOT} (?:been )?(?:pre-?approved|approved (?:in advance|before|ahead))|${NOT} notif\w+ (?:us )?(?:of|within|before)`,
@@ -63,7 +63,7 @@ export const EXPLICIT_PATTERNS: ReasonPatterns = [
   ],
   [
     'duplicate',
-    /duplicate(?! copy)|(?:already|previously)(?<!included in .{0,110}) (?:been )?(?:paid|processed|considered|adjudicated|submitted and)|(?:submitted|billed) (?:twice|more than once)|same as (?:a|another) claim/,
+    /duplicate(?! copy)|(?:already|previously)(?<!included in .{0,110}|\b(?:not|if you(?: have)?) \w+) (?:been )?(?:paid|processed|considered|adjudicated|submitted and)|(?:submitted|billed) (?:twice|more than once)|same as (?:a|another) claim/,
   ],
   [
     'coordination_of_benefits',

@@ -39,6 +39,8 @@ const DECISION_PATTERN =
 /** Appeal rights and definitions name reasons without giving one. */
 const BOILERPLATE_PATTERN =
   /^(?:if|for example)\b|\bif (?:the|your|our|this) (?:\w+ )?(?:denial|decision|determination|claim)|external review|independent (?:medical )?review|right to|you (?:may|can) (?:also )?(?:request|ask|include|submit)|(?<!this )\bmeans\b|network status|\bnot (?:about|based on|a (?:decision|determination))|\b(?:your|an|the) appeal (?:must|should)/;
+/** A form lists every reason, and marks the ones that apply. */
+const UNCHECKED_OPTION_PATTERN = /(?:[☐□]|\[ ?\]) [^☐□☒☑[\n]*/g;
 /** In the order of their reliability. */
 const PATTERN_TIERS = [
   EXPLICIT_PATTERNS,
@@ -107,9 +109,10 @@ function findReasonIn(sentences: string[], tiers: ReasonPatterns[]): StatedReaso
 
 /** Finds the reason under its label, then in a remark, then in the body of the letter. */
 export function findDenialReason(source: Source, remarks: Remark[]): StatedReason {
-  const labeled = listLabeledSentences(source.text.slice(0, MAX_LABEL_SEARCH_LENGTH));
+  const text = source.text.slice(0, MAX_LABEL_SEARCH_LENGTH).replace(UNCHECKED_OPTION_PATTERN, '');
+  const labeled = listLabeledSentences(text);
   const stated = [...new Set([...labeled, ...remarks.flatMap((remark) => remark.text ?? [])])];
-  const body = splitSentences(source.text.slice(0, MAX_BODY_LENGTH)).filter(isStatement);
+  const body = splitSentences(text.slice(0, MAX_BODY_LENGTH)).filter(isStatement);
   const decisions = body.filter((sentence) => DECISION_PATTERN.test(sentence.toLowerCase()));
   const otherSentences = body.filter((sentence) => !decisions.includes(sentence));
   const coded = remarks.find(({ code }) => classifyDenialCode(code));

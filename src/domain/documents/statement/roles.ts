@@ -92,7 +92,7 @@ const ROLE_SOURCES: [Role, string][] = [
   ],
   [
     'billedCents',
-    String.raw`(?:billed|submitted)(?: charges?| fees?)?|charge[sd]?(?: (?:billed|submitted))?|chgs?|fees?|price|costs?`,
+    String.raw`(?:billed|submitted)(?: charges?| fees?)?|claim amount|charge[sd]?(?: (?:billed|submitted))?|chgs?|fees?|price|costs?`,
   ],
   ['credit', String.raw`payments?|pmts?|credits?`],
   ['balance', String.raw`(?:outstanding )?balance|bal|due|outstanding`],

@@ -159,7 +159,7 @@ function rewriteByType(lines: readonly string[], block: Block, result: string[])
  * Rewrites a row or column of labels that precedes its values as `label: value` lines. Read in
  * running order, the last label would take the first value. Unpaired date labels are dropped.
  */
-export function pairDateLabels(lines: readonly string[]): string[] {
+export function pairLabels(lines: readonly string[]): string[] {
   const result = [...lines];
   for (let endIndex = 1; endIndex < lines.length; endIndex++) {
     const isAfterText = !DIGIT_PATTERN.test(lines[endIndex - 1]!.slice(-2));

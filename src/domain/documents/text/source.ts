@@ -1,5 +1,5 @@
 import { normalizeDates } from './dates';
-import { pairDateLabels } from './label-rows';
+import { pairLabels } from './label-rows';
 import { memoize } from './memoize';
 import { joinHyphenatedWords, repairWords } from './vocabulary';
 
@@ -65,7 +65,7 @@ export function createSource(rawText: string): Source {
     .filter((line) => line !== null);
   const text = lines.map((line) => line.text).join('\n');
   const frontLines = text.slice(0, FRONT_MATTER_LENGTH).split('\n');
-  return { lines, text, frontMatter: pairDateLabels(frontLines).join('\n') };
+  return { lines, text, frontMatter: pairLabels(frontLines).join('\n') };
 }
 
 /** Returns the first capture group of the first of `patterns` that matches `text`. */
