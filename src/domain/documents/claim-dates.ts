@@ -20,7 +20,7 @@ const SERVICE_DATE_PATTERN = new RegExp(
 );
 const NOT_EARLIER = String.raw`\b(?<!(?:original|initial|previous|prior) )`;
 const NOTICE_DATE_PATTERN = createDatePattern(
-  String.raw`${NOT_EARLIER}(?:date\sof\s(?:this\s|the\s)?(?:notice|letter|notification|mailing)|(?:notice|letter|notification|mail(?:ing)?|issue|today's) date|date (?:issued|mailed|sent)|(?:this )(?:notice|letter) (?:is )?dated)|^(?:notice )?(?:mailed|issued)|^notice sent`,
+  String.raw`${NOT_EARLIER}(?:date\sof\s(?:this\s|the\s)?(?:notice|letter|notification|mailing)|(?:notice|letter|notification|mail(?:ing)?|issue|today's) date|date (?:issued|mailed|sent)|(?:this )(?:notice|letter) (?:is )?dated|this (?:denial )?(?:notice|letter)(?= \())|^(?:notice )?(?:mailed|issued)|^notice sent`,
 );
 /** In the answer to an appeal, a bare "Denial date" is the earlier denial. */
 const APPEAL_DECISION_PATTERN = createDatePattern(

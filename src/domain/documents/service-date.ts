@@ -8,7 +8,7 @@ const NAMED_RANGE_PATTERN = new RegExp(
   String.raw`${SERVICE_LABEL_SOURCE}[\s:]{1,3}${MONTH_NAME_SOURCE}\.? (\d\d?)\s?(?:-|to|through|and)\s?(?:\d\d?,? (\d{4})|(${DATE_SOURCE}))`,
   'i',
 );
-const SERVICE_NOUN = String.raw`(?:visits?|care|services?|treatments?|surgery|procedures?|tests?|scans?|stay|exam\w*|admission|appointment|therapy|consult\w*|transport\w*|delivery|injections?|infusions?|mri|x-rays?|ultrasound|\w+(?:oscopy|ectomy|ogram|plasty)|lab work|prescription)`;
+const SERVICE_NOUN = String.raw`(?:visits?|care|services?|treatments?|surgery|procedures?|tests?|scans?|study|stay|exam\w*|admission|appointment|therapy|consult\w*|transport\w*|delivery|injections?|infusions?|mri|x-rays?|ultrasound|\w+(?:oscopy|ectomy|ogram|plasty)|lab work|prescription)`;
 /** "The visit took place on", "care you received from Dr. Lee on". */
 const PERFORMED_PATTERN = new RegExp(
   String.raw`\b(?:${SERVICE_NOUN}\b.{0,50}\b(?:(?:provided|performed|rendered|furnished|filled|dispensed|incurred|done|took place)|you (?:had|received|got))|you (?:were (?:seen|treated|admitted)|(?:had|received) (?:\S+ ){0,3}${SERVICE_NOUN}|underwent|visited|saw|went to))\b(.{0,70}\b(?:on|from|between)|) $`,
@@ -80,7 +80,10 @@ function findDateInSentence(text: string): string | undefined {
         .split(CONTEXT_START_PATTERN)
         .pop()!;
       const after = text.slice(index + date.length, index + date.length + 50).toLowerCase();
-      return isServiceContext(before.replace(/\n/g, ' '), after.replace(/\n/g, ' '));
+      return isServiceContext(
+        before.replace(/\n/g, ' ').replace(/\b[a-z]{3,6}day, $/, ''),
+        after.replace(/\n/g, ' '),
+      );
     })?.[0];
 }
 

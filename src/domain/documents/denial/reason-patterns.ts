@@ -56,7 +56,7 @@ export const EXPLICIT_PATTERNS: ReasonPatterns = [
   [
     'timely_filing',
     anyOf(
-      String.raw`timely[- ]filing|untimely|late (?:filing|submission)|(?:filing|submission) (?:time )?(?:limit|deadline|period|window)|(?:time limit|deadline) (?:for|to) (?:fil|submit)\w+\b(?! (?:an|your) appeal)`,
+      String.raw`timely[- ]filing|untimely|late (?:filing|submission)|(?:filing|submission) (?:time )?(?:limit|deadline|period|window)|(?:time limit|deadline) (?:for|to) (?:fil|submit)\w+\b(?! (?:an|your) (?:\w+ )?appeal)`,
       String.raw`(?:filed|submitted|received|sent|arrived|reached)(?: \w+){0,3} (?:too late|late\b|(?:after|past|beyond) the (?:\S+ ){0,3}(?:deadline|limit)|after that (?:period|date|time)|more than \w+ (?:days|months|years?) (?:after|from))`,
       String.raw`${NOT} (?:file|submit|receive|send|sent)(?<!\b(?:documentation|records|information)\b.*)\w* (?:(?:the|this|your) claim )?(?:timely|[io]n time|within .{0,30}(?:time limit|time ?frame|of (?:the )?(?:date of )?service))`,
     ),
@@ -93,10 +93,10 @@ export const EXPLICIT_PATTERNS: ReasonPatterns = [
     anyOf(
       String.raw`out[- ]of[- ](?:network|plan|area)|non-? ?(?:participating|network|contract|plan\b|par\b)`,
       String.raw`(?:${NOT} (?:in|part of|belong to|a member of|participate in)|outside(?: of)?) (?:\S+ ){0,4}(?:network|service area)`,
-      String.raw`${NOT} (?:a |an )?(?:in[- ])?(?:network|participat|contracted)|${NOT} (?:have a )?contract with|only\b.{0,120}\b(?:network|participating|contracted)\)? (?:provider|doctor|facilit)`,
+      String.raw`${NOT} (?:an? (?:approved )?)?(?:in[- ])?(?:network|participat|contracted)|${NOT} (?:have a )?contract with|only\b.{0,120}\b(?:network|participating|contracted)\)? (?:provider|doctor|facilit)`,
     ),
   ],
-  ['parity', /\bparity\b/],
+  ['parity', /\bparity\b|limit\w* applies only to (?:mental|behavioral)/],
   [
     'coding',
     anyOf(
@@ -107,7 +107,7 @@ export const EXPLICIT_PATTERNS: ReasonPatterns = [
   ],
   [
     'preventive',
-    /(?:not|n't)\b(?: \w+){0,5} preventive|(?:screening|preventive).{0,60}\b(?:billed|coded|processed) as (?:a )?diagnostic|diagnostic(?: \w+)?,? (?:rather than|not|instead of) (?:as )?(?:a )?(?:preventive|screening)/,
+    /(?:not|n't|no longer)\b(?: \w+){0,5} preventive|(?:screening|preventive).{0,60}\b(?:billed|coded|processed) as (?:a )?diagnostic|diagnostic(?: \w+)?,? (?:rather than|not|instead of) (?:as )?(?:a )?(?:preventive|screening)/,
   ],
 ];
 

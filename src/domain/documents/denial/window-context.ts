@@ -1,5 +1,5 @@
 export const APPEAL_PATTERN =
-  /appeal|reconsider|redetermination|grievance|(?:request|ask)(?:\sfor|\sus\sto)?\s(?:an?\s)?(?:\w+\s)?(?:review|look)|review (?:of )?(?:this|our|the) (?:decision|denial)|disagree|(?:not|n't)\sagree|dispute|contest|petition/;
+  /appeal|reconsider|redetermination|grievance|(?:request|ask)(?:\sfor|\sus\sto)?\s(?:an?\s)?(?:\w+\s)?(?:review|look)|review (?:of )?(?:this|our|the) (?:decision|denial|determination)|disagree|(?:not|n't)\sagree|dispute|contest|petition/;
 const FILING_PATTERN =
   /\b(?:file|filed|filing|submit\w*|request\w*|write|send|sent|ask|received?|postmarked|mailed|deadline|time limit|you have|do so|do this|reach us|hear from you|(?:may|can|must|to) appeal)\b|^appeal within/;
 /** Steps of filing, whose verbs otherwise mark the plan's own work or another deadline. */
@@ -9,7 +9,7 @@ const FILING_STEP_PATTERN =
 const OTHER_WINDOW_PATTERN = new RegExp(
   [
     String.raw`\b(?:we|plan|insurer)(?:'ll| will| must| shall| have| has| usually| normally| generally)\b(?! (?:receive|get|accept))`,
-    String.raw`\b(?:decid\w+|respon[ds]\w*|acknowledg\w+|answer\w*|notif(?:y|ied)|(?:un)?resolved?|completed?|reviewed|process(?:ed|ing)|takes?|allow|hear (?:from(?! you)|back))\b`,
+    String.raw`\b(?:decid\w+|respon(?:d\w*|ses?)|acknowledg\w+|answer\w*|notif(?:y|ied)|(?:un)?resolved?|completed?|reviewed|process(?:ed|ing)|takes?|allow|hear (?:from(?! you)|back))\b`,
     String.raw`\b(?:copies|copy|pay|payment due|resubmit\w*|corrected claim|peer|supply|return|lawsuit|civil action|sue|claims? (?:must|was|were))\b`,
     String.raw`\b(?:continue|continuation|keep (?:getting|receiving|your)|extend\w*|extension)\b`,
     String.raw`(?<!appeal |review |of |with )\b(?:a|our|its) (?:\w+ )?decision (?:\w+ ){0,4}(?:within|in) ?$`,

@@ -45,7 +45,12 @@ export function groupLabeledRows({ rows, labeledAmounts }: StatementContent): St
     } else ungrouped.push(labeled);
   }
   const hasTable = rows.some(({ header }) => header);
-  return hasTable
-    ? { rows, labeledAmounts }
-    : { rows: [...rows, ...labeledRows], labeledAmounts: ungrouped };
+  if (hasTable) return { rows, labeledAmounts };
+  // The charge for a claim's only service is also its total.
+  const isOnlyService =
+    rows.length === 0 &&
+    labeledRows.length === 1 &&
+    !ungrouped.some(({ role }) => role === 'billedCents');
+  const charges = isOnlyService ? labeledAmounts.filter(({ role }) => role === 'billedCents') : [];
+  return { rows: [...rows, ...labeledRows], labeledAmounts: [...charges, ...ungrouped] };
 }

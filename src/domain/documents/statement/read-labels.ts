@@ -42,7 +42,7 @@ function pairLabels(
 /** Reads the last amount of a strip of balances, if the amounts before it come to it. */
 export function readBalanceStrip({ lead, line, amounts }: Block): LabeledAmount[] {
   if (!line.isAmountOnly || amounts.length < MIN_STRIP_LENGTH) return [];
-  const headings = lead[lead.length - 1]?.text ?? '';
+  const headings = joinText(lead.slice(-amounts.length));
   const label = /\bcurrent|\b[36]0\b/i.test(headings)
     ? classifyLabel(LAST_HEADING_PATTERN.exec(headings)?.[0] ?? '')
     : undefined;
@@ -105,6 +105,9 @@ export function readInlineLabels(block: Block): LabeledAmount[] {
   if (secondText !== undefined && (isService || !labels[0])) {
     labels[0] = classifyLabel(firstText.trim().split(' ').pop()!);
   }
+  // In "Provider: Elm Clinic Charge: $80.00", the page has two columns of labels.
+  if (!labels[0] && /^[\w ]{2,20}: .* \w+: $/.test(firstText))
+    labels[0] = classifyLabel(firstText.trim().split(' ').pop()!);
   if (labels.filter(Boolean).length < Math.min(2, labels.length)) return [];
   return pairLabels(
     labels,

@@ -131,7 +131,7 @@ function joinAcrossRemark({ header }: ReaderState, block: Block, next: Block | u
     header.readings.some(({ length }) => length === count);
   const isSplit =
     !fitsHeader(block.amounts.length) && fitsHeader(block.amounts.length + next.amounts.length);
-  if (!isSplit || !isRemarkCell(remark)) return false;
+  if (!isSplit || !(isRemarkCell(remark) || /^\d{1,3}$/.test(remark))) return false;
   block.amounts.push(...next.amounts);
   block.line = { ...block.line, gaps: [...block.line.gaps.slice(0, -1), remark] };
   return true;

@@ -76,11 +76,15 @@ function listCertainRows(rows: ServiceRow[]): ServiceRow[] {
       return amounts.length > 2 && !hasTable && isDescribed && hasOnlyAmountsAfterText;
     }
     if (!cells.billedCents) return !hasIdentifiedRow && isDescribed;
-    if (!isDescribed) return amounts.length > 2 && isBalanced(cells);
+    if (!isDescribed)
+      return amounts.length > 2 && cells.billedCents.cents !== 0 && isBalanced(cells);
     return amounts.length > 1 || !(hasIdentifiedRow || hasWideRow);
   };
   let previous: ServiceRow | undefined;
-  const certainRows = rows.filter((row) => {
+  // Above the first table is the page's header, where a ZIP code can look like a service's code.
+  const tableIndex = rows.findIndex(({ header, details }) => header && details.code);
+  const certainRows = rows.filter((row, index) => {
+    if (index < tableIndex && !row.header) return false;
     previous = isService(row) || continuesServices(row, previous) ? row : undefined;
     return previous !== undefined;
   });

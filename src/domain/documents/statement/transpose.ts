@@ -1,3 +1,4 @@
+import { findRoles, splitWords } from './roles';
 import { scanLine, type ScannedLine } from './scan-lines';
 
 type Column = { heading: string; cells: ScannedLine[]; startIndex: number; endIndex: number };
@@ -35,6 +36,11 @@ function listColumns(lines: ScannedLine[]): Column[] {
   return columns;
 }
 
+function isChargeColumn({ heading, cells }: Column): boolean {
+  const roles = findRoles(splitWords(heading).join(' ')).map(({ role }) => role);
+  return cells[0]!.isAmountOnly && (roles.includes('billedCents') || roles.join() === 'generic');
+}
+
 /** Groups adjacent columns that have the same number of cells, give or take a total. */
 function groupTables(columns: Column[]): Column[][] {
   const tables: Column[][] = [];
@@ -47,9 +53,7 @@ function groupTables(columns: Column[]): Column[][] {
     if (isSameTable) table!.push(column);
     else tables.push([column]);
   }
-  return tables.filter(
-    (table) => table.length >= 2 && table.some(({ cells }) => cells[0]!.isAmountOnly),
-  );
+  return tables.filter((table) => table.length >= 2 && table.some(isChargeColumn));
 }
 
 function createRows(table: Column[]): ScannedLine[] {
