@@ -31,7 +31,7 @@ const DECISION_DATE_PATTERN = createDatePattern(
 );
 /** An e-mail's header, or the time stamp of a portal message. A fax machine's stamp is neither. */
 const MESSAGE_DATE_PATTERN = createDatePattern(
-  String.raw`^(?:sent|date):|^(?=(?:${WEEKDAY},? )?${DATE_SOURCE},? (?:at )?\d\d?:\d\d(?!.*\b(?:fax|p\. ?\d|page)))`,
+  String.raw`^(?:sent:?|date:)|^(?=(?:${WEEKDAY},? )?${DATE_SOURCE},? (?:at )?\d\d?:\d\d(?!.*\b(?:fax|p\. ?\d|page)))`,
 );
 /** In the answer to an appeal, this is the earlier denial. */
 const DENIED_ON_PATTERN = createDatePattern(String.raw`\bdenied on`);

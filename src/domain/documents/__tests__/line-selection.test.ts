@@ -16,6 +16,7 @@ describe('is not a line:', () => {
       `Account Billed Paid Balance\nClinic care 360.00 290.00 70.00\n${TABLE}`,
     ],
     ['a claim sent to the insurer', `${TABLE}\n04/07/2026 Primary claim 360.00`],
+    ['an amount in the address block', `Kent OH 44240 05/06/2026 RB2044 $70.00\n${TABLE}`],
     ['a balance split by its age', `${TABLE}\n0-30 31-60 61-90\n70.00 0.00 0.00`],
     ['the amount due beside a ZIP code', `Kent OH 44240 Total due: $70.00\n${TABLE}`],
     [
@@ -54,6 +55,12 @@ describe('is a line:', () => {
 
   it('a row whose description names a rate', () => {
     expect(listCharges('A0425 Mileage (10 miles at $21 each) $210.00')).toEqual([210_00]);
+  });
+
+  it('each item in printed order, whether or not its charge wraps', () => {
+    const text =
+      '1. Description: Suture CPT 12001\nCharge: $400.00\n2. Description: Tray CPT 99070 Charge: $60.00';
+    expect(listCharges(text)).toEqual([400_00, 60_00]);
   });
 
   it('a row in whole dollars', () => {
@@ -98,6 +105,13 @@ describe('totals', () => {
     const text = `Amount due $70.00\n${TABLE}\nTotals 360.00 290.00 70.00\n05/04/2026 99212 Recheck 90.00 90.00 0.00\nTotals 90.00 90.00 0.00\nPlease pay $70.00`;
     expect(parseStatement(text).youOweCents).toBe(70_00);
   });
+
+  it.each(['Service: Ultrasound\nBilled: $410.00', 'Provider: Elm Clinic Charge: 410.00'])(
+    'are the only charge in %j',
+    (text) => {
+      expect(parseStatement(text).totalBilledCents).toBe(410_00);
+    },
+  );
 
   it('are not the copay that a note names', () => {
     expect(parseStatement('You pay a $45.00 copayment for each visit').youOweCents).toBeUndefined();

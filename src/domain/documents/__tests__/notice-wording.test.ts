@@ -117,6 +117,11 @@ describe('text that is not part of the decision', () => {
     expect(parseDenial(text).serviceDate).toBeUndefined();
   });
 
+  it('reads the window below a line that names a responsibility', () => {
+    const text = 'Your responsibility: $90.00\nTo appeal, tell us within 180 days.';
+    expect(parseDenial(text).appealWindowDays).toBe(180);
+  });
+
   it('takes no duplicate from a condition on the amount owed', () => {
     expect(
       parseDenial('Denied. You may owe (if not already paid): $40.00').denialReason,

@@ -55,6 +55,17 @@ describe('headings that wrap out of order', () => {
     expect(parseStatement(text).lines).toMatchObject([LINES[0]!]);
   });
 
+  it('takes no column for the charge that another exceeds', () => {
+    const headings = 'Date of Copay Paid Discount\nService Charge Allowed Amount Amount';
+    const text = ['Amount charged $205.00', headings, VISIT_ROW, TEST_ROW].join('\n');
+    expect([300_00, undefined]).toContain(parseStatement(text).lines[0]?.billedCents);
+  });
+
+  it('keeps the position of a cell printed as .00', () => {
+    const text = 'Code Billed Allowed Plan paid You owe\n99214 300.00 180.00 .00 180.00';
+    expect(parseStatement(text).lines).toMatchObject([createAmounts(300, 180, 0, 180)]);
+  });
+
   it('rejoins a hyphenated heading', () => {
     const text = 'Code Billed Allowed Plan paid Coinsur-\nance\n99214 300.00 180.00 144.00 36.00';
     expect(parseStatement(text).lines[0]?.coinsuranceCents).toBe(36_00);
@@ -108,6 +119,11 @@ describe('a column that is recognized apart from its table', () => {
       totalBilledCents: 360_00,
       youOweCents: 70_00,
     });
+  });
+
+  it('reads a row across a percentage that has no sign', () => {
+    const text = 'Code\nCharged\nAllowed\nPct\nPlan paid\n97110\n130.00\n70.00\n80\n56.00';
+    expect(parseStatement(text).lines).toMatchObject([createAmounts(130, 70, 56)]);
   });
 
   it('rejoins cents that are recognized as lines of their own', () => {

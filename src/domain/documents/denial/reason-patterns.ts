@@ -76,7 +76,7 @@ export const EXPLICIT_PATTERNS: ReasonPatterns = [
     'eligibility',
     anyOf(
       String.raw`(?:coverage|policy|enrollment|membership|eligibility) (?:\w+ ){0,4}(?:terminated|termed|ended|lapsed|cancell?ed|inactive|not (?:yet )?(?:active|effective|in (?:effect|force)))`,
-      String.raw`\b(?:member|patient|you|dependent|child) (?:was|were|is|are)(?: not |n't | no longer | in)(?:eligible|enrolled|covered(?! for)|an? (?:eligible|active|covered|member))`,
+      String.raw`\b(?:member|patient|you|dependent|child) (?:was|were|is|are)(?: not |n't | no longer | in)(?:eligible|enrolled|covered(?! for)|(?:listed as )?an? (?:eligible|active|covered|member))`,
       String.raw`not (?:eligible|enrolled|covered) (?:on the date|at the time)|(?:no|not have) active coverage|(?:before|prior to) (?:your |the )?(?:coverage|effective date)|cannot be identified as our insured|dependent age limit`,
     ),
   ],

@@ -40,7 +40,7 @@ const DECISION_PATTERN =
 const BOILERPLATE_PATTERN =
   /^(?:if|for example)\b|\bif (?:the|your|our|this) (?:\w+ )?(?:denial|decision|determination|claim)|external review|independent (?:medical )?review|right to|you (?:may|can) (?:also )?(?:request|ask|include|submit)|(?<!this )\bmeans\b|network status|\bnot (?:about|based on|a (?:decision|determination))|\b(?:your|an|the) appeal (?:must|should)/;
 /** A form lists every reason, and marks the ones that apply. */
-const UNCHECKED_OPTION_PATTERN = /(?:[☐□]|\[ ?\]) [^☐□☒☑[\n]*/g;
+const UNCHECKED_OPTION_PATTERN = /(?:[☐□]|\[ ?\])[^☐□☒☑[\n]*/g;
 /** In the order of their reliability. */
 const PATTERN_TIERS = [
   EXPLICIT_PATTERNS,

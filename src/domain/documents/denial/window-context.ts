@@ -29,7 +29,7 @@ const OTHER_PERIOD_PATTERN =
   /^ (?:supply|trial|old|of (?:\w+ )?(?:therapy|treatment|care)|(?:of|from|after) (?:the |your )?(?:date (?:of|the) )?(?:service|discharge)|(?:of|after|from) (?:getting|receiving|receipt of|we (?:get|receive)) your|for (?:our|a) (?:response|decision))/;
 const COMPLAINT_PATTERN = /discriminat|civil rights|dispute this (?:bill|debt)|validity of/;
 const EXTERNAL_PATTERN =
-  /(?<!appeals? (?:and|&) )external|independent|\b(?:a|fair|state) hearing(?! aid)/;
+  /(?<!appeals? (?:and|&) )external|independent|\b(?:a|fair|state) hearing(?! aid| before the board)/;
 const LATER_LEVEL_PATTERN =
   /second[- ]level|level (?:2|two|ii)\b|second appeal|if (?:your|the) appeal is denied|if we deny your appeal/;
 /** These windows count only when the notice prints none for a member's standard appeal. */

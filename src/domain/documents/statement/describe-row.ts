@@ -19,7 +19,7 @@ export type Services = { rows: ServiceRow[]; labeledAmounts: LabeledAmount[] };
 const MAX_DESCRIPTION_LENGTH = 120;
 const MAX_POSTING_DELAY_DAYS = 730;
 const NOISE_PATTERN =
-  /\b(?:rev(?:enue)?(?: code)?:? ?\d{3,4}|0\d{3}|\d{6}|cpt|procedure:|service(?: received| \d+)?:|on ?$|hcpcs|cdt|(?:procedure )?code:|description:|(?:date of )?service:|dos:?|date:|(?:amount )?(?:billed|charged?):? ?$|(?:CO|PR|OA|PI)-\d+|(?:paid|denied|approved|processed) ?$)(?!\w)|\*\w{1,4}/gi;
+  /\b(?:rev(?:enue)?(?: code)?:? ?\d{3,4}|0\d{3}|\d{6}|cpt|procedure:|service(?: received| \d+)?:|on ?$|hcpcs|cdt|(?:procedure )?code:|description:|(?:date of )?service:|(?:description|type) of service:?|dos:?|date:|(?:amount )?(?:billed|charged?):? ?$|(?:CO|PR|OA|PI)-\d+|(?:paid|denied|approved|processed) ?$)(?!\w)|\*\w{1,4}/gi;
 const UNITS_PATTERN =
   /\b(?:qty|quantity|units?):? ?(\d{1,3})\b|(?:^|\s)x ?(\d{1,3})[\s@]*$|\b(\d{1,3}) (?:[a-z]+ )?@\s*$/i;
 

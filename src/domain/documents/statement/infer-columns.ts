@@ -74,7 +74,9 @@ function findRemainder(
 function findColumns(rows: Row[], labeledAmounts: LabeledAmount[]): Columns {
   const { header, amounts } = rows[0]!;
   const columns = findTotaledColumns(rows, labeledAmounts);
-  if (rows.every((row) => hasLargestAmountAt(row, 0))) columns.billedCents ??= 0;
+  columns.billedCents = [columns.billedCents, 0].find(
+    (column) => column !== undefined && rows.every((row) => hasLargestAmountAt(row, column)),
+  );
   const hasAllowedColumn = header?.readings.some((roles) => roles.includes('allowedCents'));
   if (!hasAllowedColumn || columns.billedCents === undefined) return columns;
 

@@ -2,7 +2,7 @@ import { findProcedureCodes } from '../text/codes';
 import type { LabeledAmount, Row, StatementContent } from './reader-state';
 
 const SERVICE_LINE_PATTERN =
-  /^(?:\d{1,2}[.)] |(?:service|description|procedure|drug|medication|line|item)(?: \w+)?:)/i;
+  /^(?:\d{1,2}[.)] |(?:service|description|procedure|drug|medication|line|item)(?: \w+)?:|(?:description|type) of service:? \w)/i;
 
 /** A street or box above a city, whose ZIP code has the shape of a procedure code. */
 const ADDRESS_PATTERN =
@@ -30,11 +30,19 @@ export function groupLabeledRows({ rows, labeledAmounts }: StatementContent): St
   const ungrouped: LabeledAmount[] = [];
   let row: Row | undefined;
   for (const labeled of labeledAmounts) {
-    const { amount, isTotal, sectionDate } = labeled;
+    const { amount, isTotal, sectionDate, blockIndex } = labeled;
     const role = labeled.role === 'generic' ? 'billedCents' : labeled.role;
     const text = role === 'billedCents' && !isTotal ? findServiceText(labeled.leadText) : '';
     if (text) {
-      row = { cells: {}, amounts: [], text, noteText: '', continuationText: '', sectionDate };
+      row = {
+        cells: {},
+        amounts: [],
+        text,
+        noteText: '',
+        continuationText: '',
+        sectionDate,
+        blockIndex,
+      };
       labeledRows.push(row);
     }
     if (isTotal || row?.cells[role] || (!text && /summary|totals/i.test(labeled.leadText)))
@@ -52,5 +60,8 @@ export function groupLabeledRows({ rows, labeledAmounts }: StatementContent): St
     labeledRows.length === 1 &&
     !ungrouped.some(({ role }) => role === 'billedCents');
   const charges = isOnlyService ? labeledAmounts.filter(({ role }) => role === 'billedCents') : [];
-  return { rows: [...rows, ...labeledRows], labeledAmounts: [...charges, ...ungrouped] };
+  return {
+    rows: [...rows, ...labeledRows].sort((first, second) => first.blockIndex! - second.blockIndex!),
+    labeledAmounts: [...charges, ...ungrouped],
+  };
 }

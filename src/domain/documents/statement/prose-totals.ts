@@ -14,7 +14,7 @@ const SHARE_PATTERN = new RegExp(
   'gi',
 );
 const SHARE_LAST_PATTERN = new RegExp(
-  String.raw`${AMOUNT} is (?:your (?:share|portion|responsibility)|now due|past due)`,
+  String.raw`${AMOUNT} (?:this )?is (?:the amount you owe|your (?:share|portion|responsibility)|now due|past due)`,
   'gi',
 );
 

@@ -140,6 +140,7 @@ function joinAcrossRemark({ header }: ReaderState, block: Block, next: Block | u
 function addLabeledAmounts(state: ReaderState, found: LabeledAmount[]): void {
   for (const labeled of found) {
     labeled.sectionDate = state.sectionDate;
+    labeled.blockIndex = state.blockIndex;
     state.labeledAmounts.push(labeled);
     if (labeled.isTotal && !labeled.isSubtotal) state.isTableOpen = false;
   }
@@ -150,6 +151,7 @@ export function readRows(lines: ScannedLine[]): StatementContent {
   const state: ReaderState = {
     rows: [],
     labeledAmounts: [],
+    blockIndex: 0,
     isTableOpen: false,
     headersByText: new Map(),
   };
@@ -158,6 +160,7 @@ export function readRows(lines: ScannedLine[]): StatementContent {
   for (let index = 0; index < blocks.length; index++) {
     const block = blocks[index]!;
     state.isAfterRow = state.rows.length > rowCount && block.lead.length === 0;
+    state.blockIndex = index;
     rowCount = state.rows.length;
     updateSectionDate(state, block.lead);
     const stacked = readStackedLabels(block).concat(readBalanceStrip(block));

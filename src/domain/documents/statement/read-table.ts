@@ -36,6 +36,7 @@ function addRow(
     continuationText: '',
     sectionDate: state.sectionDate,
     header,
+    blockIndex: state.blockIndex,
     followsRow: state.isAfterRow,
   });
 }

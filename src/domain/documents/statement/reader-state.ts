@@ -6,6 +6,8 @@ import type { Label } from './roles';
 import type { ScannedLine } from './scan-lines';
 
 export type Row = {
+  /** The index of the row's block, which keeps rows of different forms in printed order. */
+  blockIndex?: number;
   cells: Cells;
   amounts: Amount[];
   /** The text that describes the service. */
@@ -25,6 +27,7 @@ export type LabeledAmount = Label & {
   amount: Amount;
   /** The text since the previous amount. */
   leadText: string;
+  blockIndex?: number;
   sectionDate?: CalendarDate;
   /** The header that labels the amount, when it is in a row of totals. */
   header?: Header;
@@ -44,6 +47,7 @@ export type ReaderState = StatementContent & {
   /** The latest header. It outlives its table, which may resume after a subtotal. */
   header?: Header;
   headersByText: Map<string, Header | undefined>;
+  blockIndex: number;
   isTableOpen: boolean;
   /** True when this table prints a row's text on the lines above its amounts. */
   isTextAbove?: boolean;

@@ -42,7 +42,7 @@ const ROLE_SOURCES: [Role, string][] = [
   // The words that follow these headings override their usual role.
   [
     'allowedCents',
-    String.raw`due to your \w+ max allowed|amount due to provider(?= percent| plan paid)|total cost(?= amount)|covered by plan(?=.{0,80} paid at\b)`,
+    String.raw`due to your \w+ max allowed|adjusted amount(?: charged)?(?=$| .{0,30}paid)|amount due to provider(?= percent| plan paid)|total cost(?= amount)|covered by plan(?=.{0,80} paid at\b)`,
   ],
   ['coinsuranceCents', String.raw`your share of the cost coinsurance`],
   [

@@ -76,8 +76,8 @@ function listCertainRows(rows: ServiceRow[]): ServiceRow[] {
       return amounts.length > 2 && !hasTable && isDescribed && hasOnlyAmountsAfterText;
     }
     if (!cells.billedCents) return !hasIdentifiedRow && isDescribed;
-    if (!isDescribed)
-      return amounts.length > 2 && cells.billedCents.cents !== 0 && isBalanced(cells);
+    if (cells.billedCents.cents === 0) return false;
+    if (!isDescribed) return amounts.length > 2 && isBalanced(cells);
     return amounts.length > 1 || !(hasIdentifiedRow || hasWideRow);
   };
   let previous: ServiceRow | undefined;
