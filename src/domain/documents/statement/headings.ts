@@ -154,7 +154,11 @@ function joinByPosition(lines: SourceLine[]): string[] {
     columns[columns.length - 1]!.push(cell);
     columnEnd = Math.max(columnEnd, cell.start + cell.text.length);
   }
-  return columns.map((column) =>
+  // One heading may span two. More show that the lines are not of a fixed width.
+  const spanning = columns.filter(
+    (column) => new Set(column.map(({ lineIndex }) => lineIndex)).size < column.length,
+  );
+  return (spanning.length > 1 ? [] : columns).map((column) =>
     column
       .sort((first, second) => first.lineIndex - second.lineIndex)
       .map((cell) => cell.text)
@@ -169,9 +173,15 @@ function listReadings(lines: SourceLine[]): Role[][] {
   const ruledCells = lines.map(({ layout }) => layout.split(/[|\t]/));
   // Cells come first because their boundaries are printed; the other readings infer them.
   const cellReadings = [
-    isRuled ? joinByIndex(ruledCells) : [],
+    isRuled && ruledCells.every(({ length }) => length === ruledCells[0]!.length)
+      ? joinByIndex(ruledCells)
+      : [],
     isStacked ? joinByPosition(lines) : [],
   ];
+  const wordReading =
+    isStacked && lines.length > 1
+      ? readCells(joinByIndex(texts.map((text) => text.split(' '))))
+      : [];
   const hasPhrase = (cells: string[]): boolean => cells.some((cell) => cell.trim().includes(' '));
   return [
     ...cellReadings.filter(hasPhrase).map(readCells),
@@ -185,9 +195,8 @@ function listReadings(lines: SourceLine[]): Role[][] {
       ? readSequence(texts.join(' ').replace(BARE_INSURANCE_PATTERN, '$& paid'))
       : []),
     readCells(texts),
-    isStacked && lines.length > 1
-      ? readCells(joinByIndex(texts.map((text) => text.split(' '))))
-      : [],
+    // Pairing words by their index is a guess, which only an EOB's arithmetic can confirm.
+    wordReading.includes('youOweCents') ? wordReading : [],
   ];
 }
 

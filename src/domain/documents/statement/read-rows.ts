@@ -80,7 +80,10 @@ function readHeaderOnce({ headersByText }: ReaderState, lines: ScannedLine[]): H
 
 /** Opens a table at the last headings in `lead`, and returns the lines below them. */
 function consumeHeader(state: ReaderState, lead: ScannedLine[]): ScannedLine[] {
-  for (let endIndex = lead.length; endIndex > 0;) {
+  // A row's status above the word "Totals" looks like two headings.
+  const isTotalsLabel =
+    state.isTableOpen && lead.length <= 2 && /^totals?:?$/i.test(lead[lead.length - 1]?.text ?? '');
+  for (let endIndex = isTotalsLabel ? 0 : lead.length; endIndex > 0;) {
     const startIndex = findHeadingStart(lead, endIndex);
     const header =
       startIndex < endIndex ? readHeaderOnce(state, lead.slice(startIndex, endIndex)) : undefined;
