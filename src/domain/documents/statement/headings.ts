@@ -1,6 +1,7 @@
 import type { SourceLine } from '../text/source';
 import { isLabelWord } from '../text/vocabulary';
-import { COST_SHARE_ROLES, findRoles, isTitle, splitWords, type Role } from './roles';
+import { getHeadingPhrase, selectReadings } from './heading-readings';
+import { findRoles, isTitle, splitWords, type Role } from './roles';
 
 export type Header = {
   /** Each reading lists the roles of the amount columns, from left to right. */
@@ -20,11 +21,8 @@ export type Header = {
 
 const MAX_HEADING_LENGTH = 300;
 const MAX_HEADING_LINES = 40;
-const MAX_TITLE_WORDS = 5;
 const DESCRIPTION_COLUMN_PATTERN =
   /\b(?:desc\w*|services?|procedures?|proc|(?<!remark |reason )code|cpt|hcpcs|item|dos|drug|medication|treatment|activity|details?|(?<!due |statement )date)\b/;
-const BARE_INSURANCE_PATTERN =
-  /\b(?<!other |secondary )insurance(?= (?:adj|disc|patient|you|bal|amount due)|$)/i;
 /** A payment column under the insurer's own name, which no vocabulary can list. */
 const PAYER_HEADING_PATTERN = /^(?:[a-z]+ ){1,2}(?:pays|paid)$/i;
 
@@ -40,164 +38,6 @@ export function isHeadingLine(text: string): boolean {
   if (PAYER_HEADING_PATTERN.test(text)) return true;
   const words = splitWords(text).filter((word) => !/^\d/.test(word));
   return words.length > 0 && words.filter(isLabelWord).length >= words.length * 0.7;
-}
-
-/** Keeps a percent sign as a word, since "Co-Pay %" heads no amounts; nor does "Approved?". */
-function getHeadingPhrase(text: string): string {
-  return splitWords(
-    text.replace(/%(?<!\d%)/g, ' percent').replace(/\b(?:approved|covered)\?/gi, 'status'),
-  ).join(' ');
-}
-
-/** A column of pending or earlier amounts is often empty, or a caption rather than a column. */
-function addReadingWithoutIgnored(roles: Role[]): Role[][] {
-  return roles.includes('ignored') ? [roles.filter((role) => role !== 'ignored'), roles] : [roles];
-}
-
-function countClaimRoles(roles: Role[]): number {
-  return new Set(roles).size - Number(roles.includes('ignored'));
-}
-
-/** A generic word such as "Amount" is a column only when no other word names the charge. */
-function resolveGenericRoles(roles: Role[]): Role[] {
-  const specific = roles.filter((role) => role !== 'generic' && role !== 'text');
-  if (specific.includes('billedCents')) return specific;
-  const index = roles.indexOf('generic', roles.indexOf('unitPrice') + 1);
-  return roles.flatMap((role, roleIndex) => {
-    if (roleIndex === index) return ['billedCents' as const];
-    return role === 'generic' || role === 'text' ? [] : [role];
-  });
-}
-
-/** Between the charge and the plan's payment, a "Rate" is the allowed amount, not a unit price. */
-function resolveRate(roles: Role[]): Role[] {
-  const index = roles.indexOf('unitPrice');
-  const isAllowed =
-    roles[index - 1] === 'billedCents' &&
-    roles.includes('planPaidCents', index) &&
-    !roles.includes('allowedCents');
-  return isAllowed
-    ? roles.map((role, roleIndex) => (roleIndex === index ? 'allowedCents' : role))
-    : roles;
-}
-
-function removeRepeats(roles: Role[]): Role[] {
-  return roles.filter((role, index) => role !== roles[index - 1]);
-}
-
-/** "Allowed Charges" is two headings when no other heading names the charge. */
-function separateCharges(phrase: string): string {
-  if (!phrase.includes(' charge')) return phrase;
-  const hasCharge = findRoles(phrase).some(({ role }) => role === 'billedCents');
-  return hasCharge ? phrase : phrase.replace(/ (?=charges?\b)/, '  ');
-}
-
-/** Reads headings in running order. "Copay/Deductible" may head one column or two. */
-function readSequence(text: string): Role[][] {
-  const phrase = separateCharges(getHeadingPhrase(text.replace(/ ?[/&+] ?/g, ' and ')));
-  const matches = findRoles(phrase);
-  const merged: Role[] = [];
-  matches.forEach(({ role, startIndex }, index) => {
-    const previous = matches[index - 1];
-    const isJoined = previous && /^ (?:and|or) $/.test(phrase.slice(previous.endIndex, startIndex));
-    if (!isJoined) merged.push(role);
-    else merged[merged.length - 1] = COST_SHARE_ROLES.includes(role) ? 'costShare' : 'credit';
-  });
-  const separate = matches.map(({ role }) => role);
-  // In "Amount Due" or "Amount Paid", the generic word is part of the next heading.
-  const attached = matches
-    .filter(
-      ({ role, endIndex }, index) =>
-        role !== 'generic' || matches[index + 1]?.startIndex !== endIndex + 1,
-    )
-    .map(({ role }) => role);
-  const specific = separate.filter((role) => role !== 'generic');
-  return [attached, separate, merged, specific].flatMap((roles) => {
-    const resolved = resolveGenericRoles(roles);
-    return [resolved, removeRepeats(resolved)];
-  });
-}
-
-/** Reads one role from each cell. */
-function readCells(cells: string[]): Role[] {
-  return resolveGenericRoles(
-    cells.flatMap((cell) => {
-      const roles = findRoles(getHeadingPhrase(cell)).map(({ role }) => role);
-      return roles.find((role) => role !== 'generic') ?? roles.slice(0, 1);
-    }),
-  );
-}
-
-/** Joins the cells of wrapped headings that have the same index, counted from the right. */
-function joinByIndex(rows: string[][]): string[] {
-  const columnCount = Math.max(...rows.map((cells) => cells.length));
-  return Array.from({ length: columnCount }, (_, index) =>
-    rows.map((cells) => cells[index - columnCount + cells.length] ?? '').join(' '),
-  );
-}
-
-/** Joins the cells of fixed-width headings that overlap horizontally. */
-function joinByPosition(lines: SourceLine[]): string[] {
-  const cells = lines
-    .flatMap(({ layout }, lineIndex) =>
-      [...layout.matchAll(/\S+(?: \S+)*/g)].map((match) => ({
-        text: match[0],
-        start: match.index,
-        lineIndex,
-      })),
-    )
-    .sort((first, second) => first.start - second.start);
-  const columns: (typeof cells)[] = [];
-  let columnEnd = -1;
-  for (const cell of cells) {
-    if (cell.start >= columnEnd) columns.push([]);
-    columns[columns.length - 1]!.push(cell);
-    columnEnd = Math.max(columnEnd, cell.start + cell.text.length);
-  }
-  // One heading may span two. More show that the lines are not of a fixed width.
-  const spanning = columns.filter(
-    (column) => new Set(column.map(({ lineIndex }) => lineIndex)).size < column.length,
-  );
-  return (spanning.length > 1 ? [] : columns).map((column) =>
-    column
-      .sort((first, second) => first.lineIndex - second.lineIndex)
-      .map((cell) => cell.text)
-      .join(' '),
-  );
-}
-
-function listReadings(lines: SourceLine[]): Role[][] {
-  const texts = lines.map((line) => line.text);
-  const isRuled = lines.every(({ layout }) => /[|\t]/.test(layout));
-  const isStacked = lines.length <= 3 && texts.every((text) => text.includes(' '));
-  const ruledCells = lines.map(({ layout }) => layout.split(/[|\t]/));
-  // Cells come first because their boundaries are printed; the other readings infer them.
-  const cellReadings = [
-    isRuled && ruledCells.every(({ length }) => length === ruledCells[0]!.length)
-      ? joinByIndex(ruledCells)
-      : [],
-    isStacked ? joinByPosition(lines) : [],
-  ];
-  const wordReading =
-    isStacked && lines.length > 1
-      ? readCells(joinByIndex(texts.map((text) => text.split(' '))))
-      : [];
-  const hasPhrase = (cells: string[]): boolean => cells.some((cell) => cell.trim().includes(' '));
-  return [
-    ...cellReadings.filter(hasPhrase).map(readCells),
-    // Some headings are told apart only by their neighbors.
-    ...(lines.length > 1
-      ? cellReadings.filter(hasPhrase).flatMap((cells) => readSequence(cells.join(' ')))
-      : []),
-    ...readSequence(texts.join(' ')),
-    // A bare "Insurance" heads its payments, unless it is part of the next heading.
-    ...(BARE_INSURANCE_PATTERN.test(texts.join(' '))
-      ? readSequence(texts.join(' ').replace(BARE_INSURANCE_PATTERN, '$& paid'))
-      : []),
-    readCells(texts),
-    // Pairing words by their index is a guess, which only an EOB's arithmetic can confirm.
-    wordReading.includes('youOweCents') ? wordReading : [],
-  ];
 }
 
 /** Reads consecutive heading lines. Returns undefined when they do not head a table of amounts. */
@@ -216,24 +56,8 @@ export function readHeader(headingLines: SourceLine[]): Header | undefined {
   const minRoleCount = hasDescriptionColumn || isPaymentStub ? 1 : 2;
   if (roles.length < minRoleCount) return undefined;
 
-  const fullReadings = listReadings(lines);
-  const roleCount = Math.max(...fullReadings.map(countClaimRoles));
-  if (roleCount < minRoleCount) return undefined;
-  // The first line may be a title that only repeats a heading, such as "Charges".
-  const mayHaveTitle = lines.length > 1 && splitWords(lines[0]!.text).length <= MAX_TITLE_WORDS;
-  const untitledReadings = mayHaveTitle ? listReadings(lines.slice(1)) : [];
-  const candidates = [
-    ...fullReadings,
-    ...untitledReadings.filter((reading) => countClaimRoles(reading) >= roleCount),
-  ]
-    .map(resolveRate)
-    .flatMap(addReadingWithoutIgnored);
-  // Joined headings, such as "Copay/Deductible", make a reading up to two roles shorter.
-  const isComplete = (reading: Role[]): boolean =>
-    countClaimRoles(reading) >= Math.max(roleCount - 2, Math.min(roleCount, 2));
-  const readings = [
-    ...new Map(candidates.filter(isComplete).map((reading) => [reading.join(), reading])).values(),
-  ];
+  const readings = selectReadings(lines, minRoleCount);
+  if (readings.length === 0) return undefined;
   return {
     readings,
     hasDescriptionColumn,
