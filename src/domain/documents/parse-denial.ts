@@ -18,7 +18,7 @@ const DENIED_AMOUNT_PATTERN =
 const CHARGE_MENTION_PATTERN =
   /\b(?<!\b(?:be|not) )(?:billed|charged)(?: at| for)? (\$[\d,.]{1,14})(?![\d,.]| ?\/| (?:per|each|an?)\b)/i;
 
-const CLAIM_MENTION_PATTERN = /\b(?:the|your|this) (\$[\d,.]{1,14}) (?:claim|charge|bill)\b/i;
+const CLAIM_MENTION_PATTERN = /(\$[\d,.]{1,14})\s(?:claim|charge|bill(?:ed)?)\b/i;
 const BILL_MENTION_PATTERN =
   /\b(?<!\b(?:payment|paid|check|refund|owe)\b[^.]{0,60})(?:(?:bill|claim|charges?|request for reimbursement)\s(?:for|of|totall?ing)|in\sthe\samount\sof)\s(\$[\d,.]{1,14})/i;
 

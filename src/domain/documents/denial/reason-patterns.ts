@@ -56,7 +56,7 @@ export const EXPLICIT_PATTERNS: ReasonPatterns = [
   [
     'timely_filing',
     anyOf(
-      String.raw`timely[- ]filing|untimely|late (?:filing|submission)|(?:filing|submission) (?:time )?(?:limit|deadline|period|window)|(?:time limit|deadline) (?:for|to) (?:fil|submit)\w+\b(?! (?:an|your) (?:\w+ )?appeal)`,
+      String.raw`timely[- ]filing|untimely|denied as late|late (?:filing|submission)|(?:filing|submission) (?:time )?(?:limit|deadline|period|window)|(?:time limit|deadline) (?:for|to) (?:fil|submit)\w+\b(?! (?:an|your) (?:\w+ )?appeal)`,
       String.raw`(?:filed|submitted|received|sent|arrived|reached)(?: \w+){0,3} (?:too late|late\b|(?:after|past|beyond) the (?:\S+ ){0,3}(?:deadline|limit)|after that (?:period|date|time)|more than \w+ (?:days|months|years?) (?:after|from))`,
       String.raw`${NOT} (?:file|submit|receive|send|sent)(?<!\b(?:documentation|records|information)\b.*)\w* (?:(?:the|this|your) claim )?(?:timely|[io]n time|within .{0,30}(?:time limit|time ?frame|of (?:the )?(?:date of )?service))`,
     ),

@@ -26,7 +26,7 @@ const PAST_WINDOW_PATTERN =
   /^(?:because |since )?(?:(?:you|we) (?:filed|submitted|sent|received|did not)|(?:your|the|this) appeal was)\b/;
 /** Follows a length of treatment, or a window that does not run from the notice. */
 const OTHER_PERIOD_PATTERN =
-  /^ (?:supply|trial|old|of (?:\w+ )?(?:therapy|treatment|care)|(?:of|from|after) (?:the |your )?(?:date (?:of|the) )?(?:service|discharge)|(?:of|after|from) (?:getting|receiving|receipt of|we (?:get|receive)) your|for (?:our|a) (?:response|decision))/;
+  /^ (?:supply|trial|old|allowed\b|of (?:\w+ )?(?:therapy|treatment|care)|(?:of|from|after) (?:the |your )?(?:date (?:of|the) )?(?:service|discharge)|(?:of|after|from) (?:getting|receiving|receipt of|we (?:get|receive)) your|for (?:our|a) (?:response|decision))/;
 const COMPLAINT_PATTERN = /discriminat|civil rights|dispute this (?:bill|debt)|validity of/;
 const EXTERNAL_PATTERN =
   /(?<!appeals? (?:and|&) )external|independent|\b(?:a|fair|state) hearing(?! aid| before the board)/;

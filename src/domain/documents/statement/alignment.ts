@@ -10,8 +10,10 @@ function scoreCells(cells: Cells): number {
 
 function alignUnequalRow(readings: Role[][], amounts: Amount[]): Cells {
   const distinct = readings.filter((roles) => new Set(roles).size === roles.length);
-  const longest = (distinct.length > 0 ? distinct : readings).reduce((best, roles) =>
-    roles.length > best.length ? roles : best,
+  // With amounts to spare, a repeated role is more likely two columns than one.
+  const hasSpareAmounts = readings.every(({ length }) => length < amounts.length);
+  const longest = (distinct.length > 0 && !hasSpareAmounts ? distinct : readings).reduce(
+    (best, roles) => (roles.length > best.length ? roles : best),
   );
   const cells = Object.entries(alignUnequal(longest, amounts));
   return Object.fromEntries(cells.map(([role, amount]) => [role, { ...amount, isInferred: true }]));

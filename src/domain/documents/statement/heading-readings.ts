@@ -44,6 +44,15 @@ function resolveRate(roles: Role[]): Role[] {
     : roles;
 }
 
+/** Beside a deductible, the only "Payment" is the plan's. */
+function resolvePayment(roles: Role[]): Role[] {
+  const isPlanPayment =
+    roles.includes('deductibleCents') &&
+    !roles.includes('planPaidCents') &&
+    roles.indexOf('credit') === roles.length - 1;
+  return isPlanPayment ? [...roles.slice(0, -1), 'planPaidCents'] : roles;
+}
+
 function removeRepeats(roles: Role[]): Role[] {
   return roles.filter((role, index) => role !== roles[index - 1]);
 }
@@ -174,11 +183,13 @@ export function selectReadings(lines: SourceLine[], minRoleCount: number): Role[
   // The first line may be a title that only repeats a heading, such as "Charges".
   const mayHaveTitle = lines.length > 1 && splitWords(lines[0]!.text).length <= MAX_TITLE_WORDS;
   const untitledReadings = mayHaveTitle ? listReadings(lines.slice(1)) : [];
+  const hasPatientPayment = lines.some(({ text }) => /\b(?:patient|pt|you|member)\b/i.test(text));
   const candidates = [
     ...fullReadings,
     ...untitledReadings.filter((reading) => countClaimRoles(reading) >= roleCount),
   ]
     .map(resolveRate)
+    .map((roles) => (hasPatientPayment ? roles : resolvePayment(roles)))
     .flatMap(addReadingWithoutIgnored);
   // Joined headings, such as "Copay/Deductible", make a reading up to two roles shorter.
   const isComplete = (reading: Role[]): boolean =>

@@ -21,6 +21,7 @@ export type Header = {
 
 const MAX_HEADING_LENGTH = 300;
 const MAX_HEADING_LINES = 40;
+const MIN_ROLE_COUNT = 4;
 const DESCRIPTION_COLUMN_PATTERN =
   /\b(?:desc\w*|services?|procedures?|proc|(?<!remark |reason )code|cpt|hcpcs|item|dos|drug|medication|treatment|activity|details?|(?<!due |statement )date)\b/;
 /** A payment column under the insurer's own name, which no vocabulary can list. */
@@ -37,7 +38,16 @@ export function isHeadingLine(text: string): boolean {
     return false;
   if (PAYER_HEADING_PATTERN.test(text)) return true;
   const words = splitWords(text).filter((word) => !/^\d/.test(word));
-  return words.length > 0 && words.filter(isLabelWord).length >= words.length * 0.7;
+  const labelWordCount = words.filter(isLabelWord).length;
+  if (labelWordCount >= words.length * 0.7) return words.length > 0;
+  // Translations and a payer's name add words that no vocabulary lists.
+  const isMostlyLabels =
+    labelWordCount >= words.length * 0.4 && !/[,.]|\b(?:the|is|are|and|or)\b/i.test(text);
+  return (
+    isMostlyLabels &&
+    labelWordCount > MIN_ROLE_COUNT &&
+    new Set(findRoles(words.join(' ')).map(({ role }) => role)).size >= MIN_ROLE_COUNT
+  );
 }
 
 /** Reads consecutive heading lines. Returns undefined when they do not head a table of amounts. */
@@ -68,7 +78,8 @@ export function readHeader(headingLines: SourceLine[]): Header | undefined {
     isWrapped: lines.length > 1,
     endsWithShare: lines.some(
       ({ text }) =>
-        findRoles(getHeadingPhrase(text)).pop()?.role === 'youOweCents' || / your?$/i.test(text),
+        findRoles(getHeadingPhrase(text)).pop()?.role === 'youOweCents' ||
+        / (?:your?|patient)$/i.test(text),
     ),
     hasUnits: /\b(?:qty|quantity|units?)\b/.test(phrase),
   };

@@ -71,6 +71,20 @@ function findRemainder(
   return undefined;
 }
 
+/** Takes the last column for the plan's payment if it leaves the printed share of another column. */
+function findFinalPayment(rows: Row[], labeledAmounts: LabeledAmount[]): Columns {
+  const [share] = listPrintedTotals(labeledAmounts, 'youOweCents');
+  const sums = rows[0]!.amounts.map((_, column) => sumColumnAt(rows, column));
+  const paidCents = sums[sums.length - 1]!;
+  const allowedCents = sums.indexOf(paidCents + (share?.amount.cents ?? NaN), 1);
+  const isConfirmed =
+    allowedCents > 0 &&
+    paidCents > 0 &&
+    Boolean(share?.amount.cents) &&
+    !rows[0]!.header?.endsWithShare;
+  return isConfirmed ? { allowedCents, planPaidCents: sums.length - 1 } : {};
+}
+
 function findColumns(rows: Row[], labeledAmounts: LabeledAmount[]): Columns {
   const { header, amounts } = rows[0]!;
   const columns = findTotaledColumns(rows, labeledAmounts);
@@ -87,7 +101,7 @@ function findColumns(rows: Row[], labeledAmounts: LabeledAmount[]): Columns {
   const knownColumn = youOweCents ?? columns.planPaidCents;
   const found =
     knownColumn === undefined ? undefined : findRemainder(rows, columns.billedCents, knownColumn);
-  if (!found) return columns;
+  if (!found) return { ...findFinalPayment(rows, labeledAmounts), ...columns };
   const planPaidCents = youOweCents === undefined ? knownColumn : found.remainder;
   return { allowedCents: found.allowed, planPaidCents, youOweCents, ...columns };
 }

@@ -190,7 +190,7 @@ export function reconcileTotals(cellRows: Cells[], labeledAmounts: LabeledAmount
       cents ?? (warnings.length === 0 && !isPrinted ? sumColumn(cellRows, role) : undefined);
     return totalCents !== undefined && totalCents >= 0 ? totalCents : undefined;
   };
-  const isOrderMisread = (allowed.cents ?? planPaid.cents ?? 0) > (billed.cents ?? Infinity);
+  const isOrderMisread = (allowed.cents ?? 0) > (billed.cents ?? Infinity);
   if (isOrderMisread) billed.cents = allowed.cents = undefined;
   const billedLabels = listPrintedTotals(labeledAmounts, 'billedCents');
   // A charge below the amount owed is one fee, unless the lines or the word "total" confirm it.

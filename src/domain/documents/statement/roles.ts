@@ -24,7 +24,7 @@ export const COST_SHARE_ROLES: Role[] = ['copayCents', 'deductibleCents', 'coins
 const INSURER = String.raw`(?:(?:health )?plan|ins(?:urance|urer)?|medicare|medicaid|tricare|aetna|anthem|cigna|humana|bcbs\w*|delta dental|payer|carrier|benefits?|primary|we)(?: s)?`;
 const PATIENT = String.raw`(?:patient|pat|pt|member|you|your|my|i)(?: s)?`;
 const PAID = String.raw`(?:paid|pd|pays?|payments?|pmts?|receipts)`;
-const OWN_PAYMENT = String.raw`\b(?:we|plan) ${PAID}\b`;
+const OWN_PAYMENT = String.raw`(?:\b(?!patient|pt|you|member|amount|medicare|primary|total|ins|date)[a-z]+ (?:paid|pays)\b|\b(?:we|plan) ${PAID}\b)`;
 const FIRST_PAYMENT = String.raw`(?:medicare|primary(?: ins\w*| plan)?) ${PAID}\b`;
 /** On a dental EOB, "Payment" and "Patient Payment" split the approved fee, and no balance follows. */
 const ENDS_BENEFIT_HEADINGS = String.raw`$(?<=\b(?:approved|allowed) .{0,120})`;
@@ -55,7 +55,7 @@ const ROLE_SOURCES: [Role, string][] = [
   ],
   [
     'otherPaidCents',
-    String.raw`(?:paid by )?(?:other|secondary) (?:ins\w*|plan|coverage|carrier|payer)(?: ${PAID})?|cob`,
+    String.raw`(?:paid by )?(?:other|secondary) (?:ins\w*|plan|coverage|carrier|payer)(?: ${PAID})?|cob|ohi(?: paid)?`,
   ],
   // Beside the plan's own payment, Medicare or the primary insurer is the other payer.
   [
@@ -84,7 +84,7 @@ const ROLE_SOURCES: [Role, string][] = [
   ],
   [
     'discountCents',
-    String.raw`(?:contractual )?(?:discounts?|disc|adjustments?|adjust|adjs?)|adjusted(?= (?:ins|you|patient|paid|payments?)\b)|savings|saved|write ?off|contractual|reductions?|disallowed|provider (?:resp|responsibility|liability)`,
+    String.raw`(?:contractual )?(?:discounts?|disc|adjustments?|adjust|adjs?)|adjusted(?= (?:ins|you|patient|paid|payments?)\b)|savings|saved|write ?off|contractual|reductions?|disallow(?:ed)?|provider (?:resp|responsibility|liability)`,
   ],
   [
     'unitPrice',

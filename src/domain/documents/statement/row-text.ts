@@ -47,14 +47,14 @@ export function extendPreviousRow(state: ReaderState, lines: ScannedLine[]): Sca
 /** Outside a table, a row's text is the line above, or starts at the cells of its date and code. */
 function countUnheadedTextLines(lead: ScannedLine[]): number {
   const texts = lead.slice(-MAX_UNHEADED_CELL_LINES).map(({ text }) => text);
-  const codeIndex = texts.findIndex((text) => /^\w\d{3}\w$/.test(text));
+  const codeIndex = texts.findIndex((text) => /^\w\d{3}\w$|\(\w\d{3}\w\)$/.test(text));
   if (codeIndex < 0)
     return /^(?:cpt(?: code)?:? )?\S+$/i.test(texts[texts.length - 1] ?? '') ? 2 : 1;
   const cellCount = texts.length - codeIndex;
   const isDated =
     startsWithDate(lead[lead.length - cellCount - 1]?.text ?? '') &&
     !lead[lead.length - cellCount - 2]?.isHeading;
-  return Math.max(2, cellCount + Number(isDated));
+  return Math.max(cellCount + Number(isDated), texts[codeIndex]!.endsWith(')') ? 1 : 2);
 }
 
 /** Returns the text of the row in `block`: from its own line, and from the lines above if needed. */

@@ -9,11 +9,11 @@ const DATE_PATTERN = new RegExp(String.raw`\b${DATE_SOURCE}\b`, 'g');
 const MONTH = String.raw`${MONTH_NAME_SOURCE}\.?`;
 const DAY = String.raw`([\dO]{1,2})(?:st|nd|rd|th)?`;
 const NAMED_DATE_PATTERN = new RegExp(
-  String.raw`\b(?:${MONTH}[\s-]{0,3}${DAY}(?:,\s{0,3}|[\s-]{1,3})([12][\dO]{3})|${DAY}(?: day)?(?: of)?[\s-]{0,3}${MONTH}(?:,?\s{0,3}([12][\dO]{3})|-(\d{4}|\d\d)))\b(?![.,/]\d)`,
+  String.raw`\b(?:${MONTH}[\s-]{0,3}${DAY}(?:,\s{0,3}|[\s-]{1,3})([12][\dO]{3})|${DAY}(?: day)?(?: of)?[\s-]{0,3}${MONTH}(?:,?\s{0,3}([12][\dO]{3})|(?:-|(?<=\b\d\d[a-z]{3}))(\d{4}|\d\d)))\b(?![.,/]\d)`,
   'gi',
 );
 const NUMERIC_DATE_PATTERN =
-  /\b([\dOolI]{1,4}) ?([/.-]) ?([\dOolI]{1,2}) ?\2 ?([\dOolI]{4}|[\dOolI]{1,2})(?![\w/]|\.\d)/g;
+  /\b([\dOolI]{1,4}) ?([/.-]) ?([\dOolI]{1,2}) ?\2 ?([\dOolI]{4}|[\dOolI]{1,2})(?![\w/](?<!\d{4}[A-Z](?=[a-z]{2}))|\.\d)/g;
 /** The start of a range that prints its year once, as in `02/10-02/12/2026`. */
 const RANGE_START_PATTERN = /\b(?<![/.-])(\d\d?)\/(\d\d?)(?= ?- ?(\d\d?)\/\d\d?\/(?:20)?(\d\d)\b)/g;
 const YEARLESS_DATE_PATTERN = new RegExp(

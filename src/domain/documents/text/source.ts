@@ -1,7 +1,7 @@
 import { normalizeDates } from './dates';
 import { pairLabels } from './label-rows';
 import { memoize } from './memoize';
-import { joinHyphenatedWords, repairWords } from './vocabulary';
+import { joinHyphenatedWords, repairWords, splitJoinedWords } from './vocabulary';
 
 /** Names, numbers and dates are searched for in this many leading characters: about three pages. */
 const FRONT_MATTER_LENGTH = 8_000;
@@ -10,6 +10,10 @@ const FRONT_MATTER_LENGTH = 8_000;
 const LOST_POINT_PATTERN = /(\$\d{1,3}(?:,\d{3}){1,2})(\d\d)\b(?![.,]\d)/g;
 /** A fixed-width printer leaves so much space around the point that the cents become a line. */
 const DETACHED_CENTS_PATTERN = /^(\d{1,3}(?:,\d{3})?)\n{1,2}(\d\d-?)$/gm;
+
+/** The Spanish half of a bilingual label. */
+const TRANSLATED_LABEL_PATTERN =
+  / ?\/ ?(?:fecha|nombre|n[uú]m|reclam|cuenta|paciente|vence)[^:\n\d]{0,30}:/gi;
 
 /** An amount, a code or a date alone on its line, which needs no repair. */
 const NUMBER_CELL_PATTERN = /^\$?\d+(?:[.,-]\d+){0,3}$/;
@@ -58,13 +62,18 @@ function createLine(rawLine: string): SourceLine | null {
 
 /** Normalizes the spelling of `rawText`, so that each parser handles one spelling. */
 export function createSource(rawText: string): Source {
-  const joinedText = joinDetachedCents(joinHyphenatedWords(normalizeCharacters(rawText)));
+  const joinedText = joinDetachedCents(
+    joinHyphenatedWords(splitJoinedWords(normalizeCharacters(rawText))),
+  );
   const lines = normalizeDates(joinedText)
     .split('\n')
     .map(memoize(createLine))
     .filter((line) => line !== null);
   const text = lines.map((line) => line.text).join('\n');
-  const frontLines = text.slice(0, FRONT_MATTER_LENGTH).split('\n');
+  const frontLines = text
+    .slice(0, FRONT_MATTER_LENGTH)
+    .replace(TRANSLATED_LABEL_PATTERN, ':')
+    .split('\n');
   return { lines, text, frontMatter: pairLabels(frontLines).join('\n') };
 }
 

@@ -16,7 +16,7 @@ const LABEL_WORDS = new Set(
   negotiated net network new no non noncovered not note notes now number of off on or other our
   out outstanding over owe owed owes paid pat patient pay payable payer payment payments pays pd
   pending per place plan please pmt pmts pocket portion pos post posted price primary proc
-  procedure procedures prov provided provider providers pt qty quantity rate reason receipts received rendering npi self cash invoice stated overall discounted column pct
+  procedure procedures prov provided provider providers pt qty quantity rate reason receipts received rendering npi self cash invoice stated overall discounted column pct disallow ohi
   reduction reductions ref reference remaining remark remarks rendered resp responsibility
   responsible rev revenue rmk rx s saved savings secondary see service services share should
   statement status submitted subtotal summary surface svc that the this through thru to tooth
@@ -26,7 +26,9 @@ const LABEL_WORDS = new Set(
 
 /** Words outside tables whose misspelling would hide a field. */
 const FIELD_WORDS = `appeal authorization denial explanation family individual necessary notice
-  prior processed within`.split(/\s+/);
+  prior processed within medically experimental investigational emergency duplicate calendar`.split(
+  /\s+/,
+);
 
 const WORDS_BY_KEY = new Map(
   [...LABEL_WORDS, ...FIELD_WORDS]
@@ -37,6 +39,7 @@ const WORDS_BY_KEY = new Map(
 /** A digit for a letter, `I` for `l`, or `l` for `i`. */
 const MISREAD_LETTER_PATTERN =
   /[A-Za-z][015]|[05][A-Za-z]|[a-z]I|II[a-z]|[A-Z]l[A-Z]|lns|Bll|lalm|[Pp]ald/;
+const JOINED_WORDS_PATTERN = /\b(?:[A-Z][a-z]+){2,4}\b/g;
 
 export function isLabelWord(word: string): boolean {
   return LABEL_WORDS.has(word);
@@ -49,6 +52,14 @@ export function joinHyphenatedWords(text: string): string {
     (match, head: string, tail: string) =>
       isLabelWord((head + tail).toLowerCase()) ? tail : match,
   );
+}
+
+/** Restores the spaces that a PDF lost between label words, as in `PlanPaid` and `DateofService`. */
+export function splitJoinedWords(text: string): string {
+  return text.replace(JOINED_WORDS_PATTERN, (joined) => {
+    const words = joined.split(/(?=[A-Z])|(?=of[A-Z])/);
+    return words.every((word) => isLabelWord(word.toLowerCase())) ? words.join(' ') : joined;
+  });
 }
 
 /** Corrects misread label words in `line`, such as `0we` and `T0TAL`. Other words are left alone. */

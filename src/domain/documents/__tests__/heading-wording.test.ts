@@ -1,0 +1,51 @@
+import { parseDenial, parseStatement } from '..';
+import { createAmounts } from './layouts/layout';
+
+const ROW = '04/06/2026 99214 300.00 180.00 150.00 30.00';
+
+it.each([
+  ['without spaces', 'DateofService Code BilledAmount AllowedAmount PlanPaid YouOwe'],
+  [
+    'in two languages',
+    'Fecha / Date Código / Code Cobrado / Billed Permitido / Allowed Pagó / Plan Paid Debe / You Owe',
+  ],
+])('reads headings %s', (_, headings) => {
+  expect(parseStatement(`${headings}\n${ROW}`).lines).toMatchObject([
+    createAmounts(300, 180, 150, 30),
+  ]);
+});
+
+it("takes Medicare for the other payer beside a named plan's payment", () => {
+  const text =
+    'Code Charged Allowed Medicare paid Lakemont paid You owe\n99214 300.00 180.00 144.00 36.00 0.00';
+  expect(parseStatement(text).lines).toMatchObject([
+    { otherPaidCents: 144_00, planPaidCents: 36_00 },
+  ]);
+});
+
+it("takes a last payment beside a deductible for the plan's", () => {
+  const text = 'Code Billed Allowed Deductible Payment\n99214 300.00 180.00 100.00 64.00';
+  expect(parseStatement(text).lines[0]?.planPaidCents).toBe(64_00);
+});
+
+it('finds the payment below scrambled headings by the share that it leaves', () => {
+  const text = `Date of Total Discount Covered Paid Payment
+Service Charge Amount by Plan At Amount
+04/06/2026 300.00 120.00 180.00 80% 144.00
+Patient responsibility: $36.00`;
+  expect(parseStatement(text).lines).toMatchObject([createAmounts(300, 180, 144)]);
+});
+
+it.each([
+  ['Date / Fecha: 04/06/2026'],
+  ['Notice date: 06APR26'],
+  ['Notice date:04/06/2026Member ID: on file'],
+])('reads the notice date in %j', (text) => {
+  expect(parseDenial(text).denialDate).toBe('2026-04-06');
+});
+
+it('skips the window that an earlier appeal met', () => {
+  const text =
+    'On May 4 you appealed, within the 180 days allowed. Request a second-level appeal within 60 days.';
+  expect(parseDenial(text).appealWindowDays).toBe(60);
+});
