@@ -20,7 +20,7 @@ const CHARGE_MENTION_PATTERN =
 
 const CLAIM_MENTION_PATTERN = /(\$[\d,.]{1,14})\s(?:claim|charge|bill(?:ed)?)\b/i;
 const BILL_MENTION_PATTERN =
-  /\b(?<!\b(?:payment|paid|check|refund|owe)\b[^.]{0,60})(?:(?:bill|claim|charges?|request for reimbursement)\s(?:for|of|totall?ing)|in\sthe\samount\sof)\s(\$[\d,.]{1,14})/i;
+  /\b(?<!\b(?:payment|paid|check|refund|owe)\b[^.]{0,60})(?:(?:bill|claim|charges?|submitted|denial|denied payment|request for reimbursement)\s(?:for|of|totall?ing)|in\sthe\samount\sof)\s(\$[\dO,.]{1,14})/i;
 
 /** Returns the charge that a sentence names, if it is the only amount in the letter. */
 function findMentionedCharge({ text }: Source): number | undefined {

@@ -49,3 +49,47 @@ it('skips the window that an earlier appeal met', () => {
     'On May 4 you appealed, within the 180 days allowed. Request a second-level appeal within 60 days.';
   expect(parseDenial(text).appealWindowDays).toBe(60);
 });
+
+it('reads the columns of a Medicare Summary Notice, whatever the order of its headings', () => {
+  const text = `Service Amount Medicare- Amount Maximum
+Approved? Provider Approved Medicare You May
+Charged Amount Paid Be Billed
+Office visit (99214) Yes $300.00 $120.00 $94.08 $24.00`;
+  expect(parseStatement(text).lines).toMatchObject([createAmounts(300, 120, 94.08, 24)]);
+});
+
+it('places no amount by its parts when the heading of the share is unknown', () => {
+  const text =
+    'Code Charged Allowed Deductible Plan paid Zzz\n99214 300.00 180.00 0.00 144.00 36.00';
+  expect(parseStatement(text).lines[0]?.planPaidCents).toBeUndefined();
+});
+
+it('reads a table with a column for each code', () => {
+  const text = 'Procedure code 99214 87880\nCharged $300.00 $60.00\nPlan paid $150.00 $20.00';
+  expect(parseStatement(text).lines).toMatchObject([
+    { code: '99214', billedCents: 300_00 },
+    { code: '87880', planPaidCents: 20_00 },
+  ]);
+});
+
+it('gives a row with a blank date the date above it', () => {
+  const text = 'Date Code Charge\n04/06/2026 99214 300.00\n87880 60.00';
+  expect(parseStatement(text).lines[1]?.serviceDate).toBe('2026-04-06');
+});
+
+it('reads a modifier that is joined to its code', () => {
+  expect(parseStatement('A0427RH Transport $900.00').lines).toMatchObject([
+    { code: 'A0427', modifier: 'RH' },
+  ]);
+});
+
+it.each([
+  'You have 180 days to request a first-level review, and 60 days after that decision for a second level.',
+  'Ask the trustees for review within 180 days. An appeal received within 30 days of a meeting is heard later.',
+])('finds the 180 days in %j', (text) => {
+  expect(parseDenial(text).appealWindowDays).toBe(180);
+});
+
+it('reads a claim number in spaced groups', () => {
+  expect(parseDenial('Claim: K22 X04 4718').claimNumber).toBe('K22 X04 4718');
+});

@@ -84,7 +84,7 @@ export const EXPLICIT_PATTERNS: ReasonPatterns = [
     'medical_necessity',
     anyOf(
       String.raw`${NOT}.{0,140}\bmedically (?:necessary|needed|appropriate|indicated|required)|medical(?<!(?:letter of|regardless of|subject to(?: a)?|based on) medical) (?:necessity|need)|medically unnecessary`,
-      String.raw`${NOT} (?:support|show|establish|justify|demonstrate) (?:the|a) need|not (?:reasonable (?:and|or)|clinically) (?:necessary|appropriate|indicated)`,
+      String.raw`${NOT} (?:support|show|establish|justify|demonstrate) (?:the|a) need|not (?:(?:medically )?reasonable (?:and|or)|clinically) (?:necessary|appropriate|indicated)`,
       String.raw`${NOT} (?:meet|met|satisfy)\b.{0,60}\b(?:criteria|guidelines?|medical policy)|(?:criteria|guidelines) (?:\w+ ){0,5}not (?:been )?(?:met|satisfied)`,
     ),
   ],

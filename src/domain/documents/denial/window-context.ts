@@ -1,5 +1,5 @@
 export const APPEAL_PATTERN =
-  /appeal|reconsider|redetermination|grievance|(?:request|ask)(?:\sfor|\sus\sto)?\s(?:an?\s)?(?:\w+\s)?(?:review|look)|review (?:of )?(?:this|our|the) (?:decision|denial|determination)|disagree|(?:not|n't)\sagree|dispute|contest|petition/;
+  /appeal|reconsider|redetermination|grievance|(?:request|ask)(?:(?:\s\w+){0,4}?\sfor|\sus\sto)?\s(?:an?\s)?(?:\w+\s)?(?:review|look)|review (?:of )?(?:this|our|the) (?:decision|denial|determination)|disagree|(?:not|n't)\sagree|dispute|contest|petition/;
 const FILING_PATTERN =
   /\b(?:file|filed|filing|submit\w*|request\w*|write|send|sent|ask|received?|postmarked|mailed|deadline|time limit|you have|do so|do this|reach us|hear from you|(?:may|can|must|to) appeal)\b|^appeal within/;
 /** Steps of filing, whose verbs otherwise mark the plan's own work or another deadline. */
@@ -27,6 +27,10 @@ const PAST_WINDOW_PATTERN =
 /** Follows a length of treatment, or a window that does not run from the notice. */
 const OTHER_PERIOD_PATTERN =
   /^ (?:supply|trial|old|allowed\b|of (?:\w+ )?(?:therapy|treatment|care)|(?:of|from|after) (?:the |your )?(?:date (?:of|the) )?(?:service|discharge)|(?:of|after|from) (?:getting|receiving|receipt of|we (?:get|receive)) your|for (?:our|a) (?:response|decision))/;
+/** A window for an appeal runs from the notice, so any other starting point marks another window. */
+const START_PATTERN = /^ (?:of|from|after|following|before) ([^,]{1,60})/;
+const NOTICE_PATTERN =
+  /notic|notif|letter|recei|date|deni|deci|determin|\bthis\b|mail|\bg[eo]t|today|statement|eob|explanation|inform|learn|told|process|action|report|appeal/;
 const COMPLAINT_PATTERN = /discriminat|civil rights|dispute this (?:bill|debt)|validity of/;
 const EXTERNAL_PATTERN =
   /(?<!appeals? (?:and|&) )external|independent|\b(?:a|fair|state) hearing(?! aid| before the board)/;
@@ -73,10 +77,17 @@ export function rankContext(before: string, after: string): number | undefined {
     CONTINUED_BENEFITS_PATTERN.test(sentenceBefore) ||
     PAST_WINDOW_PATTERN.test(clause.trimStart()) ||
     OTHER_PERIOD_PATTERN.test(sentenceAfter) ||
+    !NOTICE_PATTERN.test(START_PATTERN.exec(sentenceAfter)?.[1] ?? 'notice') ||
     COMPLAINT_PATTERN.test(sentence) ||
-    EXTERNAL_PATTERN.test(subject);
+    EXTERNAL_PATTERN.test(subject) ||
+    (!purpose.includes('appeal') && /^ to [^,]*\bexternal review$/.test(sentenceAfter));
   if (isOtherWindow) return undefined;
-  if (LATER_LEVEL_PATTERN.test(sentence) && !/first[- ]level/.test(clause)) return RANKS.special;
+  // A sentence can name both levels; the words right after the window tell which is its own.
+  const following = sentenceAfter.split(',')[0]!;
+  const isFirstLevel = /first[- ]level/.test(
+    LATER_LEVEL_PATTERN.test(following) ? '' : clause + following,
+  );
+  if (LATER_LEVEL_PATTERN.test(sentence) && !isFirstLevel) return RANKS.special;
   if (APPEAL_PATTERN.test(sentence)) {
     if (SPECIAL_APPEAL_PATTERN.test(subject)) return RANKS.special;
     return FILING_PATTERN.test(sentence) ? RANKS.filing : RANKS.named;

@@ -13,7 +13,7 @@ export function getMagnitude(cells: Cells, role: Role): number {
 /** Returns the cell of a `role` that heads two columns. */
 function combineAmounts(role: Role, earlier: Amount, amount: Amount): Amount {
   // Of two charge columns the smaller is a unit price or a fee schedule; most others add up.
-  if (role === 'billedCents')
+  if (role === 'billedCents' || role === 'balance')
     return Math.abs(earlier.cents) > Math.abs(amount.cents) ? earlier : amount;
   // A plan's benefit and its payment are one amount printed twice.
   if (role === 'planPaidCents' && earlier.cents === amount.cents) return earlier;

@@ -81,3 +81,10 @@ export function describeRow(row: Row, anchorDate: CalendarDate | undefined): Row
     isIdentified: ownCode !== undefined || dates.length > 0 || yearless !== undefined,
   };
 }
+
+/** A table may print a date once for the rows of that day. */
+export function fillDittoDates(rows: ServiceRow[]): void {
+  rows.forEach(({ header, followsRow, details }, index) => {
+    if (header && followsRow) details.serviceDate ??= rows[index - 1]?.details.serviceDate;
+  });
+}

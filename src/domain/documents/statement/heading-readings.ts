@@ -2,6 +2,7 @@ import type { SourceLine } from '../text/source';
 import { COST_SHARE_ROLES, findRoles, splitWords, type Role } from './roles';
 
 const MAX_TITLE_WORDS = 5;
+const MEDICARE_HEADING_WORDS = ['approved?', 'charged', 'medicare', 'paid', 'maximum', 'billed'];
 const BARE_INSURANCE_PATTERN =
   /\b(?<!other |secondary )insurance(?= (?:adj|disc|patient|you|bal|amount due)|$)/i;
 
@@ -175,8 +176,21 @@ function listReadings(lines: SourceLine[]): Role[][] {
   ];
 }
 
+/** The federal form's columns are fixed, however its three lines of headings are recognized. */
+function isMedicareNotice(lines: SourceLine[]): boolean {
+  const phrase = lines
+    .map(({ text }) => text)
+    .join(' ')
+    .toLowerCase();
+  return (
+    MEDICARE_HEADING_WORDS.every((word) => phrase.includes(word)) && !/non-|deductible/.test(phrase)
+  );
+}
+
 /** Returns the possible roles of the amount columns below `lines`, the likeliest first. */
 export function selectReadings(lines: SourceLine[], minRoleCount: number): Role[][] {
+  if (isMedicareNotice(lines))
+    return [['billedCents', 'allowedCents', 'planPaidCents', 'youOweCents']];
   const fullReadings = listReadings(lines);
   const roleCount = Math.max(...fullReadings.map(countClaimRoles));
   if (roleCount < minRoleCount) return [];

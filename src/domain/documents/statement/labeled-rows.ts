@@ -1,5 +1,6 @@
 import { findProcedureCodes } from '../text/codes';
 import type { LabeledAmount, Row, StatementContent } from './reader-state';
+import { startsWithDate } from './row-text';
 
 const SERVICE_LINE_PATTERN =
   /^(?:\d{1,2}[.)] |(?:service|description|procedure|drug|medication|line|item)(?: \w+)?:|(?:description|type) of service:? \w)/i;
@@ -8,13 +9,23 @@ const SERVICE_LINE_PATTERN =
 const ADDRESS_PATTERN =
   /^(?:\d{1,6} [a-z\d].{2,50}|.{0,12}\bbox \d+)\n[a-z .]{2,30},? (?!ct|mr|us|xr|pt|ot|er|iv)[a-z]{2} \d{5}$/gim;
 
+/** True for a date that has no label and stands directly above a service's code. */
+function isCardDate(lines: string[], index: number): boolean {
+  return (
+    /^\d{4}-\d\d-\d\d$/.test(lines[index]!) &&
+    !/(?:date|on|by|due|birth|dob):?$/i.test(lines[index - 1] ?? '') &&
+    findProcedureCodes(lines[index + 1] ?? '').length > 0
+  );
+}
+
 /** Returns the lines of `leadText` that name a service. */
 function findServiceText(leadText: string): string {
   return leadText
     .replace(ADDRESS_PATTERN, '')
     .split('\n')
     .filter(
-      (line) =>
+      (line, index, lines) =>
+        isCardDate(lines, index) ||
         findProcedureCodes(line).length > 0 ||
         (SERVICE_LINE_PATTERN.test(line) && !/^service date/i.test(line)),
     )
@@ -52,6 +63,9 @@ export function groupLabeledRows({ rows, labeledAmounts }: StatementContent): St
       row.amounts.push(amount);
     } else ungrouped.push(labeled);
   }
+  // Above only the first service, a date may be the last value of the page's header.
+  if (!labeledRows.slice(1).some(({ text }) => startsWithDate(text)) && labeledRows[0])
+    labeledRows[0].text = labeledRows[0].text.replace(/^\d{4}-\d\d-\d\d\n/, '');
   const hasTable = rows.some(({ header }) => header);
   if (hasTable) return { rows, labeledAmounts };
   // The charge for a claim's only service is also its total.

@@ -10,9 +10,15 @@ const TOTAL_PATTERN = /^total (?:covered|charges?|allowed|paid)$/i;
 /** The headings of a balance that is split by its age. */
 const AGING_PATTERN = /\b(?:31 ?- ?60|61 ?- ?90|over (?:60|90|120))\b(?! min)/i;
 
-function hasLedgerDescription({ details: { description } }: ServiceRow): boolean {
+function hasLedgerDescription({ details: { description }, amounts }: ServiceRow): boolean {
   if (NON_SERVICE_PATTERN.test(description) || AGING_PATTERN.test(description)) return true;
   if (!LEDGER_WORD_PATTERN.test(description)) return false;
+  if (
+    amounts[0]!.cents < 0 &&
+    /discount|adj|write/i.test(description) &&
+    !/revers/i.test(description)
+  )
+    return true;
   const role = classifyLabel(description)?.role;
   return role !== undefined && role !== 'billedCents';
 }

@@ -50,8 +50,10 @@ export function readBalanceStrip({ lead, line, amounts }: Block): LabeledAmount[
   const amount = amounts[amounts.length - 1]!;
   const earlierCents = amounts.slice(0, -1).map(({ cents }) => cents);
   const [balanceCents = 0, estimateCents = 0] = earlierCents.slice(-2);
+  // A strip of overdue amounts can leave out the current one.
   const isConfirmed =
     sumCents(earlierCents) === amount.cents ||
+    (!/current|0-30/i.test(headings) && sumCents(earlierCents) < amount.cents) ||
     balanceCents - Math.abs(estimateCents) === amount.cents;
   return isConfirmed ? [{ ...label, amount, leadText: '' }] : [];
 }

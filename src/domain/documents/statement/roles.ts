@@ -22,7 +22,7 @@ export const CREDIT_ROLES: Role[] = ['planPaidCents', 'otherPaidCents', 'discoun
 export const COST_SHARE_ROLES: Role[] = ['copayCents', 'deductibleCents', 'coinsuranceCents'];
 
 const INSURER = String.raw`(?:(?:health )?plan|ins(?:urance|urer)?|medicare|medicaid|tricare|aetna|anthem|cigna|humana|bcbs\w*|delta dental|payer|carrier|benefits?|primary|we)(?: s)?`;
-const PATIENT = String.raw`(?:patient|pat|pt|member|you|your|my|i)(?: s)?`;
+const PATIENT = String.raw`(?:patient|pat|pt|member|mbr|you|your|my|i)(?: s)?`;
 const PAID = String.raw`(?:paid|pd|pays?|payments?|pmts?|receipts)`;
 const OWN_PAYMENT = String.raw`(?:\b(?!patient|pt|you|member|amount|medicare|primary|total|ins|date)[a-z]+ (?:paid|pays)\b|\b(?:we|plan) ${PAID}\b)`;
 const FIRST_PAYMENT = String.raw`(?:medicare|primary(?: ins\w*| plan)?) ${PAID}\b`;
@@ -33,7 +33,7 @@ const ENDS_BENEFIT_HEADINGS = String.raw`$(?<=\b(?:approved|allowed) .{0,120})`;
 const ROLE_SOURCES: [Role, string][] = [
   [
     'text',
-    String.raw`(?:date|dates) (?:paid|billed|due|submitted)(?= |$)(?! (?:amount|charges))|(?:due|payment|paid) date|service approved|(?:adj|adjustment|charge|chg|denied) (?:codes?|reason|description|status)|(?:co ?pay|coins\w*|paid) percent|paid at(?= payment|$)|pay to`,
+    String.raw`(?:date|dates) (?:paid|billed|due|submitted)(?= |$)(?! (?:amount|charges))|(?:due|payment|paid) date|service approved|(?:adj|adjustment|charge|chg|denied) (?:codes?|reason|description|status)|(?:co ?pay|coins\w*|paid) percent|paid at(?= payment|$)|pay to|amount enclosed`,
   ],
   [
     'ignored',
@@ -72,11 +72,11 @@ const ROLE_SOURCES: [Role, string][] = [
   ['deductibleCents', String.raw`ded(?:uct(?:ible)?)?`],
   [
     'planPaidCents',
-    String.raw`(?:paid|covered|payments?) (?:by|from) (?:your |the )?${INSURER}|${INSURER} (?:has |will )?(?:${PAID}|share|portion|covered|responsibility|applied)|payment(?= patient payment(?: pay to|${ENDS_BENEFIT_HEADINGS}))|payment(?<=paid at payment)|benefit amount|provider paid|payable|paid|pd|pays`,
+    String.raw`(?:paid|covered|payments?) (?:by|from) (?:your |the )?${INSURER}|${INSURER} (?:has |will )?(?:${PAID}|share|portion|covered|responsibility|applied)|payment(?= patient payment(?: pay to|${ENDS_BENEFIT_HEADINGS}))|payment(?<=paid at payment)|benefit(?: amount|(?= patient| you))|provider paid|payable|paid|pd|pays`,
   ],
   [
     'notCoveredCents',
-    String.raw`(?:not|non) ?(?:covered|cov|allowed|payable)(?: charges?)?|ineligible|excluded|denied`,
+    String.raw`(?:not|non) ?(?:covered|cov|allowed|payable)(?: charges?)?|ineligible|excluded|denied|over (?:u (?:and )?c|ucr|allowed)`,
   ],
   [
     'allowedCents',

@@ -15,7 +15,7 @@ export type ScannedLine = SourceLine & {
 /** A longer line is a paragraph, not a table row or a label. */
 const MAX_LINE_LENGTH = 600;
 const MAX_BLANK_CELL_LENGTH = 3;
-const BLANK_CELL_PATTERN = /(?<=^| )(?:0|\.00|--?|n\/a)(?= |$)/gi;
+const BLANK_CELL_PATTERN = /(?<=^| )(?:0|--?|n\/a)(?= |$)/gi;
 const TRAILING_INTEGER_PATTERN = /\d{1,4}$/;
 const TOTAL_LABEL_PATTERN = /\b(?:total|due|owe|billed|charges|paid|allowed):? \d{1,4}$/i;
 const TYPED_ROW_PATTERN = /^(?:\d{4}-\d\d-\d\d )?[\dA-V]\d{4} \D+ (?:\d )?\d{2,4}$/i;
@@ -26,19 +26,16 @@ function createAmount(dollars: number, startIndex: number, length: number): Amou
   return { cents: dollars * 100, startIndex, endIndex: startIndex + length, hasDollarSign: false };
 }
 
-/** Adds the cells that print zero as `0`, `.00`, a dash or `N/A`. They follow the row's first amount. */
+/** Adds the cells that print zero as `0`, a dash or `N/A`. They follow the row's first amount. */
 function addBlankCells(text: string, amounts: Amount[]): Amount[] {
   const firstEndIndex = amounts[0]!.endIndex;
-  if (
-    firstEndIndex === text.length ||
-    !/ (?:0|\.00|--?|n\/a)(?: |$)/i.test(text.slice(firstEndIndex))
-  )
+  if (firstEndIndex === text.length || !/ (?:0|--?|n\/a)(?: |$)/i.test(text.slice(firstEndIndex)))
     return amounts;
   const blanks = [...text.matchAll(BLANK_CELL_PATTERN)]
     .filter(({ index }) => index > firstEndIndex && !/^\S+ [a-z]{3}/i.test(text.slice(index)))
     .map((match) => ({
       ...createAmount(0, match.index, match[0].length),
-      isInferred: !match[0].endsWith('0'),
+      isInferred: match[0] !== '0',
     }));
   return [...amounts, ...blanks].sort((first, second) => first.startIndex - second.startIndex);
 }
@@ -82,10 +79,8 @@ function listAmounts(text: string, previous: ScannedLine | undefined, isTyped: b
   const amounts = findAmounts(text);
   if (amounts.length > 0) return addBlankCells(text, removeCommentAmounts(text, amounts));
   if (text.length <= MAX_BLANK_CELL_LENGTH) {
-    const isBlankCell = previous?.isAmountOnly && /^(?:0|\.00|--?|n\/a)$/i.test(text);
-    return isBlankCell
-      ? [{ ...createAmount(0, 0, text.length), isInferred: !text.endsWith('0') }]
-      : [];
+    const isBlankCell = previous?.isAmountOnly && /^(?:0|--?|n\/a)$/i.test(text);
+    return isBlankCell ? [{ ...createAmount(0, 0, text.length), isInferred: text !== '0' }] : [];
   }
   const hasWholeDollars =
     / \d+$/.test(text.slice(-5)) &&

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../../calendar-date';
 import { isMisreadOf, type Amount } from '../text/amounts';
 import { isBalanced } from './cells';
-import { describeRow, type ServiceRow, type Services } from './describe-row';
+import { describeRow, fillDittoDates, type ServiceRow, type Services } from './describe-row';
 import { isHeadingLine } from './headings';
 import { inferColumns } from './infer-columns';
 import { removeLedgerEntries, removeUnmatchedCredits } from './ledger';
@@ -91,14 +91,15 @@ function listCertainRows(rows: ServiceRow[]): ServiceRow[] {
   return removeUnmatchedCredits(certainRows);
 }
 
-/** Without headings, rows of many different lengths were read out of order. */
-function removeScrambledCharges(rows: ServiceRow[]): ServiceRow[] {
-  const unheadedRows = rows.filter(
-    ({ header, amounts, cells }) => !header && amounts.length > 1 && Object.keys(cells).length < 2,
+/** Rows of many different lengths, without headings or at one cell per line, were read out of order. */
+function removeScrambledCharges(rows: ServiceRow[]): void {
+  const looseRows = rows.filter(({ header, amounts, cells, text }) =>
+    header
+      ? text.endsWith('\n') && header.readings[0]!.includes('allowedCents')
+      : amounts.length > 1 && Object.keys(cells).length < 2,
   );
-  if (new Set(unheadedRows.map(({ amounts }) => amounts.length)).size > MAX_ROW_LENGTH_COUNT)
-    for (const row of unheadedRows) row.cells = {};
-  return rows;
+  if (new Set(looseRows.map(({ amounts }) => amounts.length)).size > MAX_ROW_LENGTH_COUNT)
+    for (const row of looseRows) if (!isBalanced(row.cells)) row.cells = {};
 }
 
 /** A bare "Total" below a payment or a discount is the balance, not the charges. */
@@ -135,6 +136,7 @@ export function selectServiceRows(
   const entries = removeLedgerEntries(
     content.rows.map((row) => Object.assign(row, { details: describeRow(row, anchorDate) })),
   );
+  fillDittoDates(entries);
   const trustedAmounts = inferColumns(entries, relabelFinalTotal(content.labeledAmounts));
   entries.forEach(applyExtendedPrice);
   const { rows, labeledAmounts } = separateSummaryRows(entries, trustedAmounts);
@@ -153,11 +155,10 @@ export function selectServiceRows(
   const totals =
     printed.length > 0 ? printed.map(({ cents }) => cents) : listImpliedCharges(labeledAmounts);
   const confirmed = selections.find((selection) => totals.includes(sumCharges(selection) ?? NaN));
+  if (confirmed) return { rows: confirmed, labeledAmounts };
+  removeScrambledCharges(rows);
   // Rows that miss the total only by a typical misreading are kept, so that the user is warned.
   const isMisread =
     certainRows.length === 0 && printed.some((total) => hasMisreadAmount(rows, total));
-  return {
-    rows: confirmed ?? (isMisread ? rows : removeScrambledCharges(certainRows)),
-    labeledAmounts,
-  };
+  return { rows: isMisread ? rows : certainRows, labeledAmounts };
 }

@@ -1,4 +1,4 @@
-import { findRoles, splitWords } from './roles';
+import { classifyLabel, findRoles, splitWords } from './roles';
 import { scanLine, type ScannedLine } from './scan-lines';
 
 type Column = { heading: string; cells: ScannedLine[]; startIndex: number; endIndex: number };
@@ -27,10 +27,15 @@ function listColumns(lines: ScannedLine[]): Column[] {
     while (lines[index] && isCell(lines[index]!)) index++;
     if (index === startIndex) index++;
     if (cellIndex === startIndex) continue;
-    const heading = lines
-      .slice(startIndex, cellIndex)
-      .map((line) => line.text)
-      .join(' ');
+    // A stack of totals has as many labels as amounts, and is no column of the table above it.
+    const labels = lines.slice(startIndex, cellIndex);
+    if (
+      labels.length > 2 &&
+      labels.length === index - cellIndex &&
+      labels.every(({ text }) => classifyLabel(text))
+    )
+      continue;
+    const heading = labels.map((line) => line.text).join(' ');
     columns.push({ heading, cells: lines.slice(cellIndex, index), startIndex, endIndex: index });
   }
   return columns;

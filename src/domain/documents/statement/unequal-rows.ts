@@ -11,6 +11,7 @@ import type { Role } from './roles';
 
 const MAX_ALIGNMENTS = 70;
 const MAX_ROW_AMOUNTS = 20;
+const OWED_ROLES: Role[] = ['youOweCents', 'amountDue', 'balance'];
 
 /** Returns each way to keep `count` of `items` in order, up to one more than `MAX_ALIGNMENTS`. */
 function listSubsequences<T>(items: readonly T[], count: number): T[][] {
@@ -61,6 +62,8 @@ function countLeadingColumns(roles: Role[], amounts: Amount[]): number {
 /** Returns each possible alignment, or none when they are too many for the arithmetic to decide. */
 function listCandidates(roles: Role[], amounts: Amount[], isSparse: boolean): Cells[] {
   if (amounts.length > roles.length) {
+    // The column whose heading was not read may be the share, which its parts then cannot check.
+    if (!roles.some((role) => OWED_ROLES.includes(role))) return [];
     const selections = listSubsequences(amounts, roles.length);
     return selections.length > MAX_ALIGNMENTS
       ? []

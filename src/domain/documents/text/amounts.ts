@@ -20,7 +20,7 @@ const UNIT = String.raw` ?(?:%|(?:mg|mcg|ml|cc|cm|mm|gm|meq|hrs?|hours?|miles?|M
  * be a code or a quantity. A letter cannot start an unsigned amount, since `I48.91` is a diagnosis.
  */
 const AMOUNT_PATTERN = new RegExp(
-  String.raw`(?=[-($Ss\d])(\( ?|(?<![\w-])-)?(?:(\$ ?)([-(])?(${DOLLARS}(?:[.,]${DIGIT}{2}|\. \d\d|\.\d)?|\.\d\d)|(?<![\w.,#$])([Ss])?(?=\d)(${DOLLARS}\.${DIGIT}{2}|\d{1,3}(?:,\d{3}){1,3}))(?!\d|[.,]\d|${UNIT})(\)| ?(?:CR|Cr|cr)\b|-(?!\S))?`,
+  String.raw`(?=[-($Ss\d.])(\( ?|(?<![\w-])-)?(?:(\$ ?)([-(])?(${DOLLARS}(?:[.,]${DIGIT}{2}|\. \d\d|\.\d)?|\.\d\d)|(?<![\w.,#$])([Ss])?(?=[\d.])(${DOLLARS}\.${DIGIT}{2}|\d{1,3}(?:,\d{3}){1,3}|(?<!\S)\.\d\d))(?!\d|[.,]\d|${UNIT})(\)| ?(?:CR|Cr|cr)\b|-(?!\S))?`,
   'g',
 );
 const PLAIN_AMOUNT_PATTERN = /^\$?\d{1,6}\.\d\d$/;
@@ -43,7 +43,7 @@ export function findAmounts(text: string): Amount[] {
     return [{ cents, startIndex: 0, endIndex: text.length, hasDollarSign }];
   }
   const amounts: Amount[] = [];
-  if (!/\$|\d[\dOolI]{0,2}[.,]/.test(text)) return amounts;
+  if (!/\$|\d[\dOolI]{0,2}[.,]|\.\d/.test(text)) return amounts;
   for (let match = AMOUNT_PATTERN.exec(text); match; match = AMOUNT_PATTERN.exec(text)) {
     const opening = match[1] ?? match[3];
     const closing = match[7];

@@ -2,16 +2,18 @@ import { repairDigits } from './ocr-repair';
 
 const CODE_LENGTH = 5;
 const PROCEDURE_CODE = String.raw`(\d{4}[\dFTU]|[A-EGHJ-MP-V][\dO]{4}|\d[\dOIl]{4})`;
+/** A side, a component, a rental or an ambulance's origin and destination, printed without a space. */
+const JOINED_MODIFIER = String.raw`(?:LT|RT|TC|NU|RR|QW|(?<=A0\d{3})[A-Z]{2})\b`;
 const LABELED_CODE_PATTERN = new RegExp(
   String.raw`\b(?:cpt|hcpcs|cdt|procedure|proc)(?:/hcpcs)?(?: codes?)?[\s:#(-]{0,4}${PROCEDURE_CODE}\b`,
   'gi',
 );
 const CODE_PATTERN = new RegExp(
-  String.raw`(?<![\w$.,#]|(?<!cpt|hcpcs)-)${PROCEDURE_CODE}(?![\w]|[.,]\d|-\d{3})`,
+  String.raw`(?<![\w$.,#]|(?<!cpt|hcpcs)-)${PROCEDURE_CODE}(?:(?=${JOINED_MODIFIER})|(?!\w))(?![.,]\d|-\d{3})`,
   'gi',
 );
 const MODIFIER_PATTERN =
-  /^(?:[-:]([A-Z\d]{2})\b|[ ,(]{1,2}(?:mod(?:ifier)?:? ?([A-Z\d]{2})\b|(LT|RT|TC|G[NOPTQ]|X[EPSU]|QW|NU|RR|[FT][1-9A]|E[1-4])\b|(2[456]|5[0-9]|7[6-9]|9[15])(?= [A-Z]{3})))/i;
+  /^(?:[-:]?([A-Z\d]{2})\b|[ ,(]{1,2}(?:mod(?:ifier)?:? ?([A-Z\d]{2})\b|(LT|RT|TC|G[NOPTQ]|X[EPSU]|QW|NU|RR|[FT][1-9A]|E[1-4])\b|(2[456]|5[0-9]|7[6-9]|9[15])(?= [A-Z]{3})))/i;
 /** A ZIP code follows a state; an identifier follows its label; a house number precedes a street. */
 const NON_CODE_PREFIX_PATTERN =
   /(?:, [A-Z]{2}|\b(?:box|zip|suite|group|account|acct|claim|member|invoice|id|mrn|npi|rx|ref|number|no)[.:# ]{0,3}) ?$/i;

@@ -7,7 +7,7 @@ export const DATE_SOURCE = String.raw`\d{4}-\d\d-\d\d`;
 const DATE_PATTERN = new RegExp(String.raw`\b${DATE_SOURCE}\b`, 'g');
 
 const MONTH = String.raw`${MONTH_NAME_SOURCE}\.?`;
-const DAY = String.raw`([\dO]{1,2})(?:st|nd|rd|th)?`;
+const DAY = String.raw`([\dO]{1,2}|l[\dO]|\dl)(?:st|nd|rd|th)?`;
 const NAMED_DATE_PATTERN = new RegExp(
   String.raw`\b(?:${MONTH}[\s-]{0,3}${DAY}(?:,\s{0,3}|[\s-]{1,3})([12][\dO]{3})|${DAY}(?: day)?(?: of)?[\s-]{0,3}${MONTH}(?:,?\s{0,3}([12][\dO]{3})|(?:-|(?<=\b\d\d[a-z]{3}))(\d{4}|\d\d)))\b(?![.,/]\d)`,
   'gi',
