@@ -1,7 +1,6 @@
 import type { PlanType } from '../plan';
 import { readCostSharing } from './benefits/cost-sharing';
-import { areAnswersDisplaced, readDisplacedLimits } from './benefits/displaced-answers';
-import { DEDUCTIBLE_PATTERNS, OOP_MAX_PATTERNS, readLimit } from './benefits/limits';
+import { readLimits } from './benefits/limits';
 import { findInsurer, toNameCase } from './claim-fields';
 import { findDates } from './text/dates';
 import { createSource, findFirstCapture, type Source } from './text/source';
@@ -39,14 +38,6 @@ export function parseBenefitSummary(rawText: string): ParsedBenefitSummary {
   // Limits have no cents, so `findAmounts` would not take `S500` for `$500`.
   const text = source.text.replace(/\bS(?=\d[\dO,]{2})/gi, '$').toLowerCase();
   const frontMatter = text.slice(0, source.frontMatter.length);
-  const { deductible, oopMax } = areAnswersDisplaced(text)
-    ? readDisplacedLimits(text)
-    : {
-        deductible: readLimit(text, DEDUCTIBLE_PATTERNS),
-        oopMax: readLimit(text, OOP_MAX_PATTERNS),
-      };
-  // A maximum includes the deductible, so one of the two is misread.
-  const isContradictory = (deductible.individualCents ?? 0) > (oopMax.individualCents ?? Infinity);
   const [coverageStartDate, coverageEndDate] = findDates(
     PERIOD_PATTERN.exec(frontMatter)?.[1] ?? '',
   );
@@ -56,12 +47,7 @@ export function parseBenefitSummary(rawText: string): ParsedBenefitSummary {
       PlanType | undefined,
     coverageStartDate,
     coverageEndDate,
-    deductibleCents: isContradictory ? undefined : deductible.individualCents,
-    oopMaxCents: isContradictory ? undefined : oopMax.individualCents,
-    familyDeductibleCents: deductible.familyCents,
-    familyOopMaxCents: oopMax.familyCents,
-    outOfNetworkDeductibleCents: deductible.outOfNetworkCents,
-    outOfNetworkOopMaxCents: oopMax.outOfNetworkCents,
+    ...readLimits(text),
     ...readCostSharing(text),
   };
 }
