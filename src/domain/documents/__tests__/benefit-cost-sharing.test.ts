@@ -20,6 +20,8 @@ describe('a copay', () => {
     ['the labels precede a column of costs', 'Primary care\nSpecialist\n$20 copay\n$45 copay'],
     ['its cell starts above a centered label', '$20 copay per\nUrgent care $70 copay\nvisit'],
     ['each amount precedes its label', '$20 primary care copay\n$45 specialist copay'],
+    ['it is a range', 'Generic $5 - $20 copay'],
+    ['two services share a row', 'Visit (primary / specialist) $20 / $45'],
     ['it is for each day', 'Hospital room $300 per day'],
     ['it is for mail order', 'Mail order drugs\nGeneric $25 copay'],
     ['the service has two prices', 'Specialist, referred $30\nSpecialist, other $60'],

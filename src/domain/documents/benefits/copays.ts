@@ -2,9 +2,9 @@ import { BENEFIT_CATEGORY_LABELS, type BenefitCategory, type Copay } from '../..
 import { findAmounts } from '../text/amounts';
 import type { ServiceRow } from './service-rows';
 
-/** After an amount: it is a limit, or a price for each day or for a long supply. */
+/** After an amount: it is a limit, a range, or a price for each day or for a long supply. */
 const OTHER_AMOUNT_PATTERN =
-  /^\S+\s?(?:co-?pay\w*\s?)?(?:deductible(?!\s(?:does|waived))|brand|individual|max|penalty|allowance|(?:\/|per|a|each)\s?day)|^\S+[^\d;]*(?:(?<!retail[^]*)(?:mail|home delivery)|(?:31|6[01]|90|100)[- ](?:day|to|\d))|^[^\n]*(?:substance|group)/;
+  /^\S+\s?(?:co-?pay\w*\s?)?(?:deductible(?!\s(?:does|waived))|brand|individual|max|penalty|allowance|(?:\/|per|a|each)\s?day)|^\S+[^\d;]*(?:(?<!retail[^]*)(?:mail|home delivery)|(?:31|6[01]|90|100)[- ](?:day|to|\d))|^[^\n]*(?:substance|group)|^\$[\d.]+ ?(?:-|to) ?$/;
 /** Before an amount: it is the price of a cheaper or costlier variant of the service. */
 const OTHER_VARIANT_PATTERN =
   /mail|home delivery|90[- ]day|tier 1a|virtual|tele|online|group|(?:x-ray|hospital) ?[-:] $|out[- ]of[- ]network|inpatient/;
@@ -12,7 +12,7 @@ const MAIL_ORDER_HEADING_PATTERN = /(?:^|\n)[^\n$]{0,25}mail[- ]order(?![^]*reta
 const WAIVER_PATTERN =
   /(?<!except\s)deductible\s?(?:does|waived)|(?:not|n't)\sapply(?!\sfor)|no ?deductible|not subject to (?:the )?deductible|, deductible\s(?!appl)/;
 const AFTER_DEDUCTIBLE_PATTERN = /after\s?(?:the |plan )?ded|deductible,? (?:then|and|applies)/;
-const WRAPPED_LINE_COUNT = 3;
+const WRAPPED_LINE_COUNT = 6;
 const MAX_COPAY_CENTS = 3_000_00;
 
 /** Returns the text before the first cost of `row`, and from that cost to the next. */

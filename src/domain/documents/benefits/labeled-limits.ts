@@ -28,7 +28,7 @@ const UNRELATED_LABEL_PATTERN =
   /\b(?:met|remaining|applied|toward|ytd|drugs?|rx|pharmacy|prescriptions?|separate|part d|dental|vision|hospital|inpatient|emergency|admission|other|specific|after|before|then|not included)\b/;
 /** Words that name other benefits or limits only to say what this limit counts. */
 const SCOPE_NOTE_PATTERN =
-  /\((?:same as|incl|exclud|does not include|not including|combined)[^)$]{1,120}\)|\((?![^)]*\/)[^)$]{0,80}deductible[^)$]{0,80}\)|(?<=medical) ?(?:and|&|\+|\/) ?(?:prescription(?: drugs?)?|pharmacy|drug|rx)\b/g;
+  /\((?:same as|incl|exclud|does not include|not including|combined)[^)$]{1,120}\)|\((?![^)]{0,160}\/)[^)$]{0,80}deductible[^)$]{0,80}\)|(?<=medical) ?(?:and|&|\+|\/) ?(?:prescription(?: drugs?)?|pharmacy|drug|rx)\b/g;
 /** The cost of a service, which only mentions the deductible. */
 const COST_LABEL_PATTERN =
   /\d%|copay|\bded\w* ?(?:&|and|\+|\/) ?co-?ins|^(?!.*deductible.*deductible).*\bno (?:\w+ )?deductible/;

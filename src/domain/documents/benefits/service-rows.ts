@@ -52,9 +52,9 @@ const COST_PATTERN = /\$ ?\d[\d,.]{0,8}|(?<![\d.])\d{1,3} ?%|no ?charge|not ?cov
 const NOTE_PATTERN =
   /\?|[a-z]{3}\.\s|penalt|limit|up to|under|\bover\b|exceed|\bmax|\band (?:an? )?$/;
 const COPAY_CELL_PATTERN = /^\$\d|\$[\d.]+ ?(?:co-?pay|\/|per )/;
-/** Before a label: it continues a list, or follows its own amount, as in "$30 specialist copay". */
+/** Before a label: it continues a list or a pair, or follows its own amount, as in "$30 specialist copay". */
 const NOTE_START_PATTERN =
-  /; $|\$[\d.]+(?:,|\/visit)? (?:(?:co-?pay\w* |per visit )?for [a-z ]*)?$/;
+  /; $|primary ?\/ ?$|\$[\d.]+(?:,|\/visit)? (?:(?:co-?pay\w* |per visit )?for [a-z ]*)?$/;
 const ROW_LENGTH = 260;
 const MAX_LABEL_LENGTH = 90;
 const MAX_ROWS = 120;
