@@ -2,7 +2,7 @@ import { findFieldEnd, isFieldStart } from './fields';
 import { isVocabulary } from './lexicon/classify-word';
 import { isState, isZipOfState } from './lexicon/states';
 import type { NormalizedText } from './normalize';
-import { mergeSpans, type Span } from './span';
+import { getMatchSpan, type Span } from './span';
 import { findStreets, isHouseNumber, type Street } from './streets';
 import { isLineStart, type Word } from './words';
 
@@ -24,8 +24,7 @@ const FOREIGN_LOCALITY_PATTERN =
 /** The rest of a line, then a line that could hold a postal code other than a ZIP code. */
 const POSTAL_LINE_PATTERN = /[^\n]{0,120}\n(?:\d{4}|[^\n\d]{3,36}(?!\d{5}\b)\d)/y;
 const CITY_AND_STATE_PATTERN =
-  /^\.?(?:,| in) [a-z .'-]{3,24}, (?:(?:new|north|south|west|rhode) )?([a-z]+)(?=[.,\n]|$)/;
-const MAX_LOCALITY_LENGTH = 50;
+  /\.?(?:,| in) [a-z .'-]{3,24}, (?:(?:new|north|south|west|rhode) )?([a-z]{2,13})(?=[.,\n]|$)/y;
 /** These stand before a procedure code, where a state stands before a ZIP code. */
 const SERVICE_ABBREVIATIONS = new Set('ct dx er im iv lt mr ot pt rt us xr'.split(' '));
 const ZIP_LENGTH = 5;
@@ -66,6 +65,8 @@ function findLeadingStreetIndex(words: Word[], cityIndex: number): number {
       const isStreetStart = isHouseNumber(word) || DELIVERY_WORDS.has(word.key);
       return isStreetStart && !isLineStart(words[index + 1]) ? index : -1;
     }
+    if (/[,|•·] $/.test(word.gap) && isHouseNumber(word) && words[index + 1]?.gap === ' ')
+      return index;
     if (index === cityIndex - 1 && isHouseNumber(word) && words[cityIndex]?.gap === ' ')
       return index;
     const isHalf = word.key === '2' && words[index - 1]?.key === '1';
@@ -130,20 +131,21 @@ function findLocality(
   const startsLine = city.length > 0 && isLineStart(city[0]);
   const isWholeField = startsLine && isFieldStart(normalized, next);
   const isStateCapitalized = state.letterCase !== 'lower' || city[0]?.letterCase === 'lower';
+  const houseNumber = words[findLeadingStreetIndex(words, cityIndex)];
   const isLocality = isZipOfState(zip.key.replaceAll('o', '0'), state.key)
     ? hasProperName ||
       state.key.length > 2 ||
       extension !== '' ||
       (hasComma && state.letterCase !== 'lower') ||
       (isWholeField && isStateCapitalized && state.key !== 'or')
-    : startsLine &&
-      isLineStart(next) &&
-      hasComma &&
-      hasProperName &&
-      !SERVICE_ABBREVIATIONS.has(state.key);
+    : hasComma &&
+      isStateCapitalized &&
+      !SERVICE_ABBREVIATIONS.has(state.key) &&
+      (houseNumber && isState(state.key)
+        ? hasProperName || isLineStart(next)
+        : isWholeField && hasProperName);
   if (!isLocality && !followsStreet) return [];
 
-  const houseNumber = words[findLeadingStreetIndex(words, cityIndex)];
   if (houseNumber) return [{ start: houseNumber.start, end, kind: 'ADDRESS' }];
   const start = (city[0] ?? state).start;
   return [...findStreetAbove(normalized, words, cityIndex), { start, end, kind: 'ADDRESS' }];
@@ -152,51 +154,55 @@ function findLocality(
 function findLocalities(normalized: NormalizedText, words: Word[], streets: Street[]): Span[] {
   const streetEnds = new Set(streets.map((street) => street.end));
   const spans: Span[] = [];
-  words.forEach((word, index) => {
-    if (word.wordClass !== 'number' || word.key.length < ZIP_LENGTH) return;
-    if (words[index - 1]?.wordClass === 'number') return;
-    if (ZIP_WORD_PATTERN.test(word.key))
-      spans.push(...findLocality(normalized, words, index, streetEnds));
-  });
+  for (let index = 0; index < words.length; index += 1) {
+    const word = words[index];
+    if (word?.wordClass !== 'number' || word.key.length < ZIP_LENGTH) continue;
+    if (words[index - 1]?.wordClass === 'number' || !ZIP_WORD_PATTERN.test(word.key)) continue;
+    spans.push(...findLocality(normalized, words, index, streetEnds));
+  }
   return spans;
 }
 
 /** Finds a foreign city and postal code at the start of the line below `street`. */
-function findForeignLocality(normalized: NormalizedText, words: Word[], street: Street): Span[] {
+function findForeignLocality(
+  normalized: NormalizedText,
+  words: Word[],
+  street: Street,
+): Span | undefined {
   POSTAL_LINE_PATTERN.lastIndex = street.end;
-  if (!POSTAL_LINE_PATTERN.test(normalized.text)) return [];
+  if (!POSTAL_LINE_PATTERN.test(normalized.text)) return undefined;
   const lineOffset = words
     .slice(street.wordIndex, street.wordIndex + MAX_LINE_WORD_COUNT)
     .findIndex((word) => word.start > street.end && isLineStart(word));
-  if (lineOffset < 0) return [];
+  if (lineOffset < 0) return undefined;
   const startIndex = street.wordIndex + lineOffset;
   const endIndex = findFieldEnd(normalized, words, startIndex, MAX_CITY_WORD_COUNT + 1);
   const field = words.slice(startIndex, endIndex ?? startIndex);
   const start = field[0]?.start ?? 0;
   const end = field.at(-1)?.end ?? 0;
-  if (!FOREIGN_LOCALITY_PATTERN.test(normalized.lowerCaseText.slice(start, end))) return [];
+  if (!FOREIGN_LOCALITY_PATTERN.test(normalized.lowerCaseText.slice(start, end))) return undefined;
   const hasOrdinaryWord = field.some(({ wordClass }) => wordClass === 'common');
   const isDate = /\b20[23]\d$/.test(normalized.text.slice(start, end));
   const isLineItem = /^ [$\d]/.test(normalized.text.slice(end, end + 2));
-  return hasOrdinaryWord || isDate || isLineItem ? [] : [{ start, end, kind: 'ADDRESS' }];
+  return hasOrdinaryWord || isDate || isLineItem ? undefined : { start, end, kind: 'ADDRESS' };
 }
 
 /** Finds `, Salem, Oregon` after a street, where no ZIP code marks the end of the address. */
-function findCitiesAfterStreets(text: string, streets: Span[]): Span[] {
-  return streets.flatMap(({ end }): Span[] => {
-    const match = CITY_AND_STATE_PATTERN.exec(text.slice(end, end + MAX_LOCALITY_LENGTH));
-    if (!match || !isState(match[1] ?? '')) return [];
-    return [{ start: end, end: end + match[0].length, kind: 'ADDRESS' }];
-  });
+function findCityAfterStreet(text: string, { end }: Street): Span | undefined {
+  CITY_AND_STATE_PATTERN.lastIndex = end;
+  const match = CITY_AND_STATE_PATTERN.exec(text);
+  return match && isState(match[1] ?? '') ? getMatchSpan(match, 'ADDRESS') : undefined;
 }
 
-/** Finds street addresses, post office boxes and localities, in text order. */
+/** Finds street addresses, post office boxes and localities. The spans can overlap. */
 export function findAddresses(normalized: NormalizedText, words: Word[]): Span[] {
   const streets = findStreets(normalized.lowerCaseText, words);
-  return mergeSpans([
-    ...streets,
-    ...findLocalities(normalized, words, streets),
-    ...streets.flatMap((street) => findForeignLocality(normalized, words, street)),
-    ...findCitiesAfterStreets(normalized.lowerCaseText, streets),
-  ]);
+  const spans = [...streets, ...findLocalities(normalized, words, streets)];
+  for (const street of streets) {
+    const city =
+      findCityAfterStreet(normalized.lowerCaseText, street) ??
+      findForeignLocality(normalized, words, street);
+    if (city) spans.push(city);
+  }
+  return spans;
 }

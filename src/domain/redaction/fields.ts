@@ -14,17 +14,10 @@ export function isLabelWord(word: Word): boolean {
   return LABEL_WORDS.has(word.key);
 }
 
-/** Whether a bar, or several spaces that normalization reduced to one, precede `word`. */
-export function isColumnStart({ getSourceIndex }: NormalizedText, word: Word): boolean {
-  if (word.gap.includes('|')) return true;
-  if (!word.gap.endsWith(' ')) return false;
-  return getSourceIndex(word.start) - getSourceIndex(word.start - 1) > 1;
-}
-
 /** Whether `word` starts another line, column or label, and so ends the value before it. */
 export function isFieldStart(normalized: NormalizedText, word: Word | undefined): boolean {
   if (word === undefined || isLineStart(word) || isLabelWord(word)) return true;
-  return normalized.text[word.end] === ':' || isColumnStart(normalized, word);
+  return normalized.text[word.end] === ':' || word.isColumnStart;
 }
 
 /** Returns the index after the last word of the field that starts at `startIndex`. */

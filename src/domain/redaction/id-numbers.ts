@@ -3,7 +3,7 @@ import { classifyWord } from './lexicon/classify-word';
 import type { NormalizedText } from './normalize';
 import { isLineItem, isQuantity, MEANINGFUL_NUMBER_PATTERN } from './number-shapes';
 import type { IdentifierKind } from './placeholders';
-import { findPatternSpans, getMatchSpan, matchAtIndexes, type Span } from './span';
+import { findPatternSpans, getMatchSpan, matchAtIndexes, mergeSpans, type Span } from './span';
 import { findUnlabelledIds } from './unlabelled-ids';
 import type { Word } from './words';
 
@@ -16,13 +16,21 @@ const LABEL_SOURCES: [IdentifierKind, string][] = [
   ['RECORD', 'mrn|record|chart|encounter'],
   ['MEDICARE_ID', 'medicare|mbi|hicn'],
   ['SSN', 'ssn|social(?: security)?'],
-  ['ID', '[il1]\\.?d|npi|tin|ref|reference(?: code)?|case|confirmation|tracking|ending(?: in)?'],
+  [
+    'ID',
+    '[il1]\\.?d|npi|tin|ref|reference(?: code)?|case|confirmation|tracking|receipt|ticket|accession|docket|ending(?: in)?',
+  ],
 ];
 const LABEL_KINDS = LABEL_SOURCES.map(([kind, source]) => ({
   kind,
   pattern: new RegExp(`^(?:${source})$`),
 }));
-export const ID_LABEL_SOURCE = LABEL_SOURCES.map(([, source]) => source).join('|');
+const ID_LABEL_SOURCE = LABEL_SOURCES.map(([, source]) => source).join('|');
+/** An ID label with no value beside it heads a cell further down. */
+const ID_HEADING_PATTERN = new RegExp(
+  `(?:(?:${ID_LABEL_SOURCE})\\.?:?(?=\\n| \\|| (?:date|amount|page|patient|due)\\b)|(?:mrn|id|number|nbr|acct)\\b|no\\.|(?<=(?:${ID_LABEL_SOURCE}|patient|visit|statement) )no\\b|#)(?![ :.#]{0,4}[a-z-]{0,8}\\d)`,
+  'y',
+);
 /** Labels that a procedure code or a dose follows as often as an identifier does. */
 const WEAK_LABEL_SOURCE = 'auth(?:orization)?|appeal|contract|certificate|csn|fin|har|mr|rec|rx';
 const WEAK_LABEL_PATTERN = new RegExp(`^(?:${WEAK_LABEL_SOURCE})$`);
@@ -44,7 +52,7 @@ const WRAPPED_GROUP = '(?<= \\d{3})\\n\\d{3}(?= \\d{3}\\b|\\n[a-z])';
 const VALUE = `(?:(?!${NON_PREFIX})[a-z]{1,4}(?: (?=[a-z]?\\d)|\\n(?=\\d{6})))?(?:[a-z]{1,8}[-_*/]){0,3}[a-z]{0,8}\\d[a-z\\d]{0,30}(?:(?:[-_*/]| [-/] )[a-z]{0,8}\\d[a-z\\d]{0,30}|\\.\\d{3,8}|-[a-z]{1,4}\\b){0,6}(?:${TRAILING_GROUP}|${WRAPPED_GROUP}){0,5}(?:(?:${LETTER_GROUP})?${FINAL_GROUP}|${LETTER_GROUP} \\d{3,4}${FIELD_END})?`;
 const LABELLED_ID_PATTERN = new RegExp(
   `(?:(${ID_LABEL_SOURCE}|${WEAK_LABEL_SOURCE})|${NUMBER_WORD_SOURCE}|#)\\.?` +
-    `((?:[ \\n]?(?:${NUMBER_WORD_SOURCE}|#)\\.?){0,2}(?: is| was| ?\\([a-z ]{1,24}\\))?[ \\n:#|=(*-]{0,6})(${VALUE})`,
+    `((?:[ \\n]?(?:${NUMBER_WORD_SOURCE}|#)\\.?){0,2}(?:'s| is| was| ?\\([a-z ]{1,24}\\))?[ \\n:#|=(*-]{0,6})(${VALUE})`,
   'y',
 );
 /**
@@ -66,6 +74,9 @@ const LABEL_START_PATTERN = new RegExp(
 const CODE_LABEL_PATTERN = /(?:code|cpt|hcpcs|icd|ndc|drg|procedure|rev|form|line|item) ?$/;
 const GROUP_THERAPY_CODE_PATTERN = /^(?:9085\d|90849|97150|92508)$/;
 
+/** Far from any digit, `LABELLED_ID_PATTERN` would backtrack through every prefix in vain. */
+const MAX_LABEL_LENGTH = 64;
+const DIGIT_PATTERN = /\d/g;
 const MIN_WEAK_VALUE_LENGTH = 5;
 const MEDICARE_NUMBER_PATTERN = /\b\d[a-z][a-z\d]\d[ -]?[a-z][a-z\d]\d[ -]?[a-z]{2}\d\d\b/g;
 /** The digits that a masked card or account number still shows. */
@@ -111,20 +122,42 @@ function isLabelledId(text: string, match: RegExpExecArray): boolean {
 function listLabelIndexes(text: string, words: Word[]): number[] {
   const indexes: number[] = [];
   const isLabelByKey = new Map<string, boolean>();
-  words.forEach((word) => {
-    const { key } = word;
+  words.forEach(({ key, start, wordClass }) => {
+    // A scan reads the `I` of `ID` as `1`; no other label starts with a digit.
+    if (wordClass === 'number' && key < 'a' && !key.startsWith('1')) return;
+    if (wordClass === 'function' && key !== 'no') return;
     let isLabel = isLabelByKey.get(key);
     if (isLabel === undefined) isLabelByKey.set(key, (isLabel = LABEL_START_PATTERN.test(key)));
-    if (isLabel) indexes.push(word.start);
+    if (isLabel) indexes.push(start);
   });
   for (const { index } of text.matchAll(/#/g)) indexes.push(index);
   return indexes.sort((left, right) => left - right);
 }
 
-function findLabelledIds(text: string, indexes: number[]): Span[] {
-  return matchAtIndexes(text, LABELLED_ID_PATTERN, indexes)
-    .filter((match) => isLabelledId(text, match))
-    .map((match) => getMatchSpan(match, getLabelKind(match[1] ?? ''), match[3]));
+/** Also returns the `indexes` of the labels that have no value beside them. */
+function findLabelledIds(
+  text: string,
+  indexes: number[],
+): { spans: Span[]; openIndexes: number[] } {
+  const spans: Span[] = [];
+  const openIndexes: number[] = [];
+  let endIndex = 0;
+  let digitIndex = -1;
+  for (const index of indexes) {
+    if (index < endIndex) continue;
+    if (digitIndex < index) {
+      DIGIT_PATTERN.lastIndex = index;
+      digitIndex = DIGIT_PATTERN.exec(text)?.index ?? text.length;
+    }
+    LABELLED_ID_PATTERN.lastIndex = index;
+    const match = digitIndex - index > MAX_LABEL_LENGTH ? null : LABELLED_ID_PATTERN.exec(text);
+    if (match) endIndex = LABELLED_ID_PATTERN.lastIndex;
+    const isId = match !== null && isLabelledId(text, match);
+    if (isId) spans.push(getMatchSpan(match, getLabelKind(match[1] ?? ''), match[3]));
+    // A row of headings ends in a label too, and its other values follow.
+    if (!isId || match[2] === '\n') openIndexes.push(index);
+  }
+  return { spans, openIndexes };
 }
 
 /** Letters are an ID where they are printed in capitals, and spell no word: not `ID: PENDING`. */
@@ -147,18 +180,30 @@ function findLetterIds(normalized: NormalizedText, indexes: number[]): Span[] {
     .map((match) => getMatchSpan(match, getLabelKind(match[1] ?? ''), match[2]));
 }
 
-/** Finds member, group, claim, account, record and Medicare numbers, with or without a label. */
-export function findIdNumbers(normalized: NormalizedText, words: Word[]): Span[] {
+/**
+ * Finds member, group, claim, account, record and Medicare numbers, with or without a label.
+ * `otherSpans` are the addresses, dates and contact details, whose numbers are not IDs.
+ */
+export function findIdNumbers(
+  normalized: NormalizedText,
+  words: Word[],
+  otherSpans: Span[],
+): Span[] {
   const text = normalized.lowerCaseText;
-  const labelIndexes = listLabelIndexes(text, words);
-  return [
-    ...Array.from(text.matchAll(MEDICARE_NUMBER_PATTERN), (match) =>
-      getMatchSpan(match, 'MEDICARE_ID'),
-    ),
+  const { spans: labelledSpans, openIndexes } = findLabelledIds(
+    text,
+    listLabelIndexes(text, words),
+  );
+  const spans = [
+    ...findPatternSpans(text, MEDICARE_NUMBER_PATTERN, 'MEDICARE_ID'),
     ...findPatternSpans(text, LAST_DIGITS_PATTERN, 'ACCOUNT'),
     ...findPatternSpans(text, ACCESS_CODE_PATTERN, 'ACCOUNT'),
-    ...findLabelledIds(text, labelIndexes),
-    ...findLetterIds(normalized, labelIndexes),
-    ...findUnlabelledIds(text, words),
+    ...labelledSpans,
+    ...findLetterIds(normalized, openIndexes),
   ].filter((span) => !isQuantity(text, span));
+  const headingIndexes = matchAtIndexes(text, ID_HEADING_PATTERN, openIndexes).map(
+    ({ index }) => index,
+  );
+  const foundSpans = mergeSpans([...otherSpans, ...spans]);
+  return [...spans, ...findUnlabelledIds(normalized, words, foundSpans, headingIndexes)];
 }

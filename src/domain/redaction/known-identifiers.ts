@@ -36,7 +36,7 @@ export function getKnownIdentifiers(profile: Profile): KnownIdentifiers {
 
 /** Returns the words of `value`, normalized and in lower case. */
 export function getWordKeys(value: string): string[] {
-  return splitWords(normalizeText(value).text).map((word) => word.key);
+  return splitWords(normalizeText(value)).map((word) => word.key);
 }
 
 /** Matches the words of `phrase` in order, whatever punctuation separates them. */
@@ -65,7 +65,7 @@ function splitAddress(address: string): string[] {
 
 /** A plan named `Medicare` or `2027` identifies nobody, and its alias would corrupt the text. */
 function isReplaceable(planName: string): boolean {
-  const words = splitWords(normalizeText(planName).text);
+  const words = splitWords(normalizeText(planName));
   return words.length > 1 || words.some(({ wordClass }) => isDistinctive(wordClass));
 }
 

@@ -36,7 +36,8 @@ function isTitle(words: Word[], index: number): boolean {
   return !/^(?:the|my|a|our)$/.test(words[index - 1]?.key ?? '');
 }
 
-const CUE_END_PATTERN = /^(?:na(?:m|rn)e|is|s|of|mrs?|ms|mx|miss|dr|sra|prof)$/;
+/** Inside a line, only these words end a person's cue; finding the cue itself costs more. */
+const CUE_END_WORDS = new Set('name narne is s of mr mrs ms mx miss dr sra prof'.split(' '));
 
 function canBeNameWord({ wordClass }: Word): boolean {
   return wordClass !== 'number' && !isVocabulary(wordClass);
@@ -58,9 +59,7 @@ function isInnerNamePart(previous: Word, word: Word, next: Word | undefined): bo
 function isVocabularyName(word: Word, words: Word[], index: number): boolean {
   const next = words[index + 1];
   if (word.wordClass !== 'common') return isFunctionWordName(word, next);
-  if (word.letterCase === 'lower' || isLabelWord(word)) return false;
-  // Inside a line, only these words end a person's cue; finding the cue itself costs more.
-  if (word.gap === ' ' && !CUE_END_PATTERN.test(words[index - 1]?.key ?? '')) return false;
+  if (isLabelWord(word)) return false;
   if (word.gap === '. ' && isTitle(words, index - 1)) return !NON_NAME_PATTERN.test(word.key);
   if (next?.gap !== ' ' && next?.gap !== ', ' && next?.gap !== ',') return false;
   if (next.wordClass === 'initial') return next.letterCase === 'upper';
@@ -124,17 +123,23 @@ function findCandidateEnd(
 /** Splits `words` into maximal candidates, ignoring ordinary vocabulary and numbers. */
 export function findNameCandidates(normalized: NormalizedText, words: Word[]): NameCandidate[] {
   const candidates: NameCandidate[] = [];
-  let endIndex = 0;
-  words.forEach((word, startIndex) => {
-    if (startIndex < endIndex || word.wordClass === 'number') return;
+  for (let startIndex = 0; startIndex < words.length; startIndex += 1) {
+    const word = words[startIndex];
+    if (!word || word.wordClass === 'number') continue;
+    if (word.wordClass === 'common') {
+      if (word.letterCase === 'lower') continue;
+      if (word.gap === ' ' && !CUE_END_WORDS.has(words[startIndex - 1]?.key ?? '')) continue;
+    }
+    if (word.wordClass === 'function' && !FUNCTION_WORD_NAMES.has(word.key)) continue;
     const needsPersonCue = isVocabulary(word.wordClass);
-    if (needsPersonCue && !isVocabularyName(word, words, startIndex)) return;
+    if (needsPersonCue && !isVocabularyName(word, words, startIndex)) continue;
     const isArticleOrPronoun = word.key === 'a' || word.key === 'i' || word.gap === "'";
-    if (isArticleOrPronoun && words[startIndex + 1]?.gap !== '. ') return;
+    if (isArticleOrPronoun && words[startIndex + 1]?.gap !== '. ') continue;
     const cue = findNameCue(normalized, word.start);
-    if (needsPersonCue && cue !== 'person') return;
-    endIndex = findCandidateEnd(normalized, words, startIndex, cue);
+    if (needsPersonCue && cue !== 'person') continue;
+    const endIndex = findCandidateEnd(normalized, words, startIndex, cue);
     candidates.push({ startIndex, endIndex, cue });
-  });
+    startIndex = endIndex - 1;
+  }
   return candidates;
 }

@@ -38,11 +38,11 @@ const CUE_SOURCES: Record<NameCue, string[]> = {
     '(?:spoke|talked) (?:with|to) ',
     '(?:signed|reviewed|ordered|referred|seen|performed) by ',
     '(?:sincerely|regards|respectfully|cordially|truly|yours|thanks|thank you|best)(?:,[ \\n]|\\n)',
-    '(?:c/o|s/|attn\\.?|(?:prepared|statement|summary|notice) for|bill to|ship to) ',
+    '(?:c/o|s/|attn\\.?|(?:prepared|statement|summary|notice|report|results|ledger|invoice|receipt) for|bill to|ship to) ',
   ],
   subject: ['(?:re|to|from|for) ?:[ \\n]?', '(?<![^\\n])for ', '(?:details?|totals?) for '],
   prose: [
-    `(?:${RELATION})(?:,| is| named| called)? \\(?`,
+    `(?:${RELATION})(?:,| is| was| named| called)? \\(?`,
     `(?:${PERSON_ROLE})(?: is)? `,
     "(?:i am|i'?m|this is) |(?:hi|hello), ",
     '(?:provided|rendered|addressed) to ',

@@ -9,7 +9,6 @@ import {
   LINE_ITEM_END_PATTERN,
   NAME_PREPOSITION_PATTERN,
   ORGANIZATION_PATTERN,
-  ORGANIZATION_WORD_PATTERN,
   PERSONAL_DETAIL_PATTERN,
   PERSONAL_PREDICATE_PATTERN,
   TABLE_CELL_PATTERN,
@@ -37,6 +36,8 @@ export type NameContext = {
   nextValueKind: IdentifierKind | undefined;
   isInDocument: boolean;
   hasCapitals: boolean;
+  /** Whether the text has a word that heads a list of services or drugs. */
+  hasServices: boolean;
 };
 
 const MONTH_NAMES = new Set(['april', 'may', 'june', 'august', 'jan']);
@@ -146,10 +147,15 @@ function isStandaloneName(context: NameContext): boolean {
   const { first, next, initialCount, after, isInDocument } = context;
   // A charge code precedes a service, as an account number precedes a name.
   const startsField = isLineStart(first) || (context.followsIdentifier && first.gap.includes('|'));
+  if (context.followsIdentifier && !context.hasServices && isCapitalized(context)) return true;
   if (!startsField || !(isLineStart(next) || LABEL_PATTERN.test(after))) return false;
   if (initialCount > 0) return true;
   // Two unknown words alone in a form field or a table cell are more often a drug or a procedure.
-  return isInDocument && isCapitalized(context) && !TABLE_CELL_PATTERN.test(after);
+  return (
+    (isInDocument || context.followsIdentifier) &&
+    isCapitalized(context) &&
+    !TABLE_CELL_PATTERN.test(after)
+  );
 }
 
 /** A name of several words, none of them in the name lists, that no label announces. */
@@ -157,7 +163,8 @@ function isUnlistedFullName(context: NameContext): boolean {
   const { cue, first, fullWords, initialCount, after, nextValueKind } = context;
   if (fullWords.length < 2) return false;
   if (nextValueKind !== undefined || cue === 'subject') return true;
-  if (!hasDistinctiveWord(context)) return false;
+  const isInverted = fullWords[1]?.gap.includes(',') === true && isLineStart(first);
+  if (!hasDistinctiveWord(context)) return isInverted && isStandaloneName(context);
   const isInitialDistinct =
     first.letterCase === 'title' || fullWords.some(({ gap }, index) => index > 0 && gap === '. ');
   const hasMiddleInitial =
@@ -189,17 +196,6 @@ function isPersonalSubject({ first, fullWords, previous, after }: NameContext): 
     return false;
   }
   return PERSONAL_PREDICATE_PATTERN.test(after);
-}
-
-/** Decides for a candidate that includes vocabulary, which needs stronger evidence than `isName`. */
-export function isAnchoredName(context: NameContext): boolean {
-  const { first, fullWords, initialCount, after, nextValueKind } = context;
-  if (CREDENTIAL_PATTERN.test(after)) return true;
-  if (fullWords.some(({ key }) => ORGANIZATION_WORD_PATTERN.test(key))) return false;
-  if (PERSONAL_DETAIL_PATTERN.test(after)) return true;
-  if (nextValueKind === 'ADDRESS') return isLineStart(first) && !/^\sp\.? ?o\b/.test(after);
-  if (nextValueKind === 'BIRTH_DATE') return true;
-  return initialCount > 0 && nextValueKind !== undefined && hasDistinctiveWord(context);
 }
 
 /** Decides from the strongest evidence down. */

@@ -1,4 +1,4 @@
-import { isColumnStart, isFieldStart, isLabelWord } from './fields';
+import { isFieldStart, isLabelWord } from './fields';
 import { isDistinctive } from './lexicon/classify-word';
 import {
   FUNCTION_WORD_NAMES,
@@ -6,12 +6,11 @@ import {
   NON_NAME_PATTERN,
   type NameCandidate,
 } from './name-candidates';
-import { findNameCue } from './name-cues';
+import { CREDENTIALS } from './name-patterns';
 import type { NormalizedText } from './normalize';
 import { isLineStart, type Word } from './words';
 
 const MAX_EXTRA_WORD_COUNT = 3;
-const CREDENTIAL_WORD_PATTERN = /^(?:aprn|crna|dds|dmd|do|fnp|lcsw|m|md|np|pa|phd|rn)$/;
 const VALUE_PATTERN = /^ (?:\w\d{4}\b|\$|[\d,]+\.\d\d)/;
 const CONTEXT_LENGTH = 12;
 
@@ -50,11 +49,15 @@ function isWrappedSurname(words: Word[], { startIndex, endIndex, cue }: NameCand
     const hasDose = following?.gap === ' ' && following.wordClass === 'number';
     return !hasDose && !following?.gap.includes(':');
   }
-  return following?.gap === ', ' && CREDENTIAL_WORD_PATTERN.test(following.key);
+  return following?.gap === ', ' && (CREDENTIALS.has(following.key) || following.key === 'm');
 }
 
 /** Returns the end of `candidate` with a surname that is ordinary vocabulary: `Gerard Key`. */
-function findNameEnd(normalized: NormalizedText, words: Word[], candidate: NameCandidate): number {
+export function findNameEnd(
+  normalized: NormalizedText,
+  words: Word[],
+  candidate: NameCandidate,
+): number {
   const { startIndex, endIndex, cue } = candidate;
   const next = words[endIndex];
   if (!next || next.wordClass === 'number') return endIndex;
@@ -73,7 +76,7 @@ function findNameEnd(normalized: NormalizedText, words: Word[], candidate: NameC
   const maxEndIndex = endIndex + (cue === 'person' ? MAX_EXTRA_WORD_COUNT : 1);
   for (let index = endIndex; index < maxEndIndex; index += 1) {
     const word = words[index];
-    if (!word || (word.gap !== ' ' && word.gap !== '. ') || isColumnStart(normalized, word)) break;
+    if (!word || (word.gap !== ' ' && word.gap !== '. ') || word.isColumnStart) break;
     // `Mac an Bhaird`, `Two Bulls`
     const isInnerWord = /^(?:an|two)$/.test(word.key) && cue === 'person' && word.gap === ' ';
     if (isInnerWord && isDistinctive(words[index + 1]?.wordClass ?? 'number')) continue;
@@ -86,42 +89,4 @@ function findNameEnd(normalized: NormalizedText, words: Word[], candidate: NameC
     if (needsFieldEnd ? endsField : canEndName(normalized, word, following)) return index + 1;
   }
   return endIndex;
-}
-
-/** Returns the start of `candidate` with a vocabulary word that opens the field: `LOWER, ERIK N`. */
-function findNameStart(
-  normalized: NormalizedText,
-  words: Word[],
-  candidate: NameCandidate,
-): number {
-  const { startIndex, endIndex, cue } = candidate;
-  const first = words[startIndex];
-  const previous = words[startIndex - 1];
-  if (cue || !first || previous?.wordClass !== 'common') return startIndex;
-  if (!/^(?:, ?| )$/.test(first.gap) || isColumnStart(normalized, first)) return startIndex;
-  // `Pa Houa Xiong`
-  const isShortName = previous.letterCase === 'title' && previous.key.length === 2;
-  if (isShortName && first.gap === ' ' && isLineStart(previous)) return startIndex - 1;
-  const nameWords = words.slice(startIndex, endIndex);
-  const nameWord = nameWords.find(({ key }) => key.length > 1);
-  if (!nameWord || nameWord.letterCase === 'lower' || countFullWords(nameWords) > 1)
-    return startIndex;
-  if (!canJoinName(previous, nameWord)) return startIndex;
-  const next = words[endIndex];
-  const endsField =
-    isFieldStart(normalized, next) ||
-    next?.wordClass === 'number' ||
-    CREDENTIAL_WORD_PATTERN.test(next?.key ?? '');
-  const startsField = isLineStart(previous) || findNameCue(normalized, previous.start) === 'party';
-  return startsField && endsField ? startIndex - 1 : startIndex;
-}
-
-/** Widens `candidate` over the words of a name that `findNameCandidates` took for vocabulary. */
-export function extendCandidate(
-  normalized: NormalizedText,
-  words: Word[],
-  candidate: NameCandidate,
-): NameCandidate {
-  const startIndex = findNameStart(normalized, words, candidate);
-  return { ...candidate, startIndex, endIndex: findNameEnd(normalized, words, candidate) };
 }

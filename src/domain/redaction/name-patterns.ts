@@ -2,14 +2,12 @@
 
 export const ORGANIZATION_PATTERN =
   /^(?:'s)?(?: (?:&|[a-z]+)){0,3}? (?:hospital|clinic|center|health(?:care)?|medical|medicine|group|associates|pharmacy|insurance|plan|mutual|imaging|radiology|lab(?:s|oratory|oratories)?|care|services|university|institute|partners|physicians|inc|llc|company|drugs|advantage|[hpe][mp]o)\b(?! ?(?:[a-z]+ ?){0,2}[:#])/;
-export const ORGANIZATION_WORD_PATTERN =
-  /(?:olog(?:y|ists?)|[ai]cs|ists|ing|[st]ions?|ments?|ies|ance|care)$|^(?:appeals|bank|benefits|claims|co|company|corp|dept|inc|labs?|llc|medicine|memorial|mutual|pharmacy|regional|surgery|therapy|unit|vision)$/;
 export const EPONYM_PATTERN =
   /^(?:'s)? (?:disease|syndrome|palsy|disorder|lymphoma|sarcoma|esophagus|cyst|fracture|procedure|reflex|monitor|catheter|drain|act|county)\b|^ surgery/;
 export const CREDENTIAL_PATTERN =
   /^(?:,? (?:m\.?d|d\.o|r\.?n|ph\.?d|psy\.?d|pa-c|f?np|aprn|crna|lcsw|lmft|lpc|dds|dmd|dpm|dpt|pharmd|esq|jr|sr|iii)|, (?:do|pa|pt|od|dc))\b(?! (?:you|i|we|not)\b)/;
 export const PERSONAL_DETAIL_PATTERN =
-  /^(?:,? \(?(?:dob|d\.o\.b|date of birth|born|age \d|mrn|member id|relationship:|acct|(?:account|reference|claim) (?:n[ou]|#))|, you(?:r (?:claim|appeal|bill|account|payment|request))?\b| \((?:self|spouse|son|daughter|child|dependent|subscriber)\)|,? \(?my (?:son|daughter|child|wife|husband)|[.,] s?he\b|'s (?:therap|doctor|claim|appointment|visit|school|mother|father|mom|dad|surgery|plan|insurance|bill|deductible|care\b|hospital stay|pediatrician|dentist|medication|records?|account))/;
+  /^(?:(?:,| [-|•·/])? \(?(?:dob|d\.o\.b|date of birth|born|age \d|mrn|member id|relationship:|acct|(?:account|reference|claim) (?:n[ou]|#))|, you(?:r (?:claim|appeal|bill|account|payment|request))?\b| \((?:self|spouse|son|daughter|child|dependent|subscriber)\)|,? \(?my (?:son|daughter|child|wife|husband)|[.,] s?he\b|'s (?:therap|doctor|claim|appointment|visit|school|mother|father|mom|dad|surgery|plan|insurance|bill|deductible|care\b|hospital stay|pediatrician|dentist|medication|records?|account))/;
 export const LABEL_PATTERN =
   /^ (?:[a-z]+ ){0,2}[a-z]+ ?[:#]|^ (?:\||page \d|(?:phone|tel|fax) [\d(+]|this is not a bill)/;
 export const TABLE_CELL_PATTERN = /^\n(?:\$|[a-z]\d{4}\n|\d+(?:\n|[.,]\d))/;
@@ -28,4 +26,22 @@ export const PERSONAL_PREDICATE_PATTERN = new RegExp(
     ' and (?:i (?:are|were|both)|(?:his|her) (?:wife|husband|son|daughter|doctor|mother|father))',
     ',? (?:who (?:is \\d|was|has|had)|\\(?aged? \\d)',
   ].join('|')})`,
+);
+export const CREDENTIALS = new Set(
+  'aprn arnp cnm crna dc dds dmd do dpm dpt esq facs fnp lcsw licsw lmft lpc md np od pa pharmd phd psyd rn slp'.split(
+    ' ',
+  ),
+);
+/** Words that show a field to be an organization, a title, a label or a sentence. */
+export const NON_PERSON_WORD_PATTERN = new RegExp(
+  `(?:olog(?:y|ists?|ies)|[rtdp]ics|[ae]try|istry|health|care|therapy)$|^(?:${[
+    'hospitals?|clinics?|centers?|medical|medicine|dental|group|associates|partners|physicians|specialists',
+    'pharmacy|insurance|plans?|mutual|imaging|labs?|laborator(?:y|ies)|diagnostics|services|university',
+    'institute|inc|llc|llp|pllc|pc|co|corp|company|systems?|solutions|network|department|dept|unit|office',
+    'division|bureau|agency|administrators?|management|surgery|surgical|anesthesia|ambulance|emergency',
+    'memorial|regional|community|county|shield|billing|appeals?|grievances?|claims|benefits|payments|review',
+    'notice|summary|explanation|information|details|remit|payable|checks|requested|return|mail|send|attn',
+    'practice|counseling|advantage|[hpe][mp]o|medicaid|codes?|numero|estimad[oa]|dear|mrs?|ms|dr',
+    'self|spouse|dependent|male|female|same|none|unknown|pending|paid|denied|approved|covered|chart|signed|verified|supervising|client|icn|staff|part|bill|ship|pt|cert|welcome|baby|girl|boy',
+  ].join('|')})$`,
 );

@@ -100,8 +100,10 @@ export function collectNameKeys(profileKeys: string[], detectedWords: Word[]): N
 /** Finds every further use of the words in `nameKeys`. Adjacent words form one span. */
 export function findNameWords(words: Word[], nameKeys: NameKeys): Span[] {
   const spans: Span[] = [];
-  words.forEach((word, index) => {
-    if (!nameKeys.all.has(word.key) || !isNameWord(words, index, nameKeys)) return;
+  const { all } = nameKeys;
+  for (let index = 0; index < words.length; index += 1) {
+    const word = words[index];
+    if (!word || !all.has(word.key) || !isNameWord(words, index, nameKeys)) continue;
     const previousSpan = spans.at(-1);
     const isAdjacent =
       previousSpan?.end === word.start - word.gap.length && NAME_GAP_PATTERN.test(word.gap);
@@ -112,6 +114,6 @@ export function findNameWords(words: Word[], nameKeys: NameKeys): Span[] {
         end: word.end,
         kind: 'NAME',
       });
-  });
+  }
   return spans;
 }

@@ -1,20 +1,37 @@
 import { DATE_SOURCE } from './dates';
-import { isColumnStart } from './fields';
 import { findNameCandidates, type NameCandidate } from './name-candidates';
-import { isAnchoredName, isName, type NameContext } from './name-evidence';
-import { extendCandidate } from './name-extent';
+import { findNameCue } from './name-cues';
+import { isName, type NameContext } from './name-evidence';
+import { findNameEnd } from './name-extent';
+import {
+  findAddressee,
+  findCredentialName,
+  findInitialName,
+  hasMedicalWord,
+  readNameField,
+  widenToField,
+  type WordRange,
+} from './name-fields';
+import { CREDENTIALS } from './name-patterns';
 import type { NormalizedText } from './normalize';
 import type { Span } from './span';
 import type { Word } from './words';
 
 /** A statement can name the patient or the clinician after the date of each row. */
 const NAME_COLUMN_PATTERN =
-  /\b(?:date|dos)[ |]{1,3}(?:patient(?: name)?|name|provider)[ |]{1,3}(?:desc|code|cpt|service|proc|provider)/;
+  /\b(?:date|dos)[ |]{1,3}(?:(?:patient|pt|member|provider|dr|name)[ |]{1,3}){1,3}(?:desc|code|cpt|service|proc|tooth|provider)/;
 /** A family's ledger names the patient between the description and the amount of each row. */
 const LATE_NAME_COLUMN_PATTERN =
   /description[ |]{1,3}patient(?:(?:'s)? name)?[ |]{1,3}(?:charge|fee|amount)/;
 const ROW_AMOUNT_PATTERN = /^[ |]{1,3}[$(-]{0,2}[\d,]+\.\d\d/;
 const ROW_DATE_PATTERN = new RegExp(`\\n[ |]{0,2}${DATE_SOURCE}[ |]{1,3}$`);
+/** The second of two name columns lies between a name and the row's code. */
+const ROW_NAME_PATTERN = new RegExp(`\\n[ |]{0,2}${DATE_SOURCE}[a-z ,|-]+$`);
+const ROW_CODE_PATTERN = /^[ |]{1,3}\w\d{4}\b/;
+/** What a label, a closing or a greeting ends in. */
+const CUE_GAPS = new Set([': ', ':\n', ',\n']);
+const CUE_WORDS = new Set(['dear', 'hello', 'for', 'by', 'member', 'patient', 'subscriber']);
+const STREET_START_PATTERN = /^(?:[nsew]?\d|(?:po?|box|rr|apt)$)/;
 const CONTEXT_LENGTH = 48;
 const MIN_DOCUMENT_LINE_COUNT = 3;
 
@@ -24,7 +41,8 @@ function maskWords(words: Word[], spans: Span[]): Word[] {
   let index = 0;
   for (const { start, end } of spans) {
     for (let word = words[index]; word && word.start < end; word = words[++index]) {
-      if (word.start >= start) maskedWords[index] = { ...word, wordClass: 'number' };
+      if (word.start < start || word.wordClass === 'number') continue;
+      maskedWords[index] = { ...word, wordClass: 'number' };
     }
   }
   return maskedWords;
@@ -41,6 +59,7 @@ function createContextReader(
   const valueEnds = new Set(valueSpans.map((span) => span.end));
   const isInDocument = text.split('\n', MIN_DOCUMENT_LINE_COUNT).length === MIN_DOCUMENT_LINE_COUNT;
   const hasCapitals = text !== lowerCaseText;
+  const hasServices = /desc|service|item|drug|charge|code|cpt/.test(lowerCaseText);
   const hasNameColumn = NAME_COLUMN_PATTERN.test(lowerCaseText);
   const hasLateNameColumn = LATE_NAME_COLUMN_PATTERN.test(lowerCaseText);
   return ({ startIndex, endIndex, cue }) => {
@@ -50,16 +69,16 @@ function createContextReader(
     const previous = words[startIndex - 1];
     const next = words[endIndex];
     const fullWords = words.slice(startIndex, endIndex).filter((word) => word.key.length > 1);
+    const before = lowerCaseText.slice(Math.max(0, first.start - CONTEXT_LENGTH), first.start);
+    const after = lowerCaseText.slice(last.end, last.end + CONTEXT_LENGTH);
     const isNameCell =
       hasNameColumn &&
-      ROW_DATE_PATTERN.test(
-        lowerCaseText.slice(Math.max(0, first.start - CONTEXT_LENGTH), first.start),
-      );
-    const after = lowerCaseText.slice(last.end, last.end + CONTEXT_LENGTH);
+      (ROW_DATE_PATTERN.test(before) ||
+        (first.isColumnStart && ROW_CODE_PATTERN.test(after) && ROW_NAME_PATTERN.test(before)));
     const isLateNameCell =
       hasLateNameColumn &&
       (previous?.wordClass !== 'number' || first.gap.includes(')')) &&
-      isColumnStart(normalized, first) &&
+      first.isColumnStart &&
       ROW_AMOUNT_PATTERN.test(after);
     return {
       cue: isNameCell || isLateNameCell ? 'person' : cue,
@@ -74,8 +93,34 @@ function createContextReader(
       nextValueKind: next && valueKindsByStart.get(next.start),
       isInDocument,
       hasCapitals,
+      hasServices,
     };
   };
+}
+
+/** Finds names by their position, even those made of ordinary words. */
+function findNameFields(normalized: NormalizedText, words: Word[], spans: Span[]): WordRange[] {
+  const addressStarts = new Set(spans.map(({ kind, start }) => kind === 'ADDRESS' && start));
+  const ranges: WordRange[] = [];
+  for (let index = 0; index < words.length; index += 1) {
+    const word = words[index];
+    if (!word || word.letterCase === 'lower') continue;
+    let range: WordRange | undefined;
+    if (word.wordClass === 'number') {
+      const isStreet = addressStarts.has(word.start) && STREET_START_PATTERN.test(word.key);
+      if (isStreet) range = findAddressee(words, index);
+    } else if (word.wordClass === 'initial') range = findInitialName(words, index);
+    else if (
+      word.gap === ' ' ? CUE_WORDS.has(words[index - 1]?.key ?? '') : CUE_GAPS.has(word.gap)
+    ) {
+      const field = readNameField(words, index);
+      const cue = field && findNameCue(normalized, word.start);
+      const endsInInitial = field && words[field[1] - 1]?.wordClass === 'initial';
+      if (cue === 'person' || cue === 'party' || (cue === 'prose' && endsInInitial)) range = field;
+    } else if (CREDENTIALS.has(word.key)) range = findCredentialName(words, index);
+    if (range) ranges.push(range);
+  }
+  return ranges;
 }
 
 /**
@@ -89,24 +134,23 @@ export function findNames(
 ): { spans: Span[]; nameWords: Word[] } {
   const words = maskWords(allWords, valueSpans);
   const readContext = createContextReader(normalized, words, valueSpans);
-  const spans: Span[] = [];
-  const nameWords: Word[] = [];
+  const ranges = findNameFields(normalized, words, valueSpans);
   for (const candidate of findNameCandidates(normalized, words)) {
     const context = readContext(candidate);
-    if (!context) continue;
-    const extended = extendCandidate(normalized, words, { ...candidate, cue: context.cue });
-    const foundWords = words.slice(extended.startIndex, extended.endIndex);
-    if (!isName(context)) {
-      const isExtended = foundWords.length > candidate.endIndex - candidate.startIndex;
-      const extendedContext = isExtended ? readContext(extended) : undefined;
-      if (!extendedContext || !isAnchoredName(extendedContext)) continue;
-    }
-    spans.push({
-      start: foundWords[0]?.start ?? 0,
-      end: foundWords.at(-1)?.end ?? 0,
-      kind: 'NAME',
-    });
-    nameWords.push(...foundWords.filter((word) => word.key.length > 1));
+    if (!context || !isName(context)) continue;
+    const endIndex = findNameEnd(normalized, words, { ...candidate, cue: context.cue });
+    const range: WordRange = [candidate.startIndex, endIndex];
+    const field = widenToField(words, range) ?? range;
+    const isWider = field[1] - field[0] > range[1] - range[0];
+    ranges.push(isWider && !hasMedicalWord(words, field) ? field : range);
   }
-  return { spans, nameWords };
+  const names = ranges.map((range) => words.slice(...range));
+  return {
+    spans: names.map((name) => ({
+      start: name[0]?.start ?? 0,
+      end: name.at(-1)?.end ?? 0,
+      kind: 'NAME',
+    })),
+    nameWords: names.flat().filter((word) => word.key.length > 1),
+  };
 }

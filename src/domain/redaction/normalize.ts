@@ -6,6 +6,8 @@ export type NormalizedText = {
   text: string;
   /** `text` in lower case, with the same indexes. */
   lowerCaseText: string;
+  /** The ascending indexes of `text` that follow a run of characters reduced to one. */
+  reducedRunEnds: number[];
   /** Maps an index of `text` to the index in the source text. */
   getSourceIndex: (index: number) => number;
 };
@@ -64,6 +66,7 @@ export function normalizeText(source: string): NormalizedText {
   return {
     text,
     lowerCaseText: text.toLowerCase(),
+    reducedRunEnds: indexShifts.indexes,
     getSourceIndex: (index) => index + findShift(indexShifts, index),
   };
 }

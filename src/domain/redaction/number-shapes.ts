@@ -2,13 +2,14 @@ import { DATE_SOURCE } from './dates';
 import type { Span } from './span';
 
 const MAX_COMMA_GROUP_LENGTH = 4;
-const PROCEDURE_CODE = '(?:cpt|hcpcs)?-?[a-z\\d]\\d{3}[a-z\\d](?:-?[a-z][a-z\\d]|-\\d\\d?){0,3}';
+export const PROCEDURE_CODE_SOURCE =
+  '(?:cpt|hcpcs)?-?[a-z\\d]\\d{3}[a-z\\d](?:-?[a-z][a-z\\d]|-\\d\\d?|-[a-z]){0,3}';
 const MONTH_AND_DAY = '(?:0\\d|1[0-2])[0-3]\\d';
 const COMPACT_DATE = `(?:20\\d\\d${MONTH_AND_DAY}|${MONTH_AND_DAY}20[23]\\d)`;
 /** Long digit strings that carry meaning rather than identity. */
 export const MEANINGFUL_NUMBER_PATTERN = new RegExp(
   `^(?:${[
-    `${PROCEDURE_CODE}(?:-${PROCEDURE_CODE})?`,
+    `${PROCEDURE_CODE_SOURCE}(?:-${PROCEDURE_CODE_SOURCE})?`,
     `(?:[a-z]{2,8})?${DATE_SOURCE}(?:t\\d+|-${DATE_SOURCE})?`,
     `${COMPACT_DATE}(?:-${COMPACT_DATE})?`,
     '[a-z]\\d{2}[a-z\\d]{3}[ads]', // ICD-10 code without its period
@@ -22,7 +23,7 @@ export const MEANINGFUL_NUMBER_PATTERN = new RegExp(
     '\\d{5}-?[a-z]{3,}(?:-[a-z]+)*', // code joined to its description
   ].join('|')})$`,
 );
-const LINE_ITEM_PATTERN = /[a-z\d]\d{3,4}(?:-\w\w)?[ \n|-]{1,3}[a-z][^:$]{1,60}?(?:\$|\d\.\d\d)/y;
+const LINE_ITEM_PATTERN = /[a-z\d]\d{3,4}(?:-\w\w)?[ \n|/-]{1,3}[a-z][^:$]{1,60}?(?:\$|\d\.\d\d)/y;
 
 /** Whether the number at `span` is part of an amount, a percentage or a slash-separated date. */
 export function isQuantity(text: string, { start, end }: Span): boolean {

@@ -15,7 +15,7 @@ import { normalizeText, type NormalizedText } from './normalize';
 import { findTokens, PlaceholderRegistry, type Placeholders } from './placeholders';
 import { findRepeatedValues } from './repeated-values';
 import { mergeSpans, type Span } from './span';
-import { findTableValues } from './table-values';
+import { findTableBirthDates } from './table-birth-dates';
 import { splitWords, type Word } from './words';
 
 /** One text, and what the detectors found in it without the other texts. */
@@ -29,15 +29,15 @@ type Analysis = {
 
 function analyzeText(source: string, knownValues: KnownValue[]): Analysis {
   const normalized = normalizeText(source);
-  const words = splitWords(normalized.text);
-  const valueSpans = [
+  const words = splitWords(normalized);
+  const otherSpans = [
     ...findAddresses(normalized, words),
     ...findBirthDates(normalized),
+    ...findTableBirthDates(normalized),
     ...findContactDetails(normalized),
-    ...findIdNumbers(normalized, words),
-    ...findTableValues(normalized),
   ];
-  const { spans: nameSpans, nameWords } = findNames(normalized, words, mergeSpans(valueSpans));
+  const valueSpans = mergeSpans([...otherSpans, ...findIdNumbers(normalized, words, otherSpans)]);
+  const { spans: nameSpans, nameWords } = findNames(normalized, words, valueSpans);
   const spans = [
     ...findKnownValues(normalized, knownValues),
     ...valueSpans,
@@ -80,8 +80,9 @@ export function redactTexts(
   const registry = new PlaceholderRegistry();
   const redactedTexts = analyses.map((analysis, index) => {
     const spans = [
-      ...analysis.spans,
+      ...analysis.spans.filter(({ kind }) => kind !== 'ID'),
       ...(repeatedSpans[index] ?? []),
+      ...analysis.spans.filter(({ kind }) => kind === 'ID'),
       ...findNameWords(analysis.words, nameKeys),
     ];
     return replaceSpans(analysis, spans, registry);

@@ -25,7 +25,8 @@ export function findRepeatedValues(texts: SearchedText[]): Span[][] {
       if (length < MIN_VALUE_LENGTH || length > MAX_VALUE_LENGTH) continue;
       if (EXCLUDED_KINDS.includes(kind)) continue;
       const value = normalized.lowerCaseText.slice(start, end);
-      if (kindsByValue.has(value)) continue;
+      // `ID` is the kind of a value without a label, so any other kind replaces it.
+      if ((kindsByValue.get(value) ?? 'ID') !== 'ID') continue;
       kindsByValue.set(value, kind);
       firstWords.add(value.split(/[\W_]/, 1).join(''));
     }
@@ -33,14 +34,16 @@ export function findRepeatedValues(texts: SearchedText[]): Span[][] {
 
   return texts.map(({ normalized: { lowerCaseText }, words }) => {
     const spans: Span[] = [];
-    words.forEach(({ key, start }, index) => {
-      if (!firstWords.has(key)) return;
+    for (let index = 0; index < words.length; index += 1) {
+      const word = words[index];
+      if (!word || !firstWords.has(word.key)) continue;
+      const { start } = word;
       for (let offset = 0; offset < MAX_VALUE_WORD_COUNT; offset += 1) {
         const end = words[index + offset]?.end ?? start;
         const kind = kindsByValue.get(lowerCaseText.slice(start, end));
         if (kind) spans.push({ start, end, kind });
       }
-    });
+    }
     return spans.filter((span) => !isQuantity(lowerCaseText, span));
   });
 }

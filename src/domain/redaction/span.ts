@@ -36,13 +36,16 @@ export function matchAtIndexes(
 /** Sorts `spans` and unites those that overlap. Of two equal spans, the first gives the kind. */
 export function mergeSpans(spans: Span[]): Span[] {
   const merged: Span[] = [];
-  const sorted = [...spans].sort((left, right) => left.start - right.start || right.end - left.end);
-  for (const span of sorted) {
-    const previous = merged.at(-1);
+  let previous: Span | undefined;
+  for (const span of spans
+    .slice()
+    .sort((left, right) => left.start - right.start || right.end - left.end)) {
     if (previous === undefined || span.start >= previous.end) {
+      previous = span;
       merged.push(span);
     } else if (span.end > previous.end) {
-      merged[merged.length - 1] = { start: previous.start, end: span.end, kind: previous.kind };
+      previous = { start: previous.start, end: span.end, kind: previous.kind };
+      merged[merged.length - 1] = previous;
     }
   }
   return merged;

@@ -36,6 +36,8 @@ const STREET_NAME_WORDS = createWordSet(
   university us`,
 );
 
+const STREET_GAPS = new Set([' ', '. ', '-', "'"]);
+
 const ROUTE_NUMBER = '\\d{1,4}[a-z]?\\b(?![.,/-]\\d)';
 const UNIT = `\\.?,?[ \\n](?:(?:apt|apartment|unit|suite|ste|lot|bldg|floor|fl|rm|room|ph|trlr|spc|space|pmb)\\b\\.? ?#? ?|# ?)(?:[a-z]?-?\\d{1,5}-?[a-z]?|[a-z])\\b(?![./]\\d)`;
 const STREET_SUFFIX_PATTERN = new RegExp(
@@ -97,7 +99,7 @@ function findHouseNumber(words: Word[], typeIndex: number, isCertain: boolean): 
   const minIndex = Math.max(0, typeIndex - MAX_STREET_WORD_COUNT);
   for (let index = typeIndex - 1; index >= minIndex; index -= 1) {
     const word = words[index];
-    if (!word || !/^\.? $|^[-']$/.test(words[index + 1]?.gap ?? '')) break;
+    if (!word || !STREET_GAPS.has(words[index + 1]?.gap ?? '')) break;
     if (index < typeIndex - 1 && isHouseNumber(word)) {
       const previous = words[index - 1];
       return word.gap === '-' && previous?.wordClass === 'number' ? previous : word;
@@ -160,15 +162,15 @@ function findPatternStreet(text: string, { key, start }: Word): Span | null {
 /** Finds the streets, boxes and units in lower-case `text`. The spans can overlap. */
 export function findStreets(text: string, words: Word[]): Street[] {
   const streets: Street[] = [];
-  words.forEach((word, wordIndex) => {
-    if (!STREET_KEYWORDS.has(word.key)) return;
-    const spans = [
-      findTypeLastStreet(text, words, word, wordIndex),
-      findTypeFirstStreet(text, words, word, wordIndex),
-      findUntypedStreet(text, word, words[wordIndex - 1]),
-      findPatternStreet(text, word),
-    ];
-    for (const span of spans) if (span) streets.push({ ...span, wordIndex });
-  });
+  for (let wordIndex = 0; wordIndex < words.length; wordIndex += 1) {
+    const word = words[wordIndex];
+    if (!word || !STREET_KEYWORDS.has(word.key)) continue;
+    const span =
+      findTypeLastStreet(text, words, word, wordIndex) ??
+      findTypeFirstStreet(text, words, word, wordIndex) ??
+      findUntypedStreet(text, word, words[wordIndex - 1]) ??
+      findPatternStreet(text, word);
+    if (span) streets.push({ start: span.start, end: span.end, kind: span.kind, wordIndex });
+  }
   return streets;
 }

@@ -1,64 +1,106 @@
-import { MEANINGFUL_NUMBER_PATTERN } from './number-shapes';
-import { getMatchSpan, matchAtIndexes, type Span } from './span';
+import { isIdInContext, type NumberToken } from './id-evidence';
+import type { NormalizedText } from './normalize';
+import { isQuantity, MEANINGFUL_NUMBER_PATTERN } from './number-shapes';
+import type { Span } from './span';
 import type { Word } from './words';
 
-/** At least six characters, one of them a digit; or groups, as in `QWX 650 344 432`. */
-const CANDIDATE_PATTERN =
-  /[a-z]{3} \d{3} \d{3} \d{3}\b|(?=[a-z\d_-]{6})[a-z]{0,12}[-_]?\d[a-z\d]*(?:[-_*][a-z\d]+)*/y;
-const MIN_CANDIDATE_LENGTH = 6;
+/** A value printed in groups, as in `QWX 650 344 432`, or else one token that holds a digit. */
+const TOKEN_PATTERN = new RegExp(
+  [
+    '(?:(?<=[a-z]{3} )\\d{3} \\d{3} \\d{3}|[1-9]\\d{3}(?: \\d{4}){2,3}|\\d{3}(?:\\.\\d{3}){2}|\\d\\d/\\d{5,9})\\b(?![.,/-]\\d)',
+    '(?:[a-z]{1,12}[-_]){0,2}[a-z]{0,12}\\d[a-z\\d]*(?:[-_*][a-z\\d]+)*',
+  ].join('|'),
+  'y',
+);
+const MIN_ID_LENGTH = 4;
 const MIN_LONG_ID_LENGTH = 7;
-const MIN_DIGIT_COUNT = 5;
-/** Six digits, but neither a round amount nor a date such as `030426`. */
-const SHORT_NUMBER_PATTERN = /^(?!(?:0\d|1[0-2])[0-3]\d[23]\d|\d{4}00)\d{6}$/;
+const MIN_LONG_ID_DIGIT_COUNT = 5;
 /** Letters and digits alternate this often only in a generated value: `7KQ2M9XD`. */
 const RANDOM_VALUE_PATTERN = /^[a-z]*(?:\d+[a-z]+){2,}\d*$/;
-/** Practice software numbers a chart with letters of the name and a counter: `SMIJO000`. */
-const CHART_NUMBER_PATTERN = /^[a-z]{4,6}0\d{2,3}$/;
 const DOSE_PATTERN = /\d(?:mc?g|ml|meq|gm|iu|cm|mm|in|hr|x\d)/;
+const JOINER_PATTERN = /^[-_]$/;
 
-function isUnlabelledId(value: string): boolean {
-  if (value.length < MIN_LONG_ID_LENGTH) return SHORT_NUMBER_PATTERN.test(value);
+/** Whether only an identifier is shaped like `value`, so that its context does not matter. */
+function isLongId(value: string): boolean {
+  if (value.length < MIN_LONG_ID_LENGTH || value.includes(' ')) return false;
   const isIdShaped =
-    value.replace(/\D/g, '').length >= MIN_DIGIT_COUNT ||
+    value.replace(/\D/g, '').length >= MIN_LONG_ID_DIGIT_COUNT ||
     (RANDOM_VALUE_PATTERN.test(value) && !DOSE_PATTERN.test(value));
   return isIdShaped && !MEANINGFUL_NUMBER_PATTERN.test(value);
 }
 
-function isChartNumber(text: string, { 0: value, index }: RegExpExecArray): boolean {
-  const isWholeLine =
-    (text[index - 1] ?? '\n') === '\n' && (text[index + value.length] ?? '\n') === '\n';
-  return isWholeLine && CHART_NUMBER_PATTERN.test(value);
-}
-
 /** A drug code after its label, or a procedure code and its modifier after a revenue code. */
-function isCodeInContext(value: string, before: string): boolean {
+function isLongCode(text: string, { value, start }: NumberToken): boolean {
+  const before = text.slice(Math.max(0, start - 6), start);
   if (/ndc[ :#]*$/.test(before)) return true;
   return /\b0\d{3}\s$/.test(before) && /^\d{5}(?:2[567]|5\d|7[3-9]|91)$/.test(value);
 }
 
-/** Returns the indexes at which a candidate can start, so that no pattern scans the text. */
-function listCandidateIndexes(words: Word[]): number[] {
-  const indexes: number[] = [];
-  words.forEach((word, index) => {
-    if (word.wordClass !== 'number' && word.gap !== '-') return;
-    const { key, gap } = word;
-    const previous = words[index - 1];
-    const followsPrefix = gap === ' ' && previous?.wordClass === 'unknown';
-    if (previous && (gap === '-' || gap === '_' || followsPrefix)) indexes.push(previous.start);
-    if (key.length < MIN_CANDIDATE_LENGTH) return;
-    // Inside a sentence, six digits are as often an amount.
-    const isInSentence = gap === ' ' && previous?.letterCase === 'lower';
-    if (key.length >= MIN_LONG_ID_LENGTH || !isInSentence) indexes.push(word.start);
-  });
-  return indexes;
+/** Capitals that spell no word belong to the number after them: `KQW 404177`. */
+function isIdPrefix({ key, letterCase, wordClass }: Word): boolean {
+  return wordClass === 'unknown' && letterCase === 'upper' && key.length <= 3;
 }
 
-/** Finds the values in lower-case `text` that only an identifier is shaped like. */
-export function findUnlabelledIds(text: string, words: Word[]): Span[] {
-  return matchAtIndexes(text, CANDIDATE_PATTERN, listCandidateIndexes(words))
-    .filter((match) => isUnlabelledId(match[0]) || isChartNumber(text, match))
-    .filter(
-      ({ 0: value, index }) => !isCodeInContext(value, text.slice(Math.max(0, index - 6), index)),
-    )
-    .map((match) => getMatchSpan(match, 'ID'));
+/** Skips the parts of amounts and dates, which are most of the numbers in a document. */
+function canStartToken({ key, gap }: Word, next: Word | undefined): boolean {
+  if (key.length > MIN_ID_LENGTH) return true;
+  if (gap === '/' || gap === '.' || gap.endsWith('$')) return false;
+  if (key.length === MIN_ID_LENGTH || gap === '-' || next?.gap === '-') return true;
+  // `650 344 432`, `41/84414`
+  return next?.wordClass === 'number' && key.length + next.key.length > MIN_ID_LENGTH + 1;
+}
+
+/** Reads the token whose first number is `words[index]`. */
+function readToken(text: string, words: Word[], index: number): NumberToken | undefined {
+  let startIndex = index;
+  while (index - startIndex < 2 && JOINER_PATTERN.test(words[startIndex]?.gap ?? '')) {
+    if (words[startIndex - 1]?.wordClass === 'number') break;
+    startIndex -= 1;
+  }
+  const start = words[startIndex]?.start ?? 0;
+  TOKEN_PATTERN.lastIndex = start;
+  const value = TOKEN_PATTERN.exec(text)?.[0];
+  if (value === undefined || value.length < MIN_ID_LENGTH) return undefined;
+  const end = start + value.length;
+  let endIndex = index + 1;
+  while ((words[endIndex]?.start ?? end) < end) endIndex += 1;
+  return { value, start, end, kind: 'ID', previous: words[startIndex - 1], next: words[endIndex] };
+}
+
+/**
+ * Finds the identifiers that no label precedes, outside `foundSpans` (sorted and disjoint).
+ * `headingIndexes` are the ascending text indexes of the ID labels that have no value beside them.
+ */
+export function findUnlabelledIds(
+  normalized: NormalizedText,
+  words: Word[],
+  foundSpans: Span[],
+  headingIndexes: number[],
+): Span[] {
+  const text = normalized.lowerCaseText;
+  const spans: Span[] = [];
+  let spanIndex = 0;
+  let headingCount = 0;
+  let tokenEnd = 0;
+  for (let index = 0; index < words.length; index += 1) {
+    const word = words[index];
+    if (word?.wordClass !== 'number' || word.start < tokenEnd) continue;
+    if (!canStartToken(word, words[index + 1])) continue;
+    while ((foundSpans[spanIndex]?.end ?? Infinity) <= word.start) spanIndex += 1;
+    const isFound = (foundSpans[spanIndex]?.start ?? Infinity) <= word.start;
+    // A label can be the prefix of its value: `CLM-26-0904`.
+    const hasPrefixWord = word.gap === '-' && words[index - 1]?.wordClass !== 'number';
+    const token = isFound && !hasPrefixWord ? undefined : readToken(text, words, index);
+    if (!token || isQuantity(text, token)) continue;
+    while ((headingIndexes[headingCount] ?? Infinity) < token.start) headingCount += 1;
+    const isId = isLongId(token.value)
+      ? !isLongCode(text, token)
+      : isIdInContext(normalized, token, headingIndexes[headingCount - 1]);
+    if (isId || !token.value.includes(' ')) tokenEnd = token.end;
+    if (!isId) continue;
+    const { previous, start, end } = token;
+    const hasPrefix = previous?.end === start - 1 && word.gap === ' ' && isIdPrefix(previous);
+    spans.push({ start: hasPrefix ? previous.start : start, end, kind: 'ID' });
+  }
+  return spans;
 }

@@ -1,5 +1,5 @@
 import { classifyWord, type WordClass } from './lexicon/classify-word';
-import { LETTER } from './normalize';
+import { LETTER, type NormalizedText } from './normalize';
 
 export type LetterCase = 'lower' | 'title' | 'upper';
 type Lexeme = { key: string; wordClass: WordClass; letterCase: LetterCase };
@@ -9,33 +9,44 @@ export type Word = Lexeme & {
   end: number;
   /** The text between the previous word and this one; a line break for the first word. */
   gap: string;
+  /** Whether a bar, or several spaces that normalization reduced to one, precede the word. */
+  isColumnStart: boolean;
 };
 
 /** An apostrophe stays inside `O'Brien` and `don't`; the possessive `'s` does not. */
-const WORD_PATTERN = new RegExp(`[${LETTER}\\d]+(?:'(?![sS]\\b)[${LETTER}]+)?`, 'g');
+const WORD_PATTERN = new RegExp(`([${LETTER}\\d]+(?:'(?![sS]\\b)[${LETTER}]+)?)`);
 
-function getLetterCase(value: string): LetterCase {
+function getLetterCase(value: string, key: string): LetterCase {
   if (value === value.toUpperCase()) return 'upper';
-  return value === value.toLowerCase() ? 'lower' : 'title';
+  return value === key ? 'lower' : 'title';
 }
 
 /** Splits normalized `text` into classified words. `key` is the word in lower case. */
-export function splitWords(text: string): Word[] {
+export function splitWords({ text, reducedRunEnds }: NormalizedText): Word[] {
   const lexemes = new Map<string, Lexeme>();
   const words: Word[] = [];
-  let previousEnd = 0;
-  for (const value of text.match(WORD_PATTERN) ?? []) {
+  // Gaps and words alternate.
+  const parts = text.split(WORD_PATTERN);
+  let end = 0;
+  let runIndex = 0;
+  for (let index = 1; index < parts.length; index += 2) {
+    const value = parts[index] ?? '';
     let lexeme = lexemes.get(value);
     if (lexeme === undefined) {
       const key = value.toLowerCase();
-      lexeme = { key, wordClass: classifyWord(key), letterCase: getLetterCase(value) };
+      lexeme = { key, wordClass: classifyWord(key), letterCase: getLetterCase(value, key) };
       lexemes.set(value, lexeme);
     }
-    const start = text.indexOf(value, previousEnd);
-    const gap = previousEnd === 0 ? '\n' : text.slice(previousEnd, start);
-    previousEnd = start + value.length;
+    let gap = parts[index - 1] ?? '';
+    const start = end + gap.length;
+    end = start + value.length;
+    if (index === 1) gap = '\n';
+    while ((reducedRunEnds[runIndex] ?? start) < start) runIndex += 1;
+    const isAfterRun = reducedRunEnds[runIndex] === start;
+    const isColumnStart =
+      gap === ' ' ? isAfterRun : (isAfterRun && gap.endsWith(' ')) || gap.includes('|');
     const { key, wordClass, letterCase } = lexeme;
-    words.push({ key, wordClass, letterCase, start, end: previousEnd, gap });
+    words.push({ key, wordClass, letterCase, start, end, gap, isColumnStart });
   }
   return words;
 }

@@ -38,6 +38,8 @@ for (const [list, wordClass] of WORD_LISTS) {
   for (const word of list.trim().split(/\s+/)) CLASSES_BY_WORD.set(word, wordClass);
 }
 
+const MEDICAL_WORD_SET = new Set(MEDICAL_WORDS.trim().split(/\s+/));
+
 function isInflectedCommonWord(word: string): boolean {
   const stem = word.replace(INFLECTION_PATTERN, '');
   if (stem === word || stem.length < MIN_STEM_LENGTH) return false;
@@ -50,13 +52,13 @@ function isInflectedCommonWord(word: string): boolean {
 
 /** Classifies `word`, which is normalized and in lower case. */
 export function classifyWord(word: string): WordClass {
+  const listedClass = CLASSES_BY_WORD.get(word);
+  if (listedClass !== undefined && word.length > 1) return listedClass;
   if (/\d/.test(word)) {
     if (!MISREAD_WORD_PATTERN.test(word)) return 'number';
     return classifyWord(word.replace('0', 'o').replace('1', 'l').replace('5', 's'));
   }
   if (word.length === 1) return 'initial';
-  const listedClass = CLASSES_BY_WORD.get(word);
-  if (listedClass !== undefined) return listedClass;
   if (CONTRACTION_PATTERN.test(word)) return 'function';
   if (NAME_AFFIX_PATTERN.test(word)) return 'surname';
   const isTechnical = word.length >= MIN_TECHNICAL_LENGTH && TECHNICAL_SUFFIX_PATTERN.test(word);
@@ -71,4 +73,10 @@ export function isDistinctive(wordClass: WordClass): boolean {
 /** Whether a word of this class is ordinary language, and so not part of a name or street. */
 export function isVocabulary(wordClass: WordClass): boolean {
   return wordClass === 'function' || wordClass === 'common';
+}
+
+/** Whether lower-case `word` names anatomy, a condition, a service or a drug. */
+export function isMedicalWord(word: string): boolean {
+  if (MEDICAL_WORD_SET.has(word)) return true;
+  return !CLASSES_BY_WORD.has(word) && TECHNICAL_SUFFIX_PATTERN.test(word);
 }

@@ -118,7 +118,7 @@ export const MEDICAL_WORDS = `
   albuterol alcohol alfa allegra allergy allopurinol alzheimer amalgam ambien ambulance ambulatory
   analysis anemia anes anesthesia aneurysm angina ankle anorexia anoro anterior anti antibiotic
   antibody antigen anxiety apnea appendix appointment aristada arm arnuity arterial artery asmanex
-  aspart asperger aspirin assay assessment asthma ativan atrial attack audiology austedo autism
+  aspart asperger aspirin assay assessment asthma ativan atrial attack audiology aureus austedo autism
   autoimmune autoinjector auvelity azstarys bacterial bariatric barrier basaglar bed behavior
   behavioral belsomra benign benlysta besylate biktarvy bilat bilateral biologic biopsy bipolar
   bitewing bladder bleed blood bmi bone botox bowel brace brain brand breast breath breo breztri
@@ -126,13 +126,13 @@ export const MEDICAL_WORDS = `
   canal cancer cap caplyta capsule cardiac cardio care carpal cast cataract catheter cbc cbt
   celebrex cell center cervical cervix cesarean checkup chem chemistry chemo chest chewable
   childbirth chiropractic chiropractor chloride cholesterol chronic cimzia citrate cleaning clinic
-  clinical clinician cmp cognitive cold collar colon combivent community comp composite compound
+  clinical clinician cmp cognitive cold coli collar colon combivent community comp composite compound
   comprehensive concerta concussion condition congestive consult contin continuous contrast
   contrave control copaxone copd core coronary cosentyx cough counsel counselor covid cpap cream
   creon crestor crisis critical crohn crown crutch ct cuff culture cushing cymbalta cyst dash
   daytrana decanoate degenerative degludec delivery dementia dental dentist dentistry denture
   depakote depot depressed descovy detox device dexa dexcom diabetes diabetic diag diagnose
-  diagnostic diet dietitian differential dihydrate disability disc discharge disease diskus
+  diagnostic diet dietitian differential difficile dihydrate disability disc discharge disease diskus
   disodium disorder dme doctor doppler dosage dose dovato draw dressing drop drug dulera dupixent
   duplex dupuytren durable dysfunction ear eating ecg echo eeg effexor ekg elbow elective eliquis
   ellipta emdr emergency emg emgality emulsion enbrel endocrine enema entresto entyvio epidural
@@ -163,7 +163,7 @@ export const MEDICAL_WORDS = `
   posterior postpartum potassium practice practitioner praluent prednisone prefilled pregnancy
   premarin prenatal prescribe prescriber pressair pressure preventive prilosec proc procedure
   prolia prophylaxis propionate prostate prosthetic protein prozac psych psychiatric psychiatrist
-  psychiatry ptsd pulmonary pulse pump push qelbree quant qulipta quviviq qvar radiology rash
+  psychiatry ptsd pulmonary pulse pump push pylori qelbree quant qulipta quviviq qvar radiology rash
   raynaud reconstructive recovery redihaler referral refill reflux rehab release remicade removal
   renal repair repatha residential resin resonance respiclick respimat respiratory restasis retina
   revision rexulti rheumatoid rib ringers rinvoq ritalin root rotator roux rybelsus saline saxenda
