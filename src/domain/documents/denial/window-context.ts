@@ -1,5 +1,5 @@
 export const APPEAL_PATTERN =
-  /appeal|reconsider|redetermination|grievance|(?:request|ask)(?:(?:\s\w+){0,4}?\sfor|\sus\sto)?\s(?:an?\s)?(?:\w+\s)?(?:review|look)|review (?:of )?(?:this|our|the) (?:decision|denial|determination)|disagree|(?:not|n't)\sagree|dispute|contest|petition/;
+  /appeal|reconsider|redetermination|grievance|(?:request|ask)(?:(?:\s\w+){0,4}?\sfor|\sus\sto)?\s(?:an?\s)?(?:[\w-]+\s)?(?:review|look)|review (?:of )?(?:this|our|the) (?:decision|denial|determination)|disagree|(?:not|n't)\sagree|dispute|contest|petition/;
 const FILING_PATTERN =
   /\b(?:file|filed|filing|submit\w*|request\w*|write|send|sent|ask|received?|postmarked|mailed|deadline|time limit|you have|do so|do this|reach us|hear from you|(?:may|can|must|to) appeal)\b|^appeal within/;
 /** Steps of filing, whose verbs otherwise mark the plan's own work or another deadline. */
