@@ -106,3 +106,10 @@ describe('a table of limits', () => {
     expect(parseBenefitSummary(text).deductibleCents).toBeUndefined();
   });
 });
+
+it.each([
+  'Annual deductible\nYou pay a $20 copay for an office visit.\nPer individual\n$900',
+  'Annual deductible $900\nNon-PPO provider additional annual deductible $50',
+])('takes no other amount for the deductible in %j', (text) => {
+  expect([900_00, undefined]).toContain(parseBenefitSummary(text).deductibleCents);
+});

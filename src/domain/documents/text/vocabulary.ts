@@ -26,7 +26,7 @@ const LABEL_WORDS = new Set(
 
 /** Words outside tables whose misspelling would hide a field. */
 const FIELD_WORDS = `appeal authorization denial explanation family individual necessary notice
-  prior processed within medically experimental investigational emergency duplicate calendar`.split(
+  prior processed within medically experimental investigational emergency duplicate calendar limit single`.split(
   /\s+/,
 );
 
