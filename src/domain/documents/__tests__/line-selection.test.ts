@@ -113,6 +113,11 @@ describe('totals', () => {
     },
   );
 
+  it('are the portion due now, not the balance before an estimate', () => {
+    const text = 'Payments 50.00\nAccount balance 900.00\nPatient portion due now 300.00';
+    expect(parseStatement(text).youOweCents).toBe(300_00);
+  });
+
   it('are not the copay that a note names', () => {
     expect(parseStatement('You pay a $45.00 copayment for each visit').youOweCents).toBeUndefined();
   });

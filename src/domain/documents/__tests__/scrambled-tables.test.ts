@@ -66,6 +66,13 @@ describe('headings that wrap out of order', () => {
     expect(parseStatement(text).lines).toMatchObject([createAmounts(300, 180, 0, 180)]);
   });
 
+  it('pairs the words of two lines of headings that have lost their alignment', () => {
+    const headings =
+      'Date of Amount Network Paid by Copay Not\nService Charged Savings Plan Covered';
+    const text = `${headings}\n04/06/2026 300.00 120.00 150.00 30.00 0.00`;
+    expect(parseStatement(text).lines).toMatchObject([LINES[0]!]);
+  });
+
   it('rejoins a hyphenated heading', () => {
     const text = 'Code Billed Allowed Plan paid Coinsur-\nance\n99214 300.00 180.00 144.00 36.00';
     expect(parseStatement(text).lines[0]?.coinsuranceCents).toBe(36_00);

@@ -21,7 +21,7 @@ export const EXPLICIT_PATTERNS: ReasonPatterns = [
     'step_therapy',
     anyOf(
       String.raw`step[- ](?:therapy|edit|protocol)|formulary|fail[- ]first|drug list|list of covered drugs`,
-      String.raw`(?:must|need to|have to) (?:first try|try (?=.{1,60}\b(?:first|before)\b))${NOT_A_DRUG}`,
+      String.raw`(?:must|need to|have to|that you) (?:first try|try (?=.{1,60}\b(?:first|before)\b))${NOT_A_DRUG}`,
       String.raw`${NOT} (?:yet )?tried ${NOT_A_DRUG}.{1,40} first`,
       String.raw`(?:after|until|unless) you(?: have|'ve)? (?:first )?(?:try|tried) ${NOT_A_DRUG}`,
       String.raw`\b(?:inadequate response|try|tried|trial|failure of|failed)\b.{0,60}\b(?:preferred|generic|lower[- ]cost|less (?:costly|expensive)|(?:first[- ]line|other|covered|alternative) (?:drug|medic|agent|product|alternative))`,
@@ -69,7 +69,7 @@ export const EXPLICIT_PATTERNS: ReasonPatterns = [
     'coordination_of_benefits',
     anyOf(
       String.raw`coordination of benefits|\bcob\b|primary (?:insur\w+|payer|carrier|plan)|covered by another|(?:we are|plan is) (?:the |your )?secondary`,
-      String.raw`${OTHER_PAYER}\b.{0,40}\b(?:primary(?! care)|(?:pays?|billed) first|responsible|questionnaire)|(?:whether|if) you have (?:any )?(?:other (?:health )?(?:insurance|coverage))|(?:liability|responsibility) of (?:the |an? )?${OTHER_PAYER}`,
+      String.raw`${OTHER_PAYER}\b.{0,40}\b(?:primary(?! care)|(?:pays?|billed) first|responsible|questionnaire)|(?:whether|if) \w+ ha(?:s|ve) (?:any )?(?:other (?:health )?(?:insurance|coverage))|(?:liability|responsibility) of (?:the |an? )?${OTHER_PAYER}`,
     ),
   ],
   [
@@ -93,7 +93,7 @@ export const EXPLICIT_PATTERNS: ReasonPatterns = [
     anyOf(
       String.raw`out[- ]of[- ](?:network|plan|area)|non-? ?(?:participating|network|contract|plan\b|par\b)`,
       String.raw`(?:${NOT} (?:in|part of|belong to|a member of|participate in)|outside(?: of)?) (?:\S+ ){0,4}(?:network|service area)`,
-      String.raw`${NOT} (?:an? (?:approved )?)?(?:in[- ])?(?:network|participat|contracted)|${NOT} (?:have a )?contract with|only\b.{0,120}\b(?:network|participating|contracted)\)? (?:provider|doctor|facilit)`,
+      String.raw`${NOT} (?:an? (?:approved )?)?(?:in[- ])?(?:network|participat|contracted)|${NOT} (?:have a )?contract with|${NOT} provided by (?:an? )?(?:in-)?network|only\b.{0,120}\b(?:network|participating|contracted)\)? (?:provider|doctor|facilit)`,
     ),
   ],
   ['parity', /\bparity\b|limit\w* applies only to (?:mental|behavioral)/],

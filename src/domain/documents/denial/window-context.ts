@@ -1,10 +1,10 @@
 export const APPEAL_PATTERN =
   /appeal|reconsider|redetermination|grievance|(?:request|ask)(?:(?:\s\w+){0,4}?\sfor|\sus\sto)?\s(?:an?\s)?(?:[\w-]+\s)?(?:review|look)|review (?:of )?(?:this|our|the) (?:decision|denial|determination)|disagree|(?:not|n't)\sagree|dispute|contest|petition/;
 const FILING_PATTERN =
-  /\b(?:file|filed|filing|submit\w*|request\w*|write|send|sent|ask|received?|postmarked|mailed|deadline|time limit|you have|do so|do this|reach us|hear from you|(?:may|can|must|to) appeal)\b|^appeal within/;
+  /\b(?:file|filed|filing|submit\w*|request\w*|write|send|sent|ask|received?|postmarked|mailed|deadline|time limit|you have|do so|do this|begin|start|reach us|hear from you|(?:may|can|must|to) appeal)\b|^appeal within/;
 /** Steps of filing, whose verbs otherwise mark the plan's own work or another deadline. */
 const FILING_STEP_PATTERN =
-  /\bcomplete (?:and \w+ )?(?:the |this |an? )?(?:\w+ ){0,2}form|\breturn (?:it|the (?:\w+ )?appeal)|\b(?:with|send|submit|include|attach|and) (?:a copy|copies) of|\bnotify us\b(?=.*appeal)/g;
+  /\bcomplete (?:and \w+ )?(?:the |this |an? )?(?:\w+ ){0,2}form|\breturn (?:it|the (?:\w+ )?(?:appeal|reconsideration))|\b(?:with|send|submit|include|attach|and) (?:a copy|copies) of|\bnotify us\b(?=.*appeal)/g;
 /** The plan's time to answer, and windows for something other than the appeal. */
 const OTHER_WINDOW_PATTERN = new RegExp(
   [

@@ -3,7 +3,8 @@ import type { LabeledAmount, Row, StatementContent } from './reader-state';
 import { classifyLabel } from './roles';
 import type { ScannedLine } from './scan-lines';
 
-const CHARGE_HEADING_PATTERN = /^(?:amounts?|charges?|billed|fees?|price|total)(?: \w+)?$/i;
+const CHARGE_HEADING_PATTERN =
+  /^(?:amounts?|charges?|billed|fees?|price|total charges?)(?: billed| charged)?$/i;
 const DESCRIPTION_HEADING_PATTERN = /^(?:\w+ )?(?:description|services?)(?: of \w+)?$/i;
 const MIN_CHARGE_COUNT = 2;
 

@@ -1,7 +1,9 @@
 import type { SourceLine } from '../text/source';
+import { interleaveHeadings } from './interleave-headings';
 import { COST_SHARE_ROLES, findRoles, splitWords, type Role } from './roles';
 
 const MAX_TITLE_WORDS = 5;
+const CLAIM_ROLES: Role[] = ['billedCents', 'allowedCents', 'planPaidCents', 'youOweCents'];
 const MEDICARE_HEADING_WORDS = ['approved?', 'charged', 'medicare', 'paid', 'maximum', 'billed'];
 const BARE_INSURANCE_PATTERN =
   /\b(?<!other |secondary )insurance(?= (?:adj|disc|patient|you|bal|amount due)|$)/i;
@@ -142,6 +144,23 @@ function joinByPosition(lines: SourceLine[]): string[] {
   );
 }
 
+/** One line can name every column, while the other only finishes a few headings. */
+function readWholeLines(texts: string[]): Role[][] {
+  const allRoles = readSequence(texts.join(' ')).flat();
+  return texts
+    .flatMap(readSequence)
+    .filter((roles) => [...CLAIM_ROLES, ...allRoles].every((role) => roles.includes(role)));
+}
+
+/** A repeated role or an unexplained payment shows that a word was paired with the wrong column. */
+function readInterleaved(topLine: string, bottomLine: string): Role[][] {
+  const readings = readSequence(interleaveHeadings(topLine, bottomLine));
+  const isSound = readings.every(
+    (roles) => new Set(roles).size === roles.length && !roles.includes('credit'),
+  );
+  return isSound ? readings : [];
+}
+
 function listReadings(lines: SourceLine[]): Role[][] {
   const texts = lines.map((line) => line.text);
   const isRuled = lines.every(({ layout }) => /[|\t]/.test(layout));
@@ -158,6 +177,8 @@ function listReadings(lines: SourceLine[]): Role[][] {
     isStacked && lines.length > 1
       ? readCells(joinByIndex(texts.map((text) => text.split(' '))))
       : [];
+  const isUnaligned =
+    isStacked && lines.length === 2 && cellReadings.every(({ length }) => length < 2);
   const hasPhrase = (cells: string[]): boolean => cells.some((cell) => cell.trim().includes(' '));
   return [
     ...cellReadings.filter(hasPhrase).map(readCells),
@@ -165,12 +186,14 @@ function listReadings(lines: SourceLine[]): Role[][] {
     ...(lines.length > 1
       ? cellReadings.filter(hasPhrase).flatMap((cells) => readSequence(cells.join(' ')))
       : []),
+    ...(isUnaligned ? readInterleaved(texts[0]!, texts[1]!) : []),
     ...readSequence(texts.join(' ')),
     // A bare "Insurance" heads its payments, unless it is part of the next heading.
     ...(BARE_INSURANCE_PATTERN.test(texts.join(' '))
       ? readSequence(texts.join(' ').replace(BARE_INSURANCE_PATTERN, '$& paid'))
       : []),
     readCells(texts),
+    ...(isUnaligned ? readWholeLines(texts) : []),
     // Pairing words by their index is a guess, which only an EOB's arithmetic can confirm.
     wordReading.includes('youOweCents') ? wordReading : [],
   ];
@@ -189,8 +212,7 @@ function isMedicareNotice(lines: SourceLine[]): boolean {
 
 /** Returns the possible roles of the amount columns below `lines`, the likeliest first. */
 export function selectReadings(lines: SourceLine[], minRoleCount: number): Role[][] {
-  if (isMedicareNotice(lines))
-    return [['billedCents', 'allowedCents', 'planPaidCents', 'youOweCents']];
+  if (isMedicareNotice(lines)) return [CLAIM_ROLES];
   const fullReadings = listReadings(lines);
   const roleCount = Math.max(...fullReadings.map(countClaimRoles));
   if (roleCount < minRoleCount) return [];

@@ -58,7 +58,10 @@ function isDeniedLine(line: StatementLine, denialCodes: Set<string>): boolean {
   );
 }
 
-function createLine({ cells, details }: ServiceRow, denialCodes: Set<string>): StatementLine {
+function createLine(
+  { cells, details, header }: ServiceRow,
+  denialCodes: Set<string>,
+): StatementLine {
   const { code, modifier, description, serviceDate, units, remarkCodes, isDenied } = details;
   const line: StatementLine = {
     code,
@@ -77,8 +80,9 @@ function createLine({ cells, details }: ServiceRow, denialCodes: Set<string>): S
   }
   line.isDenied = isDeniedLine(line, denialCodes);
   const { billedCents, discountCents, planPaidCents } = line;
-  // A share that the discount alone does not explain shows that a payment's heading was not read.
-  const hasUnreadPayment = planPaidCents === undefined && cells.youOweCents && !isBalanced(cells);
+  // A share that the discount does not explain shows that a heading was not read, or was misplaced.
+  const hasUnreadPayment =
+    (planPaidCents === undefined || header?.isWrapped) && cells.youOweCents && !isBalanced(cells);
   const isPriced =
     !line.isDenied &&
     !hasUnreadPayment &&
@@ -118,7 +122,9 @@ function assignPaymentToPlan(cells: Cells): void {
 
 function readServices(lines: ScannedLine[], anchorDate: CalendarDate | undefined): Services {
   const services = selectServiceRows(groupLabeledRows(readRows(lines)), anchorDate);
-  const chargeColumn = services.rows.length === 0 ? readChargeColumn(lines) : undefined;
+  const chargeColumn = services.rows.some(({ cells }) => cells.billedCents)
+    ? undefined
+    : readChargeColumn(lines);
   if (!chargeColumn) return services;
   const labeledAmounts = [...services.labeledAmounts, ...chargeColumn.labeledAmounts];
   return selectServiceRows({ rows: chargeColumn.rows, labeledAmounts }, anchorDate);

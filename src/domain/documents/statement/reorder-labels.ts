@@ -10,7 +10,7 @@ const MAX_EXPLANATION_LINES = 8;
 const MIN_EXPLANATION_LENGTH = 30;
 
 function isLabelLine(line: ScannedLine | undefined): boolean {
-  if (!line || line.amounts.length > 0) return false;
+  if (!line || line.amounts.length > 0 || / is /i.test(line.text)) return false;
   return (line.isHeading || /total$/i.test(line.text)) && classifyLabel(line.text) !== undefined;
 }
 

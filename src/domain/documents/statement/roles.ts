@@ -68,15 +68,15 @@ const ROLE_SOURCES: [Role, string][] = [
   ],
   ['costShare', String.raw`cost shar(?:e|ing)`],
   ['copayCents', String.raw`co ?pay(?:ments?|s)?`],
-  ['coinsuranceCents', String.raw`co ?ins(?:urance)?`],
+  ['coinsuranceCents', String.raw`co ?ins(?:ur(?:ance)?)?`],
   ['deductibleCents', String.raw`ded(?:uct(?:ible)?)?`],
   [
     'planPaidCents',
-    String.raw`(?:paid|covered|payments?) (?:by|from) (?:your |the )?${INSURER}|${INSURER} (?:has |will )?(?:${PAID}|share|portion|covered|responsibility|applied)|payment(?= patient payment(?: pay to|${ENDS_BENEFIT_HEADINGS}))|payment(?<=paid at payment)|benefit(?: amount|(?= patient| you))|provider paid|payable|paid|pd|pays`,
+    String.raw`(?:paid|covered|payments?) (?:by|from) (?:your |the )?${INSURER}|${INSURER} (?:has |will )?(?:${PAID}|share|portion|covered|responsibility|applied)|payment(?= patient payment(?: pay to|${ENDS_BENEFIT_HEADINGS}))|payment(?<=paid at payment)|benefit(?: amount|(?<=(?:covered|allowed|eligible) .{0,40})(?! period| year| max))|provider paid|payable|paid|pd|pays`,
   ],
   [
     'notCoveredCents',
-    String.raw`(?:not|non) ?(?:covered|cov|allowed|payable)(?: charges?)?|ineligible|excluded|denied|over (?:u (?:and )?c|ucr|allowed)`,
+    String.raw`(?:not|non) ?(?:covered|cov|allowed|payable|paid)(?: charges?)?|ineligible|excluded|denied|over (?:u (?:and )?c|ucr|allowed)`,
   ],
   [
     'allowedCents',
@@ -150,7 +150,8 @@ function selectLabelRole(roles: Role[]): Role | undefined {
   if (roles.includes('ignored') || roles.includes('text')) return 'ignored';
   if (roles.length === 1) return roles[0];
   const role =
-    roles.find((found) => found === 'amountDue' || found === 'youOweCents') ??
+    roles.find((found) => found === 'amountDue') ??
+    roles.find((found) => found === 'youOweCents') ??
     roles.find((found) => found !== 'generic') ??
     roles[0];
   return role === 'planPaidCents' && roles.includes('discountCents') ? 'credit' : role;

@@ -11,6 +11,7 @@ import type { Role } from './roles';
 
 const MAX_ALIGNMENTS = 70;
 const MAX_ROW_AMOUNTS = 20;
+const MAX_UNREAD_COLUMNS = 2;
 const OWED_ROLES: Role[] = ['youOweCents', 'amountDue', 'balance'];
 
 /** Returns each way to keep `count` of `items` in order, up to one more than `MAX_ALIGNMENTS`. */
@@ -64,6 +65,7 @@ function listCandidates(roles: Role[], amounts: Amount[], isSparse: boolean): Ce
   if (amounts.length > roles.length) {
     // The column whose heading was not read may be the share, which its parts then cannot check.
     if (!roles.some((role) => OWED_ROLES.includes(role))) return [];
+    if (amounts.length > roles.length + MAX_UNREAD_COLUMNS) return [];
     const selections = listSubsequences(amounts, roles.length);
     return selections.length > MAX_ALIGNMENTS
       ? []
