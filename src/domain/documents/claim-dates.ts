@@ -13,14 +13,14 @@ function createDatePattern(labelSource: string): RegExp {
 
 const SERVICE_EVENT =
   'service|svc|visit|care|admission|exam|surgery|call|transport|treatment|procedure|collection';
-export const SERVICE_LABEL_SOURCE = String.raw`\b(?:dates?(?:\(s\))?\sof\s(?:${SERVICE_EVENT})s?|(?:${SERVICE_EVENT}|service start|admit|encounter|fill) dates?(?:\(s\))?|service period|episode of care|care received|services of|incurred(?=:)|date (?:filled|seen|collected|admitted)|dos|visit(?:ed)?|admitted|services?\s(?:(?:provided|received|rendered)\s)?(?:on|from|between)|services? (?:provided|rendered))(?<!(?:next|last|previous|follow-up|member|customer|(?:notes|records) from \w+) \w+(?: date| on)?)`;
+export const SERVICE_LABEL_SOURCE = String.raw`\b(?:dates?(?:\(s\))?\sof\s(?:${SERVICE_EVENT})s?|(?:${SERVICE_EVENT}|service start|admit|encounter|fill) dates?(?:\(s\))?|service period|episode of care|(?<![a-z] )(?:seen|service:)|care received|services of|incurred(?=:)|date (?:filled|seen|collected|admitted)|dos|visit(?:ed)?|admitted|services?\s(?:(?:provided|received|rendered)\s)?(?:on|from|between)|services? (?:provided|rendered))(?<!(?:next|last|previous|follow-up|member|customer|(?:notes|records) from \w+) \w+(?: date| on)?)`;
 const SERVICE_DATE_PATTERN = new RegExp(
   String.raw`${SERVICE_LABEL_SOURCE}[\s:.)-]{0,4}(?:(?:on|from|of|was|is):?\s)?(?:${WEEKDAY},?\s)?(${DATE_SOURCE})(?:\s?(?:-|to|through|thru|,|and|discharged?(?: date)?:?)\s?(${DATE_SOURCE}))?`,
   'i',
 );
 const NOT_EARLIER = String.raw`\b(?<!(?:original|initial|previous|prior) )`;
 const NOTICE_DATE_PATTERN = createDatePattern(
-  String.raw`${NOT_EARLIER}(?:date\sof\s(?:this\s|the\s)?(?:notice|letter|notification|mailing)|(?:notice|letter|notification|mail(?:ing)?|issue|today's) date|date (?:issued|mailed|sent)|(?:this )(?:notice|letter) (?:is )?dated|this (?:denial )?(?:notice|letter)(?= \())|^(?:notice )?(?:mailed|issued)|^notice sent`,
+  String.raw`${NOT_EARLIER}(?:date\sof\s(?:this\s|the\s)?(?:notice|letter|notification|mailing)|(?:notice|letter|notification|mail(?:ing)?|issue|today's) date|date (?:issued|mailed|sent)|(?:letter|notice) generated|(?:this )(?:notice|letter) (?:is )?dated|this (?:denial )?(?:notice|letter)(?= \())|^(?:notice )?(?:mailed|issued)|^notice sent`,
 );
 /** In the answer to an appeal, a bare "Denial date" is the earlier denial. */
 const APPEAL_DECISION_PATTERN = createDatePattern(

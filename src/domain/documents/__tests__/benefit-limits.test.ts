@@ -110,6 +110,7 @@ describe('a table of limits', () => {
 it.each([
   'Annual deductible\nYou pay a $20 copay for an office visit.\nPer individual\n$900',
   'Annual deductible $900\nNon-PPO provider additional annual deductible $50',
+  'Individual deductible\n$310.00 spent of $900.00',
 ])('takes no other amount for the deductible in %j', (text) => {
   expect([900_00, undefined]).toContain(parseBenefitSummary(text).deductibleCents);
 });

@@ -73,6 +73,14 @@ describe('headings that wrap out of order', () => {
     expect(parseStatement(text).lines).toMatchObject([LINES[0]!]);
   });
 
+  it('reads a row that takes two lines, like its headings', () => {
+    const text =
+      'Date Code Charged Allowed\nDescription Plan paid You owe\n04/06/2026 99214 300.00 180.00\nOffice visit 150.00 30.00';
+    expect(parseStatement(text).lines).toMatchObject([
+      { ...LINES[0], description: 'Office visit' },
+    ]);
+  });
+
   it('rejoins a hyphenated heading', () => {
     const text = 'Code Billed Allowed Plan paid Coinsur-\nance\n99214 300.00 180.00 144.00 36.00';
     expect(parseStatement(text).lines[0]?.coinsuranceCents).toBe(36_00);

@@ -25,7 +25,7 @@ const NEXT_CLAUSE_PATTERN = new RegExp(
 /** Lines without an amount after a limit, which head the next network's section. */
 const NEXT_SECTION_PATTERN = /(?<=\d[^\n]*)\n[^\n$\d]*network[^$\d]*$/;
 const UNRELATED_LABEL_PATTERN =
-  /\b(?:met|remaining|applied|toward|ytd|drugs?|rx|pharmacy|prescriptions?|separate|additional|non-?compliance|does not apply|part d|dental|vision|hospital|inpatient|emergency|admission|other|specific|after|before|then|not included)\b/;
+  /\b(?:met|remaining|applied|toward|ytd|drugs?|rx|pharmacy|prescriptions?|separate|additional|funding|offset|non-?compliance|does not apply|part d|dental|vision|hospital|inpatient|emergency|admission|other|specific|after|before|then|not included)\b/;
 /** Words that name other benefits or limits only to say what this limit counts. */
 const SCOPE_NOTE_PATTERN =
   /\((?:same as|incl|exclud|does not include|not including|combined)[^)$]{1,120}\)|\((?![^)]{0,160}\/)[^)$]{0,80}deductible[^)$]{0,80}\)|(?<=medical) ?(?:and|&|\+|\/) ?(?:prescription(?: drugs?)?|pharmacy|drug|rx)\b/g;

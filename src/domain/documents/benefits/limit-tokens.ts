@@ -68,7 +68,8 @@ const WORD_VALUE_PATTERN = new RegExp(
   'g',
 );
 /** In "$640 of $1,500", only the second amount is the limit; "a $20 copay" is none. */
-const OTHER_AMOUNT_PATTERN = /^ (?:(?:met )?of|met|remaining|left|applied|co-?pay(?:ment)?)\b/;
+const OTHER_AMOUNT_PATTERN =
+  /^ (?:(?:[a-z]+ )?of(?= \$)|of|met|spent|used|remaining|left|applied|co-?pay(?:ment)?)\b/;
 /** Before the first amount, the separator of a pair shows that the pair's first amount is illegible. */
 const PAIR_SEPARATOR_PATTERN = /[a-z] or $/;
 /** Above this, a leading 3, 5 or 8 is more likely a misread dollar sign than part of a limit. */
@@ -85,7 +86,7 @@ export function findMarkers<Label>(text: string, vocabulary: Vocabulary<Label>):
 /** Returns the values in lower-case `text`. "None" is a $0 deductible, but not a $0 maximum. */
 export function findLimitValues(text: string, kind: LimitKind): LimitValue[] {
   const amounts = findAmounts(text)
-    .filter(({ endIndex }) => !OTHER_AMOUNT_PATTERN.test(text.slice(endIndex, endIndex + 12)))
+    .filter(({ endIndex }) => !OTHER_AMOUNT_PATTERN.test(text.slice(endIndex, endIndex + 16)))
     .map((amount) => {
       const isSuspect =
         removeMisreadSign(amount) !== undefined && amount.cents > MAX_UNSIGNED_LIMIT_CENTS;

@@ -38,7 +38,7 @@ const LATER_LEVEL_PATTERN =
   /second[- ]level|level (?:2|two|ii)\b|second appeal|if (?:your|the) appeal is denied|if we deny your appeal/;
 /** These windows count only when the notice prints none for a member's standard appeal. */
 const SPECIAL_APPEAL_PATTERN =
-  /^(?:\w+ )?(?:providers?|physicians?|doctors?) (?:must|may|can|ha(?:s|ve))|^(?!.*standard).*\b(?:expedited|fast|urgent) appeal/;
+  /^(?:\w+ )?(?:providers?|physicians?|doctors?) (?:must|may|can|ha(?:s|ve)|disputes?|appeals?)|^(?!.*standard).*\b(?:expedited|fast|urgent) appeal/;
 const WINDOW_QUESTION_PATTERN = /how long do (?:i|you) have to (?:file an )?appeal\?\s$/;
 /** In "you have 60 days to appeal, and we answer in 30 days", each window has its own clause. */
 const CLAUSE_START_PATTERN =

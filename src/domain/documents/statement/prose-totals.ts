@@ -14,13 +14,13 @@ const SHARE_PATTERN = new RegExp(
   'gi',
 );
 const SHARE_LAST_PATTERN = new RegExp(
-  String.raw`${AMOUNT} (?:this )?is (?:the amount you owe|your (?:share|portion|responsibility)|now due|past due)`,
+  String.raw`${AMOUNT} (?:this )?is (?:the amount you owe|your (?:share|portion|responsibility)|now due|past due)|${AMOUNT} remains (?:unpaid|due)`,
   'gi',
 );
 
 function findOnlyAmount(text: string, pattern: RegExp): number | undefined {
   const amounts = new Set(
-    Array.from(text.matchAll(pattern), (match) => findAmounts(match[1]!)[0]?.cents),
+    Array.from(text.matchAll(pattern), (match) => findAmounts(match[1] ?? match[2]!)[0]?.cents),
   );
   return amounts.size === 1 ? [...amounts][0] : undefined;
 }

@@ -2,22 +2,21 @@ import type { CalendarDate } from '../../calendar-date';
 import { findServiceDateRange } from '../claim-dates';
 import { findProcedureCodes } from '../text/codes';
 import { DATE_SOURCE, findDates } from '../text/dates';
+import { joinSplitRow, splitBlocks } from './blocks';
 import { readHeader, type Header } from './headings';
 import { readBalanceStrip, readInlineLabels, readStackedLabels } from './read-labels';
 import { readTableBlock } from './read-table';
 import {
   joinText,
-  type Block,
   type LabeledAmount,
   type ReaderState,
   type StatementContent,
 } from './reader-state';
-import { extendPreviousRow, isRemarkCell, startsWithDate } from './row-text';
+import { extendPreviousRow, startsWithDate } from './row-text';
 import type { ScannedLine } from './scan-lines';
 
 const MAX_DATE_SEARCH_LINES = 40;
 const MAX_ROW_CELL_LINES = 3;
-const MIN_TOTALS_AMOUNT_COUNT = 3;
 const MEDICARE_CLAIM_DATE_PATTERN = new RegExp(
   String.raw`(?<!(?:notice|between|-)\n)^(${DATE_SOURCE})(?:\n(?!${DATE_SOURCE}).*){1,4}\nservice provided`,
   'im',
@@ -26,38 +25,6 @@ const VISIT_TITLE_PATTERN = new RegExp(
   String.raw`^[# ]{0,5}(${DATE_SOURCE})(?: - |\n)[a-z ]{0,40}\b(?:visit|consult\w*|exam|surgery)(?: (?:at|with|to) .{1,60})?$`,
   'im',
 );
-/** A coverage percentage in a cell of its own, which would split its row. */
-const PERCENT_CELL_PATTERN = /^\d{1,3} ?%$/;
-
-/** True for unlabeled totals below rows that print only a charge, unlike the rest of a wrapped row. */
-function isTotalsLine({ amounts }: ScannedLine, blocks: Block[]): boolean {
-  if (amounts.length < MIN_TOTALS_AMOUNT_COUNT || blocks.length < 2) return false;
-  return blocks
-    .slice(-2)
-    .every(
-      (block) =>
-        !block.line.isAmountOnly &&
-        block.amounts.length === 1 &&
-        block.amounts[0]!.cents < amounts[0]!.cents,
-    );
-}
-
-function splitBlocks(lines: ScannedLine[]): { blocks: Block[]; tail: ScannedLine[] } {
-  const blocks: Block[] = [];
-  let lead: ScannedLine[] = [];
-  for (const line of lines) {
-    const last = blocks[blocks.length - 1];
-    if (line.amounts.length === 0) {
-      if (!PERCENT_CELL_PATTERN.test(line.text)) lead.push(line);
-    } else if (line.isAmountOnly && lead.length === 0 && last && !isTotalsLine(line, blocks)) {
-      for (const amount of line.amounts) last.amounts.push(amount);
-    } else {
-      blocks.push({ lead, line, amounts: line.amounts.slice() });
-      lead = [];
-    }
-  }
-  return { blocks, tail: lead };
-}
 
 /** Returns the start of the headings that end at `endIndex`, bridging a lone unknown heading. */
 function findHeadingStart(lines: ScannedLine[], endIndex: number): number {
@@ -126,20 +93,6 @@ function updateSectionDate(state: ReaderState, lead: ScannedLine[]): void {
       findDates(VISIT_TITLE_PATTERN.exec(text)?.[1] ?? '')[0] ?? state.sectionDate;
 }
 
-/** With one cell per line, a remark column splits a row. Adds `next` to `block` if it is the rest. */
-function joinAcrossRemark({ header }: ReaderState, block: Block, next: Block | undefined): boolean {
-  if (!header || next?.lead.length !== 1 || !next.line.isAmountOnly) return false;
-  const remark = next.lead[0]!.text;
-  const fitsHeader = (count: number): boolean =>
-    header.readings.some(({ length }) => length === count);
-  const isSplit =
-    !fitsHeader(block.amounts.length) && fitsHeader(block.amounts.length + next.amounts.length);
-  if (!isSplit || !(isRemarkCell(remark) || /^\d{1,3}$/.test(remark))) return false;
-  block.amounts.push(...next.amounts);
-  block.line = { ...block.line, gaps: [...block.line.gaps.slice(0, -1), remark] };
-  return true;
-}
-
 function addLabeledAmounts(state: ReaderState, found: LabeledAmount[]): void {
   for (const labeled of found) {
     labeled.sectionDate = state.sectionDate;
@@ -175,7 +128,7 @@ export function readRows(lines: ScannedLine[]): StatementContent {
       continue;
     }
     block.lead = consumeHeader(state, block.lead);
-    if (joinAcrossRemark(state, block, blocks[index + 1])) index++;
+    if (joinSplitRow(state, block, blocks[index + 1])) index++;
     const inline = readInlineLabels(block);
     if (inline.length > 0) addLabeledAmounts(state, inline);
     else readTableBlock(state, block);
