@@ -5,7 +5,7 @@ const FIRST_GROUP = String.raw`(?!${DATE_SOURCE}(?![\w-]))(?=[a-z-]{0,12}\d)(?:[
 /** Groups that each have a digit, and that fill the rest of the line. */
 const SPACED_GROUPS = String.raw`(?!.*${DATE_SOURCE})[a-z-]{0,3}\d[a-z\d-]{0,8}(?: [a-z]{0,2}\d[a-z\d]{1,7}){2,4}$`;
 /** Further groups of digits. A short or lettered suffix counts only when it ends the line. */
-const LATER_GROUPS = String.raw`(?: \d{3,8}(?![\w.,/-]| [a-z])){0,3}(?: (?:(?!of|on|in|id|no)[a-z]{2} \d{3,8}|\d\d)$)?`;
+const LATER_GROUPS = String.raw`(?: \d{3,8}(?![\w.,/-]| (?![a-z ]{3,20}:)[a-z])){0,3}(?: (?:(?!of|on|in|id|no)[a-z]{2} \d{3,8}|\d\d)$)?`;
 const CLAIM_NUMBER_PATTERN = new RegExp(
   String.raw`${LABEL}(${SPACED_GROUPS}|${FIRST_GROUP}${LATER_GROUPS})(?!\w|[.,]\d|-\w)`,
   'gim',

@@ -11,7 +11,7 @@ const NAMED_RANGE_PATTERN = new RegExp(
 const SERVICE_NOUN = String.raw`(?:visits?|care|services?|treatments?|surgery|procedures?|tests?|scans?|study|stay|exam\w*|admission|appointment|therapy|consult\w*|transport\w*|delivery|injections?|infusions?|mri|x-rays?|ultrasound|\w+(?:oscopy|ectomy|ogram|plasty)|lab work|prescription)`;
 /** "The visit took place on", "care you received from Dr. Lee on". */
 const PERFORMED_PATTERN = new RegExp(
-  String.raw`\b(?:${SERVICE_NOUN}\b.{0,50}\b(?:(?:provided|performed|rendered|furnished|filled|dispensed|incurred|done|took place)|you (?:had|received|got))|you (?:were (?:seen|treated|admitted)|(?:had|received) (?:\S+ ){0,3}${SERVICE_NOUN}|underwent|visited|saw|went to))\b(.{0,70}\b(?:on|from|between)|) $`,
+  String.raw`\b(?:${SERVICE_NOUN}\b.{0,50}\b(?:(?:provided|performed|rendered|furnished|filled|dispensed|incurred|done|given|supplied|took place)|you (?:had|received|got))|you (?:were (?:seen|treated|admitted)|(?:had|received) (?:\S+ ){0,3}${SERVICE_NOUN}|underwent|visited|saw|went to))\b(.{0,70}\b(?:on|from|between)|) $`,
 );
 /** "Your scan at Mercy Imaging on". */
 const NAMED_SERVICE_PATTERN = new RegExp(

@@ -87,6 +87,7 @@ it.each([
   'You have 180 days to request a first-level review, and 60 days after that decision for a second level.',
   'Ask the trustees for review within 180 days. An appeal received within 30 days of a meeting is heard later.',
   'Provider disputes: 60 days. Member appeals: 180 days from receipt.',
+  'Peer-to-peer review: 10 business days\nMember appeal: 180 days from this notice',
 ])('finds the 180 days in %j', (text) => {
   expect(parseDenial(text).appealWindowDays).toBe(180);
 });

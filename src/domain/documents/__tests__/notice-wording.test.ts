@@ -122,6 +122,11 @@ describe('text that is not part of the decision', () => {
     expect(parseDenial(text).appealWindowDays).toBe(180);
   });
 
+  it('takes no reason from what the decision is not about', () => {
+    const text = 'Hearing aids are excluded. This is not a judgment about medical necessity.';
+    expect(parseDenial(text).denialReason).toBe('excluded');
+  });
+
   it('takes no duplicate from a condition on the amount owed', () => {
     expect(
       parseDenial('Denied. You may owe (if not already paid): $40.00').denialReason,

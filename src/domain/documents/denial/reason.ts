@@ -38,7 +38,7 @@ const DECISION_PATTERN =
   /\b(?:because|denied|denying|deny|due to|determined|unable to|cannot|can't|not (?:be )?(?:approved?|pa(?:y|id)))\b/;
 /** Appeal rights and definitions name reasons without giving one. */
 const BOILERPLATE_PATTERN =
-  /^(?:if|for example)\b|\bif (?:the|your|our|this) (?:\w+ )?(?:denial|decision|determination|claim)|external review|independent (?:medical )?review|right to|you (?:may|can) (?:also )?(?:request|ask|include|submit)|(?<!this )\bmeans\b|network status|\bnot (?:about|based on|a (?:decision|determination))|\b(?:your|an|the) appeal (?:must|should)/;
+  /^(?:if|for example)\b|\bif (?:the|your|our|this) (?:\w+ )?(?:denial|decision|determination|claim)|external review|independent (?:medical )?review|right to|you (?:may|can) (?:also )?(?:request|ask|include|submit)|(?<!this )\bmeans\b|network status|\bnot (?:about|based on|a (?:decision|determination|judge?ment))|\b(?:your|an|the) appeal (?:must|should)/;
 /** A form lists every reason, and marks the ones that apply. */
 const UNCHECKED_OPTION_PATTERN = /(?:[☐□]|\[ ?\])[^☐□☒☑[\n]*/g;
 /** In the order of their reliability. */

@@ -53,7 +53,7 @@ export const RANKS = { filing: 0, named: 1, nearby: 2, special: 3 };
  */
 export function rankContext(before: string, after: string): number | undefined {
   const sentenceBefore = before
-    .split(/[.!?;]\s|\n[-•*]/)
+    .split(/[.!?;]\s|\n[-•*]|\n(?<=days\n)(?=[a-z ]{3,30}:)/)
     .pop()!
     .replace(/\n/g, ' ');
   const sentenceAfter = after

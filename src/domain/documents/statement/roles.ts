@@ -51,7 +51,7 @@ const ROLE_SOURCES: [Role, string][] = [
   ],
   [
     'amountDue',
-    String.raw`(?:amount|amt|balance|bal|total|payment|patient|pt) (?:now )?due|(?:please )?pay this amount|please pay|due now|debt now|${PATIENT} (?:balance|bal)|due from (?:patient|you)`,
+    String.raw`(?:amount|amt|balance|bal|total|payment|patient|pt) (?:now )?due|(?:please )?pay this amount|please pay|pay now|due now|debt now|${PATIENT} (?:balance|bal)|due from (?:patient|you)`,
   ],
   [
     'otherPaidCents',
@@ -92,7 +92,7 @@ const ROLE_SOURCES: [Role, string][] = [
   ],
   [
     'billedCents',
-    String.raw`(?:billed|submitted)(?: charges?| fees?)?|claim amount|charge[sd]?(?: (?:billed|submitted))?|chgs?|fees?|price|costs?`,
+    String.raw`(?:billed|submitted)(?: charges?| fees?)?|claim amount|charge[sd]?(?: (?:billed|submitted))?|chgs?|debits?|fees?|price|costs?`,
   ],
   ['credit', String.raw`payments?|pmts?|credits?`],
   ['balance', String.raw`(?:outstanding )?balance|bal|due|outstanding`],
@@ -136,7 +136,7 @@ export type Label = {
 
 /** Amounts that belong to the plan year, an earlier statement or an offer, not to this claim. */
 const UNRELATED_LABEL_PATTERN =
-  /\b(?:ytd|year|totals? for 20\d\d(?! \d)|annual|met|remaining (?:ded|out)\w*|limit|lifetime|pocket max\w*|oop|previous|prior (?:bal|state|amount)\w*|forward|last (?:payment|statement)|minimum|min due|past due|overdue|enclosed|monthly|installment|if (?:you |not )?pa(?:y|id)|(?:will|would|could) (?:\w+ )?(?:reduce|increase|change|drop)\w*|prompt pay|you owed|due after|not (?:owe|responsible)|(?:hsa|fsa|hra) (?:account )?bal\w*|finance|interest|late fee (?=\D)|(?:over|\d+) \d+ days)\b|^(?:individual|family)(?: in| out|$)|(?:^|(?:ded|max|pocket|individual|family)\w* )(?:in|out of|non) network$/;
+  /\b(?:ytd|year|totals? for 20\d\d(?! \d)|annual|met|remaining (?:ded|out)\w*|limit|lifetime|pocket max\w*|oop|previous|prior (?:bal|state|amount)\w*|forward|last (?:payment|statement)|minimum|min due|past due(?! pay now)|overdue|enclosed|monthly|installment|if (?:you |not )?pa(?:y|id)|(?:will|would|could) (?:\w+ )?(?:reduce|increase|change|drop)\w*|prompt pay|you owed|due after|not (?:owe|responsible)|(?:hsa|fsa|hra) (?:account )?bal\w*|finance|interest|late fee (?=\D)|(?:over|\d+) \d+ days)\b|^(?:individual|family)(?: in| out|$)|(?:^|(?:ded|max|pocket|individual|family)\w* )(?:in|out of|non) network$/;
 /** Services whose names contain the words of labels. */
 const SERVICE_NAME_PATTERN =
   /\btotal (?:knee|hip|shoulder|joint|body|protein|bili\w*|cholesterol|t[34]|psa|iron|\w+(?:ectomy|plasty))\b|\b(?:chiro\w*|spinal) adjust|\bannual (?:\w+ )?(?:visit|exam|physical)|\bdisc \w+y$/;
