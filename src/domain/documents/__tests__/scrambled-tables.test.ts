@@ -81,6 +81,13 @@ describe('headings that wrap out of order', () => {
     ]);
   });
 
+  it('takes no copay for the allowed amount when the payment is reduced', () => {
+    const headings =
+      'Date of Copay Paid Member You\nService Charge Allowed Amount Amount Amount Owe';
+    const text = `${headings}\n04/06/2026 99214 300.00 180.00 147.00 30.00 0.00 30.00`;
+    expect(parseStatement(text).lines[0]?.allowedCents).not.toBe(30_00);
+  });
+
   it('rejoins a hyphenated heading', () => {
     const text = 'Code Billed Allowed Plan paid Coinsur-\nance\n99214 300.00 180.00 144.00 36.00';
     expect(parseStatement(text).lines[0]?.coinsuranceCents).toBe(36_00);
