@@ -1,21 +1,13 @@
-import { findFieldEnd, isFieldStart } from './fields';
+import { findStreetLines } from './address-blocks';
+import { findCellEnd, findLineStart, isCellStart, isLabelWord, MAX_CELL_WORD_COUNT } from './cells';
 import { isVocabulary } from './lexicon/classify-word';
 import { isState, isZipOfState } from './lexicon/states';
 import type { NormalizedText } from './normalize';
 import { getMatchSpan, type Span } from './span';
-import { findStreets, isHouseNumber, type Street } from './streets';
-import { isLineStart, type Word } from './words';
+import { findStreets, isHouseNumber } from './streets';
+import { findWordIndex, isLineStart, type Word } from './words';
 
 const MAX_CITY_WORD_COUNT = 4;
-const MAX_STREET_LINE_WORD_COUNT = 10;
-/** A street's line can also hold a field of another column. */
-const MAX_LINE_WORD_COUNT = 20;
-/** These start the line above a city in place of a house number. */
-const DELIVERY_WORDS = new Set(
-  'bldg box cmr general lot one pmb psc rr space spc trlr unit urb'.split(' '),
-);
-/** `The Woodlands`, `King of Prussia` */
-const CITY_FUNCTION_WORDS = new Set(['the', 'of', 'or', 'on']);
 /** `5-DIGIT` and `AADC` are in the presort line above a mailing address. */
 const ZIP_LABEL_PATTERN = /(?<=\b(?:(?:zip|postal)(?: ?code)?(?: is)?|5-digit|aadc)[ :\n]{1,3})/y;
 /** A city with the postal code of Canada, the UK, Australia, India or most of Europe. */
@@ -28,7 +20,8 @@ const CITY_AND_STATE_PATTERN =
 /** These stand before a procedure code, where a state stands before a ZIP code. */
 const SERVICE_ABBREVIATIONS = new Set('ct dx er im iv lt mr ot pt rt us xr'.split(' '));
 const ZIP_LENGTH = 5;
-const ZIP_WORD_PATTERN = /^[\do]{5}(?:\d{4})?$/;
+/** A scan reads 0 as `O`, and 1 as `l` or `I`. */
+const ZIP_WORD_PATTERN = /^[\doil]{5}(?:\d{4})?$/;
 const ZIP_EXTENSION_PATTERN = /^ ?- ?\d{4}\b/;
 const ADDRESS_GAP_PATTERN = /^\.?,? ?$|^-$|^'$/;
 
@@ -42,10 +35,10 @@ function findCityIndex(words: Word[], stateIndex: number): number {
     const isStateCell = index === stateIndex && gap === '\n' && words[index + 1]?.gap === '\n';
     if (!previous || !(isStateCell || ADDRESS_GAP_PATTERN.test(gap))) break;
     if (previous.wordClass === 'number') break;
+    // `The Woodlands`, `King of Prussia`
+    const isNearLineStart = isLineStart(previous) || isLineStart(words[index - 2]);
     const isInCityName =
-      CITY_FUNCTION_WORDS.has(previous.key) &&
-      index < stateIndex &&
-      (isLineStart(previous) || isLineStart(words[index - 2]));
+      isNearLineStart && index < stateIndex && /^(?:the|o[frn])$/.test(previous.key);
     if (previous.wordClass === 'function' && !isInCityName) break;
     const hasOtherCase =
       previous.letterCase === 'lower' && words[stateIndex]?.letterCase !== 'lower';
@@ -55,47 +48,45 @@ function findCityIndex(words: Word[], stateIndex: number): number {
   return index;
 }
 
-/** Returns the index of a house number that starts the line, or the clause, before `cityIndex`. */
+/** A house number, or one word and its number: `Lot 7`, `Slip 22`. */
+function isStreetStart(words: Word[], index: number): boolean {
+  const word = words[index];
+  const next = words[index + 1];
+  if (!word || !next || isLineStart(next)) return false;
+  if (isHouseNumber(word)) return next.gap === ' ' || isLineStart(word) || word.gap.includes(':');
+  const isUnitWord = word.wordClass !== 'function' && !isLabelWord(word);
+  return (
+    isUnitWord &&
+    next.gap === ' ' &&
+    isHouseNumber(next) &&
+    words[index + 2]?.wordClass !== 'number'
+  );
+}
+
+/** Returns the index of a street that starts the line, or the clause, before `cityIndex`. */
 function findLeadingStreetIndex(words: Word[], cityIndex: number): number {
-  const minIndex = Math.max(0, cityIndex - MAX_STREET_LINE_WORD_COUNT);
+  const minIndex = Math.max(0, cityIndex - MAX_CELL_WORD_COUNT);
   for (let index = cityIndex - 1; index >= minIndex; index -= 1) {
     const word = words[index];
     if (!word) break;
-    if (isLineStart(word) || word.gap.includes(':')) {
-      const isStreetStart = isHouseNumber(word) || DELIVERY_WORDS.has(word.key);
-      return isStreetStart && !isLineStart(words[index + 1]) ? index : -1;
+    const startsCell = isLineStart(word) || word.gap.includes(':');
+    if ((startsCell || /[,|•·] $/.test(word.gap)) && isStreetStart(words, index)) return index;
+    if (startsCell) break;
+    if (index === cityIndex - 1 && isHouseNumber(word) && words[cityIndex]?.gap === ' ') {
+      return isLineStart(words[index - 1]) && isStreetStart(words, index - 1) ? index - 1 : index;
     }
-    if (/[,|•·] $/.test(word.gap) && isHouseNumber(word) && words[index + 1]?.gap === ' ')
-      return index;
-    if (index === cityIndex - 1 && isHouseNumber(word) && words[cityIndex]?.gap === ' ')
-      return index;
-    const isHalf = word.key === '2' && words[index - 1]?.key === '1';
-    if (/[$/]|^\.$/.test(word.gap) && word.wordClass === 'number' && !isHalf) break;
+    if (/[$/]|^\.$/.test(word.gap) && word.wordClass === 'number') break;
   }
   return -1;
 }
 
-/** Finds the street that starts the line above a city, when another column's text ends that line. */
-function findStreetAbove(normalized: NormalizedText, words: Word[], cityIndex: number): Span[] {
-  if (!isLineStart(words[cityIndex])) return [];
-  const minIndex = Math.max(0, cityIndex - MAX_LINE_WORD_COUNT);
-  let index = cityIndex - 1;
-  while (index > minIndex && !isLineStart(words[index])) index -= 1;
-  const first = words[index];
-  if (!first || !isLineStart(first) || words[index + 1]?.gap !== ' ') return [];
-  if (!isHouseNumber(first) && !DELIVERY_WORDS.has(first.key)) return [];
-  const endIndex = findFieldEnd(normalized, words, index, MAX_STREET_LINE_WORD_COUNT) ?? 0;
-  const last = words[endIndex - 1];
-  if (!last || last === first || /\$|\d\.\d/.test(normalized.text.slice(first.start, last.end))) {
-    return [];
-  }
-  return [{ start: first.start, end: last.end, kind: 'ADDRESS' }];
-}
-
-/** Returns the state that ends at `index`, with `N.Y.` joined into one word, and its first index. */
+/** Returns the state that ends at `index`, with the periods of `N.Y.` and `Okla.` resolved, and its first index. */
 function readState(words: Word[], index: number): { state?: Word; stateIndex: number } {
   const first = words[index - 1];
   const last = words[index];
+  if (last && words[index + 1]?.gap === '. ' && isState(`${last.key}.`)) {
+    return { state: { ...last, key: `${last.key}.` }, stateIndex: index };
+  }
   if (first?.wordClass !== 'initial' || last?.wordClass !== 'initial' || last.gap !== '.') {
     return { state: last, stateIndex: index };
   }
@@ -108,6 +99,7 @@ function findLocality(
   words: Word[],
   zipIndex: number,
   streetEnds: Set<number>,
+  previousEnd: number,
 ): Span[] {
   const zip = words[zipIndex];
   if (!zip) return [];
@@ -127,38 +119,40 @@ function findLocality(
     [words[cityIndex - 1], ...city].some((word) => word && streetEnds.has(word.end));
   const hasComma = state.gap.includes(',');
   const hasProperName = city.some((word) => !isVocabulary(word.wordClass));
-  const next = words[zipIndex + (extension ? 2 : 1)];
+  const nextIndex = zipIndex + (extension ? 2 : 1);
   const startsLine = city.length > 0 && isLineStart(city[0]);
-  const isWholeField = startsLine && isFieldStart(normalized, next);
+  const isWholeCell = startsLine && isCellStart(words, nextIndex);
   const isStateCapitalized = state.letterCase !== 'lower' || city[0]?.letterCase === 'lower';
-  const houseNumber = words[findLeadingStreetIndex(words, cityIndex)];
-  const isLocality = isZipOfState(zip.key.replaceAll('o', '0'), state.key)
+  const streetStart = words[findLeadingStreetIndex(words, cityIndex)];
+  const isLocality = isZipOfState(zip.key, state.key)
     ? hasProperName ||
-      state.key.length > 2 ||
+      /^[a-z]{3,}$/.test(state.key) ||
       extension !== '' ||
       (hasComma && state.letterCase !== 'lower') ||
-      (isWholeField && isStateCapitalized && state.key !== 'or')
+      (isWholeCell && isStateCapitalized && state.key !== 'or')
     : hasComma &&
       isStateCapitalized &&
       !SERVICE_ABBREVIATIONS.has(state.key) &&
-      (houseNumber && isState(state.key)
-        ? hasProperName || isLineStart(next)
-        : isWholeField && hasProperName);
+      (streetStart && isState(state.key)
+        ? hasProperName || isLineStart(words[nextIndex])
+        : isWholeCell && hasProperName);
   if (!isLocality && !followsStreet) return [];
 
-  if (houseNumber) return [{ start: houseNumber.start, end, kind: 'ADDRESS' }];
-  const start = (city[0] ?? state).start;
-  return [...findStreetAbove(normalized, words, cityIndex), { start, end, kind: 'ADDRESS' }];
+  const start = (streetStart ?? city[0] ?? state).start;
+  return [...findStreetLines(text, words, cityIndex, previousEnd), { start, end, kind: 'ADDRESS' }];
 }
 
-function findLocalities(normalized: NormalizedText, words: Word[], streets: Street[]): Span[] {
+function findLocalities(normalized: NormalizedText, words: Word[], streets: Span[]): Span[] {
   const streetEnds = new Set(streets.map((street) => street.end));
   const spans: Span[] = [];
   for (let index = 0; index < words.length; index += 1) {
     const word = words[index];
     if (word?.wordClass !== 'number' || word.key.length < ZIP_LENGTH) continue;
-    if (words[index - 1]?.wordClass === 'number' || !ZIP_WORD_PATTERN.test(word.key)) continue;
-    spans.push(...findLocality(normalized, words, index, streetEnds));
+    const previous = words[index - 1];
+    if (!previous || !ZIP_WORD_PATTERN.test(word.key)) continue;
+    // A misread state such as `1L` is classified as a number.
+    if (previous.wordClass === 'number' && !isState(previous.key)) continue;
+    spans.push(...findLocality(normalized, words, index, streetEnds, spans.at(-1)?.end ?? 0));
   }
   return spans;
 }
@@ -167,28 +161,24 @@ function findLocalities(normalized: NormalizedText, words: Word[], streets: Stre
 function findForeignLocality(
   normalized: NormalizedText,
   words: Word[],
-  street: Street,
+  street: Span,
 ): Span | undefined {
   POSTAL_LINE_PATTERN.lastIndex = street.end;
   if (!POSTAL_LINE_PATTERN.test(normalized.text)) return undefined;
-  const lineOffset = words
-    .slice(street.wordIndex, street.wordIndex + MAX_LINE_WORD_COUNT)
-    .findIndex((word) => word.start > street.end && isLineStart(word));
-  if (lineOffset < 0) return undefined;
-  const startIndex = street.wordIndex + lineOffset;
-  const endIndex = findFieldEnd(normalized, words, startIndex, MAX_CITY_WORD_COUNT + 1);
-  const field = words.slice(startIndex, endIndex ?? startIndex);
-  const start = field[0]?.start ?? 0;
-  const end = field.at(-1)?.end ?? 0;
+  const startIndex = findLineStart(words, findWordIndex(words, street.end) - 1, 1);
+  if (startIndex === undefined) return undefined;
+  const cell = words.slice(startIndex, findCellEnd(words, startIndex) ?? startIndex);
+  const start = cell[0]?.start ?? 0;
+  const end = cell.at(-1)?.end ?? 0;
   if (!FOREIGN_LOCALITY_PATTERN.test(normalized.lowerCaseText.slice(start, end))) return undefined;
-  const hasOrdinaryWord = field.some(({ wordClass }) => wordClass === 'common');
+  const hasOrdinaryWord = cell.some(({ wordClass }) => wordClass === 'common');
   const isDate = /\b20[23]\d$/.test(normalized.text.slice(start, end));
   const isLineItem = /^ [$\d]/.test(normalized.text.slice(end, end + 2));
   return hasOrdinaryWord || isDate || isLineItem ? undefined : { start, end, kind: 'ADDRESS' };
 }
 
 /** Finds `, Salem, Oregon` after a street, where no ZIP code marks the end of the address. */
-function findCityAfterStreet(text: string, { end }: Street): Span | undefined {
+function findCityAfterStreet(text: string, { end }: Span): Span | undefined {
   CITY_AND_STATE_PATTERN.lastIndex = end;
   const match = CITY_AND_STATE_PATTERN.exec(text);
   return match && isState(match[1] ?? '') ? getMatchSpan(match, 'ADDRESS') : undefined;

@@ -1,4 +1,4 @@
-import { isLabelWord } from './fields';
+import { isLabelWord } from './cells';
 import { classifyWord, isMedicalWord, isVocabulary } from './lexicon/classify-word';
 import type { NormalizedText } from './normalize';
 import { isLineItem, MEANINGFUL_NUMBER_PATTERN, PROCEDURE_CODE_SOURCE } from './number-shapes';

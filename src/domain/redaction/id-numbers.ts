@@ -1,4 +1,5 @@
 import { DATE_SOURCE } from './dates';
+import { findIdBelow, findIdEnd } from './id-cells';
 import { classifyWord } from './lexicon/classify-word';
 import type { NormalizedText } from './normalize';
 import { isLineItem, isQuantity, MEANINGFUL_NUMBER_PATTERN } from './number-shapes';
@@ -9,8 +10,11 @@ import type { Word } from './words';
 
 /** Labels that announce an identifier by themselves. */
 const LABEL_SOURCES: [IdentifierKind, string][] = [
-  ['MEMBER_ID', '(?:m|rn)e(?:m|rn)ber|mbr|subscriber|policy|enrollee|insured|medicaid|miembro'],
-  ['GROUP', '(?:rx)?(?:gr[o0]up|grp)'],
+  [
+    'MEMBER_ID',
+    '(?:m|rn)e(?:m|rn)ber|mbr|subscriber|policy|enrollee|participant|insured|medicaid|miembro',
+  ],
+  ['GROUP', '(?:rx ?)?(?:gr[o0]up|grp)'],
   ['CLAIM', 'c[l1i]a[il1](?:m|rn)s?|clm|[id]cn|reclamo'],
   ['ACCOUNT', 'acc[o0]unt|acct|invoice|guarantor|cuenta'],
   ['RECORD', 'mrn|record|chart|encounter'],
@@ -32,24 +36,22 @@ const ID_HEADING_PATTERN = new RegExp(
   'y',
 );
 /** Labels that a procedure code or a dose follows as often as an identifier does. */
-const WEAK_LABEL_SOURCE = 'auth(?:orization)?|appeal|contract|certificate|csn|fin|har|mr|rec|rx';
+const WEAK_LABEL_SOURCE =
+  'auth(?:orization)?|appeal|contract|certificate|csn|fin|har|mr|quote|rec|rx';
 const WEAK_LABEL_PATTERN = new RegExp(`^(?:${WEAK_LABEL_SOURCE})$`);
-const NUMBER_WORD_SOURCE = 'number|num|nbr|no\\b|[il1]\\.?d\\b|identification';
+const NUMBER_WORD_SOURCE = 'numbers?|num|nbr|no\\b|[il1]\\.?d\\b|identification';
 
 /** Short words that can stand between a label and a number without being a prefix of it. */
 const NON_PREFIX =
-  '(?:for|of|on|in|to|is|was|at|by|and|or|the|a|from|with|has|had|paid|pays?|due|date|page|line|cpt|code|rev|plan|part|year|fee|only|over|last|jan|feb|mar|apr|may|june?|july?|aug|sept?|oct|nov|dec)\\s';
+  '(?:for|of|on|in|to|is|was|at|by|and|or|the|a(?! \\d+ \\d)|from|with|has|had|paid|pays?|due|date|page|line|cpt|code|rev|plan|part|year|fee|only|over|last|jan|feb|mar|apr|may|june?|july?|aug|sept?|oct|nov|dec)\\s';
 /** Space-separated groups, as in `LMH 882 410 573`, but not a following amount, date or count. */
 const TRAILING_GROUP =
   ' (?:\\d{2,4}|\\d[a-z\\d]{1,3}|[a-z]{1,2}\\d{1,2})(?![a-z\\d%]|[-/.,]\\d| (?:day|month|year|visit|unit|mg|of |jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec))';
-const FIELD_END = '(?= ?(?:[\\n|)]|[.,](?!\\d)|$|[a-z ]{2,20}[:#]))';
-/** A group as long as a procedure code counts only where it ends the field. */
-const FINAL_GROUP = ` \\d{5,9}${FIELD_END}`;
-/** Letters between two groups of digits, as in `2031 TX 55120`. */
-const LETTER_GROUP = ` (?!${NON_PREFIX}|(?:ct|mri?|us|xr|dx|dos) )[a-z]{1,3}`;
+/** A group as long as a procedure code counts only where it ends the line or the table cell. */
+const FINAL_GROUP = ' \\d{5,9}(?= ?[\\n|])';
 /** Where a line wraps inside a value, groups of three digits stand on both sides of the break. */
 const WRAPPED_GROUP = '(?<= \\d{3})\\n\\d{3}(?= \\d{3}\\b|\\n[a-z])';
-const VALUE = `(?:(?!${NON_PREFIX})[a-z]{1,4}(?: (?=[a-z]?\\d)|\\n(?=\\d{6})))?(?:[a-z]{1,8}[-_*/]){0,3}[a-z]{0,8}\\d[a-z\\d]{0,30}(?:(?:[-_*/]| [-/] )[a-z]{0,8}\\d[a-z\\d]{0,30}|\\.\\d{3,8}|-[a-z]{1,4}\\b){0,6}(?:${TRAILING_GROUP}|${WRAPPED_GROUP}){0,5}(?:(?:${LETTER_GROUP})?${FINAL_GROUP}|${LETTER_GROUP} \\d{3,4}${FIELD_END})?`;
+const VALUE = `(?:(?!${NON_PREFIX})[a-z]{1,4}(?: (?=[a-z]?\\d)|\\n(?=\\d{6})))?(?:[a-z]{1,8}[-_*/]){0,3}[a-z]{0,8}\\d[a-z\\d]{0,30}(?:(?:[-_*/]| [-/] )[a-z]{0,8}\\d[a-z\\d]{0,30}|\\.\\d{3,8}|-[a-z]{1,4}\\b){0,6}(?:${TRAILING_GROUP}|${WRAPPED_GROUP}|${FINAL_GROUP}){0,5}`;
 const LABELLED_ID_PATTERN = new RegExp(
   `(?:(${ID_LABEL_SOURCE}|${WEAK_LABEL_SOURCE})|${NUMBER_WORD_SOURCE}|#)\\.?` +
     `((?:[ \\n]?(?:${NUMBER_WORD_SOURCE}|#)\\.?){0,2}(?:'s| is| was| ?\\([a-z ]{1,24}\\))?[ \\n:#|=(*-]{0,6})(${VALUE})`,
@@ -64,7 +66,7 @@ const LETTER_ID_PATTERN = new RegExp(
     `((?<![a-z])(?:[a-z]{5,16}|[a-z]{2,8}(?:-[a-z]{2,8}){1,3})\\b(?![:'-]| ?#| (?:id|number|no)\\b)|(?<=#:? )\\$\\d{4,9}\\b(?![.,]\\d))`,
   'y',
 );
-const FIELD_END_PATTERN = new RegExp(FIELD_END, 'y');
+const FIELD_END_PATTERN = / ?(?:[\n|)]|[.,](?!\d)|$|[a-z ]{2,20}[:#])/y;
 /** Few words have four consonants in a row; most random values do. */
 const CONSONANT_RUN_PATTERN = /[^aeiouy-]{4}/;
 /** A word at which `LABELLED_ID_PATTERN` can match. A single character starts `I.D.` */
@@ -84,15 +86,16 @@ const LAST_DIGITS_PATTERN =
   /(?:xx|\*\*\*|(?:visa|mastercard|amex|discover)(?= \d)|(?:visa|card|amex|discover) x|last (?:4|four)(?: digits)?)[x*: -]{0,16}(\d{4})\b/g;
 /** A code that opens the account in a payment portal, and can have too few digits for an ID. */
 const ACCESS_CODE_PATTERN =
-  / code(?<=\b(?:access|activation|statement|security|pay) code)(?: is)?[ \n:#]{1,3}((?=[a-z-]{0,16}\d)[a-z\d][a-z\d-]{3,24})\b/g;
-const DATE_PREFIX_PATTERN = new RegExp(`^${DATE_SOURCE}(?![a-z-])`);
+  / code(?<=\b(?:access|activation|statement|security|(?:quick)?pay) code)(?: is)?[ \n:#]{1,3}((?=[a-z-]{0,16}\d)[a-z\d][a-z\d-]{3,24})\b/g;
+const DATE_PREFIX_PATTERN = new RegExp(`^(?![03-9]\\d{3})${DATE_SOURCE}(?![a-z-])`);
 
 function getLabelKind(label: string): IdentifierKind {
   return LABEL_KINDS.find(({ pattern }) => pattern.test(label))?.kind ?? 'ID';
 }
 
-function isLabelledId(text: string, match: RegExpExecArray): boolean {
-  const { 1: label, 2: separator = '', 3: value = '', index } = match;
+function isLabelledId(text: string, match: RegExpExecArray, { start, end }: Span): boolean {
+  const { 1: label, 2: separator = '', index } = match;
+  const value = text.slice(start, end);
   if (DATE_PREFIX_PATTERN.test(value)) return false;
   if (label === undefined && CODE_LABEL_PATTERN.test(text.slice(Math.max(0, index - 10), index))) {
     return false;
@@ -101,15 +104,14 @@ function isLabelledId(text: string, match: RegExpExecArray): boolean {
   const isWeakLabel = WEAK_LABEL_PATTERN.test(label ?? '');
   // The label is only the start of a word: `LDL 162`, `Final2026`.
   if (label && separator === '' && (isWeakLabel ? /^[a-z]/ : /^[a-z]+ /).test(value)) return false;
-  if (isWeakLabel && !/[a-z#]/.test(separator)) {
+  if (isWeakLabel && !/[a-z#]/.test(separator.replace(/ is| was/, ''))) {
     return (
       value.length >= MIN_WEAK_VALUE_LENGTH &&
-      !value.includes(' ') &&
-      !MEANINGFUL_NUMBER_PATTERN.test(value)
+      !value.split(' ').some((group) => MEANINGFUL_NUMBER_PATTERN.test(group))
     );
   }
   if (label === undefined || /[a-z:#]/.test(separator)) return true;
-  if (separator.includes('\n') && isLineItem(text, index + match[0].length - value.length)) {
+  if (separator.includes('\n') && isLineItem(text, start)) {
     return false;
   }
   // `the second claim (71046)` names a service.
@@ -122,14 +124,17 @@ function isLabelledId(text: string, match: RegExpExecArray): boolean {
 function listLabelIndexes(text: string, words: Word[]): number[] {
   const indexes: number[] = [];
   const isLabelByKey = new Map<string, boolean>();
-  words.forEach(({ key, start, wordClass }) => {
+  for (let index = 0; index < words.length; index += 1) {
+    const word = words[index];
+    if (!word) break;
+    const { key, wordClass } = word;
     // A scan reads the `I` of `ID` as `1`; no other label starts with a digit.
-    if (wordClass === 'number' && key < 'a' && !key.startsWith('1')) return;
-    if (wordClass === 'function' && key !== 'no') return;
+    if (wordClass === 'number' && key < 'a' && key !== '1' && !key.startsWith('1d')) continue;
+    if (wordClass === 'function' && key !== 'no') continue;
     let isLabel = isLabelByKey.get(key);
     if (isLabel === undefined) isLabelByKey.set(key, (isLabel = LABEL_START_PATTERN.test(key)));
-    if (isLabel) indexes.push(start);
-  });
+    if (isLabel) indexes.push(word.start);
+  }
   for (const { index } of text.matchAll(/#/g)) indexes.push(index);
   return indexes.sort((left, right) => left - right);
 }
@@ -137,6 +142,7 @@ function listLabelIndexes(text: string, words: Word[]): number[] {
 /** Also returns the `indexes` of the labels that have no value beside them. */
 function findLabelledIds(
   text: string,
+  words: Word[],
   indexes: number[],
 ): { spans: Span[]; openIndexes: number[] } {
   const spans: Span[] = [];
@@ -151,9 +157,16 @@ function findLabelledIds(
     }
     LABELLED_ID_PATTERN.lastIndex = index;
     const match = digitIndex - index > MAX_LABEL_LENGTH ? null : LABELLED_ID_PATTERN.exec(text);
-    if (match) endIndex = LABELLED_ID_PATTERN.lastIndex;
-    const isId = match !== null && isLabelledId(text, match);
-    if (isId) spans.push(getMatchSpan(match, getLabelKind(match[1] ?? ''), match[3]));
+    if (!match) {
+      openIndexes.push(index);
+      continue;
+    }
+    const span = getMatchSpan(match, getLabelKind(match[1] ?? ''), match[3]);
+    span.end = findIdEnd(text, words, span.end);
+    const isId = isLabelledId(text, match, span);
+    if (isId) spans.push(span);
+    // After `Account`, `number` is tried again, since it can head the column below.
+    if (isId || !match[2]?.includes('\n')) endIndex = span.end;
     // A row of headings ends in a label too, and its other values follow.
     if (!isId || match[2] === '\n') openIndexes.push(index);
   }
@@ -167,7 +180,7 @@ function isLetterId({ text, lowerCaseText }: NormalizedText, match: RegExpExecAr
   const printedField = text.slice(index, index + field.length);
   if (printedField !== field && !printedField.endsWith(value.toUpperCase())) return false;
   // `Claim: Xolair` and `Group: Acme` name a drug and an employer.
-  const isExplicit = /#|\b(?:id|number|no|mrn)\b/.test(field) || /^acc/.test(label);
+  const isExplicit = /#|\b(?:id|number|no|mrn)\b/.test(field) || /^(?:acc|rx)/.test(label);
   FIELD_END_PATTERN.lastIndex = index + field.length;
   const isWholeField = isExplicit && FIELD_END_PATTERN.test(lowerCaseText);
   if (!isWholeField && !CONSONANT_RUN_PATTERN.test(value)) return false;
@@ -192,6 +205,7 @@ export function findIdNumbers(
   const text = normalized.lowerCaseText;
   const { spans: labelledSpans, openIndexes } = findLabelledIds(
     text,
+    words,
     listLabelIndexes(text, words),
   );
   const spans = [
@@ -204,6 +218,7 @@ export function findIdNumbers(
   const headingIndexes = matchAtIndexes(text, ID_HEADING_PATTERN, openIndexes).map(
     ({ index }) => index,
   );
+  spans.push(...headingIndexes.flatMap((index) => findIdBelow(text, words, index)));
   const foundSpans = mergeSpans([...otherSpans, ...spans]);
   return [...spans, ...findUnlabelledIds(normalized, words, foundSpans, headingIndexes)];
 }

@@ -1,6 +1,7 @@
-import { isLabelWord } from './fields';
+import { isLabelWord } from './cells';
 import { isDistinctive, isVocabulary } from './lexicon/classify-word';
 import { findNameCue, type NameCue } from './name-cues';
+import { isOrganizationWord } from './name-patterns';
 import type { NormalizedText } from './normalize';
 import type { Word } from './words';
 
@@ -12,22 +13,8 @@ export const NAME_PARTICLES = new Set(
   'al bin da das de del della den der di dos du el la las le los st ten ter van von y'.split(' '),
 );
 export const GENERATION_SUFFIXES = new Set(['jr', 'sr', 'ii', 'iii', 'iv']);
-/** Vietnamese, Chinese and Korean names that are spelled like English function words. */
-export const FUNCTION_WORD_NAMES = new Set([
-  'an',
-  'do',
-  'he',
-  'her',
-  'my',
-  'no',
-  'so',
-  'to',
-  'you',
-]);
-
-/** Credentials, and words of forms and organizations, which stand beside a name without joining it. */
-export const NON_NAME_PATTERN =
-  /^(?:aprn|crna|dds|dmd|dpm|dpt|esq|fnp|lcsw|md|np|pa|phd|rn|spouse|dependent|male|female|paid|owes|needs|takes|center|clinic|hospital|health|medical|dental|office|regional|behavioral|business|community)$|(?:olog(?:y|ists?)|[rtd]ics|metry)$/;
+/** Names that are spelled like English function words: `Minh Do`, `Two Bulls`. */
+export const FUNCTION_WORD_NAMES = new Set('an do he her my no so to two you'.split(' '));
 
 /** `Dr. Key`, but not `I saw my Dr. Surgery is next`. */
 function isTitle(words: Word[], index: number): boolean {
@@ -60,7 +47,7 @@ function isVocabularyName(word: Word, words: Word[], index: number): boolean {
   const next = words[index + 1];
   if (word.wordClass !== 'common') return isFunctionWordName(word, next);
   if (isLabelWord(word)) return false;
-  if (word.gap === '. ' && isTitle(words, index - 1)) return !NON_NAME_PATTERN.test(word.key);
+  if (word.gap === '. ' && isTitle(words, index - 1)) return !isOrganizationWord(word.key);
   if (next?.gap !== ' ' && next?.gap !== ', ' && next?.gap !== ',') return false;
   if (next.wordClass === 'initial') return next.letterCase === 'upper';
   return canBeNameWord(next) && (isDistinctive(next.wordClass) || next.letterCase !== 'lower');
@@ -110,7 +97,7 @@ function findCandidateEnd(
     if (!isNamePart) break;
     if (!isJoined(previous, word) || !hasMatchingCase(first, word)) break;
     // `Son` and `Child` are surnames, but also cues that start another name.
-    if (!isDistinctive(previous.wordClass) && findNameCue(normalized, word.start)) break;
+    if (!isDistinctive(previous.wordClass) && findNameCue(normalized, words, endIndex)) break;
     if (word.gap.includes(',')) {
       if (hasComma || (cue === 'prose' && word.wordClass !== 'initial')) break;
       hasComma = true;
@@ -120,12 +107,16 @@ function findCandidateEnd(
   return endIndex - startIndex > 1 && isDanglingWord(previous) ? endIndex - 1 : endIndex;
 }
 
-/** Splits `words` into maximal candidates, ignoring ordinary vocabulary and numbers. */
-export function findNameCandidates(normalized: NormalizedText, words: Word[]): NameCandidate[] {
+/** Splits `words` into maximal candidates, ignoring vocabulary, numbers and `isFound` indexes. */
+export function findNameCandidates(
+  normalized: NormalizedText,
+  words: Word[],
+  isFound: Uint8Array,
+): NameCandidate[] {
   const candidates: NameCandidate[] = [];
   for (let startIndex = 0; startIndex < words.length; startIndex += 1) {
     const word = words[startIndex];
-    if (!word || word.wordClass === 'number') continue;
+    if (!word || word.wordClass === 'number' || isFound[startIndex]) continue;
     if (word.wordClass === 'common') {
       if (word.letterCase === 'lower') continue;
       if (word.gap === ' ' && !CUE_END_WORDS.has(words[startIndex - 1]?.key ?? '')) continue;
@@ -135,7 +126,7 @@ export function findNameCandidates(normalized: NormalizedText, words: Word[]): N
     if (needsPersonCue && !isVocabularyName(word, words, startIndex)) continue;
     const isArticleOrPronoun = word.key === 'a' || word.key === 'i' || word.gap === "'";
     if (isArticleOrPronoun && words[startIndex + 1]?.gap !== '. ') continue;
-    const cue = findNameCue(normalized, word.start);
+    const cue = findNameCue(normalized, words, startIndex);
     if (needsPersonCue && cue !== 'person') continue;
     const endIndex = findCandidateEnd(normalized, words, startIndex, cue);
     candidates.push({ startIndex, endIndex, cue });

@@ -1,4 +1,5 @@
 import type { NormalizedText } from './normalize';
+import type { Word } from './words';
 
 /**
  * What the text before a word says about it.
@@ -13,7 +14,7 @@ export type NameCue = (typeof NAME_CUES)[number];
 const PERSON_ROLE =
   'pat[il1]ent|pt|(?:m|rn)e(?:m|rn)ber|subscriber|insured|guarantor|enrollee|beneficiary|claimant|policy ?holder|(?:card|account) ?holder|dependent|employee|customer|client|spouse|parent|guardian|child|party|person|sponsor|participant|recipient|applicant|appellant|paciente|miembro';
 const PARTY_ROLE =
-  'provider|physician|doctor|dentist|surgeon|therapist|prescriber|clinician|attending|(?:ordering|referring)(?: md)?|rendering|pcp|reviewer|director|representative|rep|agent|contact|manager|payee|signature|signed|attn|attention|cc|by|prepared for|bill to';
+  'provider|physician|doctor|dentist|surgeon|therapist|prescriber|clinician|attending|(?:ordering|referring)(?: md)?|rendering|pcp|reviewer|director|representative|rep|agent|contact|manager|payee|signature|signed|attn|attention|cc|by';
 const RELATION =
   'son|daughter|child|kid|baby|teen(?:ager)?|wife|husband|spouse|partner|fiancee?|(?:boy|girl)?friend|mother|father|mom|dad|brother|sister|aunt|uncle|niece|nephew|cousin|(?:grand|step)(?:son|daughter|child|mother|father|ma|pa)|year[ -]old|dependent|representative|caregiver|doctor|therapist|counselor|psychiatrist|prescriber|physician|surgeon|nurse|manager|agent';
 const NAME_LABEL = `(?:${PERSON_ROLE}|first|last|middle|full)(?:'?s|\\(s\\))? ?na(?:m|rn)e|name of (?:${PERSON_ROLE})`;
@@ -38,7 +39,8 @@ const CUE_SOURCES: Record<NameCue, string[]> = {
     '(?:spoke|talked) (?:with|to) ',
     '(?:signed|reviewed|ordered|referred|seen|performed) by ',
     '(?:sincerely|regards|respectfully|cordially|truly|yours|thanks|thank you|best)(?:,[ \\n]|\\n)',
-    '(?:c/o|s/|attn\\.?|(?:prepared|statement|summary|notice|report|results|ledger|invoice|receipt) for|bill to|ship to) ',
+    '(?:c/o|s/|attn\\.?|(?:prepared|statement|summary|notice|report|results|ledger|invoice|receipt) for|(?:bill(?:ed)?|ship|issued) to):?[ \\n]',
+    '(?<![^\\n])services? for:? (?!.{1,60} (?:is|are|was|were) )',
   ],
   subject: ['(?:re|to|from|for) ?:[ \\n]?', '(?<![^\\n])for ', '(?:details?|totals?) for '],
   prose: [
@@ -52,19 +54,32 @@ const CUE_SOURCES: Record<NameCue, string[]> = {
 const CUE_GROUPS = NAME_CUES.map((cue) => `(${CUE_SOURCES[cue].join('|')})`);
 /** Matches backwards from a word, since few words of a document could start a name. */
 const CUE_PATTERN = new RegExp(`(?<=\\b(?:${CUE_GROUPS.join('|')}))`, 'y');
+const LITERAL_CUE_WORDS = new Set(CUE_GROUPS.join(' ').match(/[a-z]+/g));
+/** The last words of cues that `CUE_SOURCES` does not spell out in one piece. */
+const VARIABLE_CUE_WORD_PATTERN =
+  /^(?:pat.ent|(?:m|rn)e(?:m|rn)ber|i'?m|estimad.|fiance|teenager|grand|step|(?:boy|girl)fr|.*(?:na(?:m|rn)e|holder)$)/;
 /** `Plan name:` and `Drug:` label things, not people. */
 export const THING_LABEL_PATTERN =
   /(?:plan|drug|medication|brand|generic|group|test|procedure|service|product|insurance|insurer|company|facility|pharmacy|payer|network|description|diagnosis|prescription|rx|employer)$/;
 /** In mixed-case text these capitals mean multiple sclerosis, magnetic resonance, delayed release. */
 const ABBREVIATION_PATTERN = /^(?:MS|MR|DR)\.? ?[A-Z]?[a-z]/;
 
-/** Returns the strongest cue that ends at `endIndex`. */
+/** Rules out most words at a fraction of the cost of `CUE_PATTERN`. */
+function canEndCue({ key }: Word): boolean {
+  return LITERAL_CUE_WORDS.has(key) || VARIABLE_CUE_WORD_PATTERN.test(key);
+}
+
+/** Returns the strongest cue that ends directly before `words[wordIndex]`. */
 export function findNameCue(
   { text, lowerCaseText }: NormalizedText,
-  endIndex: number,
+  words: Word[],
+  wordIndex: number,
 ): NameCue | undefined {
-  // No cue ends in a digit, and `CUE_PATTERN` would try each alternative to find that out.
-  if (/^\d[ \n]$/.test(lowerCaseText.slice(endIndex - 2, endIndex))) return undefined;
+  const word = words[wordIndex];
+  const previous = words[wordIndex - 1];
+  if (!word || !previous) return undefined;
+  if (!canEndCue(previous) && (word.gap === ' ' || !/[:)]/.test(word.gap))) return undefined;
+  const endIndex = word.start;
   CUE_PATTERN.lastIndex = endIndex;
   const cueTexts = CUE_PATTERN.exec(lowerCaseText)?.slice(1);
   if (!cueTexts) return undefined;

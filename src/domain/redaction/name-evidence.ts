@@ -7,6 +7,7 @@ import {
   EPONYM_PATTERN,
   LABEL_PATTERN,
   LINE_ITEM_END_PATTERN,
+  MONTH_NAMES,
   NAME_PREPOSITION_PATTERN,
   ORGANIZATION_PATTERN,
   PERSONAL_DETAIL_PATTERN,
@@ -40,7 +41,6 @@ export type NameContext = {
   hasServices: boolean;
 };
 
-const MONTH_NAMES = new Set(['april', 'may', 'june', 'august', 'jan']);
 /** Shorter capitalized words are abbreviations as often as names. */
 const MIN_UNLISTED_NAME_LENGTH = 3;
 

@@ -27,21 +27,36 @@ export const PERSONAL_PREDICATE_PATTERN = new RegExp(
     ',? (?:who (?:is \\d|was|has|had)|\\(?aged? \\d)',
   ].join('|')})`,
 );
+export const MONTH_NAMES = new Set(['april', 'may', 'june', 'august', 'jan']);
 export const CREDENTIALS = new Set(
   'aprn arnp cnm crna dc dds dmd do dpm dpt esq facs fnp lcsw licsw lmft lpc md np od pa pharmd phd psyd rn slp'.split(
     ' ',
   ),
 );
-/** Words that show a field to be an organization, a title, a label or a sentence. */
-export const NON_PERSON_WORD_PATTERN = new RegExp(
-  `(?:olog(?:y|ists?|ies)|[rtdp]ics|[ae]try|istry|health|care|therapy)$|^(?:${[
-    'hospitals?|clinics?|centers?|medical|medicine|dental|group|associates|partners|physicians|specialists',
-    'pharmacy|insurance|plans?|mutual|imaging|labs?|laborator(?:y|ies)|diagnostics|services|university',
-    'institute|inc|llc|llp|pllc|pc|co|corp|company|systems?|solutions|network|department|dept|unit|office',
-    'division|bureau|agency|administrators?|management|surgery|surgical|anesthesia|ambulance|emergency',
-    'memorial|regional|community|county|shield|billing|appeals?|grievances?|claims|benefits|payments|review',
-    'notice|summary|explanation|information|details|remit|payable|checks|requested|return|mail|send|attn',
-    'practice|counseling|advantage|[hpe][mp]o|medicaid|codes?|numero|estimad[oa]|dear|mrs?|ms|dr',
-    'self|spouse|dependent|male|female|same|none|unknown|pending|paid|denied|approved|covered|chart|signed|verified|supervising|client|icn|staff|part|bill|ship|pt|cert|welcome|baby|girl|boy',
-  ].join('|')})$`,
+const ORGANIZATION_WORDS = new Set(
+  `administrator administrators advantage agency ambulance anesthesia appeal appeals associates
+  behavioral benefits billing bureau business center centers claims clinic clinics co community
+  company corp counseling county dental department dept division emergency epo grievance grievances
+  group hmo hospital hospitals imaging inc institute insurance lab laboratories laboratory labs llc
+  llp management medicaid medical medicine memorial mutual network office partners payments pc
+  pharmacy physicians plan plans pllc ppo practice regional review services shield solutions
+  specialists surgery surgical system systems unit university`.split(/\s+/),
 );
+const ORGANIZATION_SUFFIX_PATTERN =
+  /(?<=olog(?:y|ists?|ies)|[rtdp]ics|[ae]try|istry|health|care|therapy)/y;
+/** Words that show a cell to be a title, a label or a status. */
+const FORM_WORDS = new Set(
+  `approved attn baby bill boy cert chart checks client code codes covered dear denied dependent
+  details dr estimada estimado explanation female girl icn information mail male mr mrs ms needs
+  none notice numero owes paid part payable pending pt remit requested return self send ship signed
+  spouse staff summary supervising takes unknown verified welcome`.split(/\s+/),
+);
+
+export function isOrganizationWord(key: string): boolean {
+  ORGANIZATION_SUFFIX_PATTERN.lastIndex = key.length;
+  return ORGANIZATION_WORDS.has(key) || (key.length > 3 && ORGANIZATION_SUFFIX_PATTERN.test(key));
+}
+
+export function isNonNameWord(key: string): boolean {
+  return FORM_WORDS.has(key) || isOrganizationWord(key);
+}

@@ -74,10 +74,13 @@ function isNameWord(words: Word[], index: number, { all, standalone }: NameKeys)
   const word = words[index];
   const next = words[index + 1];
   if (!word) return false;
+  const { key, wordClass } = word;
+  const canStandAlone =
+    standalone.has(key) && !NAME_PARTICLES.has(key) && !GENERATION_SUFFIXES.has(key);
+  if (canStandAlone && isDistinctive(wordClass) && key.length >= MIN_DISTINCTIVE_LENGTH)
+    return true;
   if (hasNameNeighbor(words, index, -1, all) || hasNameNeighbor(words, index, 1, all)) return true;
-  if (!standalone.has(word.key)) return false;
-  if (NAME_PARTICLES.has(word.key) || GENERATION_SUFFIXES.has(word.key)) return false;
-  if (isDistinctive(word.wordClass) && word.key.length >= MIN_DISTINCTIVE_LENGTH) return true;
+  if (!canStandAlone) return false;
   if (word.letterCase === 'lower') return isTypedAsName(word, previous, next);
   return word.wordClass !== 'function' && isUsedAsName(word, previous, next);
 }
@@ -90,11 +93,12 @@ function getStartWithInitial(word: Word, previous: Word | undefined): number {
 
 /** A detected surname such as `Card` is vocabulary elsewhere; the profile's words are certain. */
 export function collectNameKeys(profileKeys: string[], detectedWords: Word[]): NameKeys {
-  const standaloneWords = detectedWords.filter(({ wordClass }) => !isVocabulary(wordClass));
-  return {
-    all: new Set([...profileKeys, ...detectedWords.map(({ key }) => key)]),
-    standalone: new Set([...profileKeys, ...standaloneWords.map(({ key }) => key)]),
-  };
+  const keys = { all: new Set(profileKeys), standalone: new Set(profileKeys) };
+  for (const { key, wordClass } of detectedWords) {
+    keys.all.add(key);
+    if (!isVocabulary(wordClass)) keys.standalone.add(key);
+  }
+  return keys;
 }
 
 /** Finds every further use of the words in `nameKeys`. Adjacent words form one span. */

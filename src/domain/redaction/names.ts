@@ -1,18 +1,8 @@
 import { DATE_SOURCE } from './dates';
-import { findNameCandidates, type NameCandidate } from './name-candidates';
-import { findNameCue } from './name-cues';
+import { findNameCandidates, FUNCTION_WORD_NAMES, type NameCandidate } from './name-candidates';
+import { findNameCells } from './name-cells';
 import { isName, type NameContext } from './name-evidence';
-import { findNameEnd } from './name-extent';
-import {
-  findAddressee,
-  findCredentialName,
-  findInitialName,
-  hasMedicalWord,
-  readNameField,
-  widenToField,
-  type WordRange,
-} from './name-fields';
-import { CREDENTIALS } from './name-patterns';
+import { widenName } from './name-extent';
 import type { NormalizedText } from './normalize';
 import type { Span } from './span';
 import type { Word } from './words';
@@ -28,10 +18,6 @@ const ROW_DATE_PATTERN = new RegExp(`\\n[ |]{0,2}${DATE_SOURCE}[ |]{1,3}$`);
 /** The second of two name columns lies between a name and the row's code. */
 const ROW_NAME_PATTERN = new RegExp(`\\n[ |]{0,2}${DATE_SOURCE}[a-z ,|-]+$`);
 const ROW_CODE_PATTERN = /^[ |]{1,3}\w\d{4}\b/;
-/** What a label, a closing or a greeting ends in. */
-const CUE_GAPS = new Set([': ', ':\n', ',\n']);
-const CUE_WORDS = new Set(['dear', 'hello', 'for', 'by', 'member', 'patient', 'subscriber']);
-const STREET_START_PATTERN = /^(?:[nsew]?\d|(?:po?|box|rr|apt)$)/;
 const CONTEXT_LENGTH = 48;
 const MIN_DOCUMENT_LINE_COUNT = 3;
 
@@ -98,29 +84,9 @@ function createContextReader(
   };
 }
 
-/** Finds names by their position, even those made of ordinary words. */
-function findNameFields(normalized: NormalizedText, words: Word[], spans: Span[]): WordRange[] {
-  const addressStarts = new Set(spans.map(({ kind, start }) => kind === 'ADDRESS' && start));
-  const ranges: WordRange[] = [];
-  for (let index = 0; index < words.length; index += 1) {
-    const word = words[index];
-    if (!word || word.letterCase === 'lower') continue;
-    let range: WordRange | undefined;
-    if (word.wordClass === 'number') {
-      const isStreet = addressStarts.has(word.start) && STREET_START_PATTERN.test(word.key);
-      if (isStreet) range = findAddressee(words, index);
-    } else if (word.wordClass === 'initial') range = findInitialName(words, index);
-    else if (
-      word.gap === ' ' ? CUE_WORDS.has(words[index - 1]?.key ?? '') : CUE_GAPS.has(word.gap)
-    ) {
-      const field = readNameField(words, index);
-      const cue = field && findNameCue(normalized, word.start);
-      const endsInInitial = field && words[field[1] - 1]?.wordClass === 'initial';
-      if (cue === 'person' || cue === 'party' || (cue === 'prose' && endsInInitial)) range = field;
-    } else if (CREDENTIALS.has(word.key)) range = findCredentialName(words, index);
-    if (range) ranges.push(range);
-  }
-  return ranges;
+/** Whether a word of a name identifies it elsewhere, unlike an initial or `of`. */
+function isRepeatable({ key, wordClass }: Word): boolean {
+  return key.length > 1 && (wordClass !== 'function' || FUNCTION_WORD_NAMES.has(key));
 }
 
 /**
@@ -134,23 +100,22 @@ export function findNames(
 ): { spans: Span[]; nameWords: Word[] } {
   const words = maskWords(allWords, valueSpans);
   const readContext = createContextReader(normalized, words, valueSpans);
-  const ranges = findNameFields(normalized, words, valueSpans);
-  for (const candidate of findNameCandidates(normalized, words)) {
-    const context = readContext(candidate);
-    if (!context || !isName(context)) continue;
-    const endIndex = findNameEnd(normalized, words, { ...candidate, cue: context.cue });
-    const range: WordRange = [candidate.startIndex, endIndex];
-    const field = widenToField(words, range) ?? range;
-    const isWider = field[1] - field[0] > range[1] - range[0];
-    ranges.push(isWider && !hasMedicalWord(words, field) ? field : range);
+  const ranges = findNameCells(normalized, words, valueSpans);
+  const isInNameCell = new Uint8Array(words.length);
+  for (const [start, end] of ranges) {
+    // After a final initial, the name can continue on the next line.
+    if (words[end - 1]?.wordClass !== 'initial') isInNameCell.fill(1, start, end);
   }
-  const names = ranges.map((range) => words.slice(...range));
+  for (const candidate of findNameCandidates(normalized, words, isInNameCell)) {
+    const context = readContext(candidate);
+    if (context && isName(context)) ranges.push(widenName(words, candidate, context.cue));
+  }
   return {
-    spans: names.map((name) => ({
-      start: name[0]?.start ?? 0,
-      end: name.at(-1)?.end ?? 0,
+    spans: ranges.map((range) => ({
+      start: words[range[0]]?.start ?? 0,
+      end: words[range[1] - 1]?.end ?? 0,
       kind: 'NAME',
     })),
-    nameWords: names.flat().filter((word) => word.key.length > 1),
+    nameWords: ranges.flatMap((range) => words.slice(range[0], range[1])).filter(isRepeatable),
   };
 }

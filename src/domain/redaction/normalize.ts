@@ -6,7 +6,7 @@ export type NormalizedText = {
   text: string;
   /** `text` in lower case, with the same indexes. */
   lowerCaseText: string;
-  /** The ascending indexes of `text` that follow a run of characters reduced to one. */
+  /** The ascending indexes of `text` that follow a tab, or a run of characters reduced to one. */
   reducedRunEnds: number[];
   /** Maps an index of `text` to the index in the source text. */
   getSourceIndex: (index: number) => number;
@@ -56,7 +56,7 @@ export function normalizeText(source: string): NormalizedText {
       replacement = normalizeFragment(fragment);
       replacements.set(fragment, replacement);
     }
-    if (replacement.length < fragment.length) {
+    if (replacement.length < fragment.length || fragment === '\t') {
       indexShifts.indexes.push(sourceIndex - shift + replacement.length);
       shift += fragment.length - replacement.length;
       indexShifts.shifts.push(shift);

@@ -29,7 +29,9 @@ const LINE_ITEM_PATTERN = /[a-z\d]\d{3,4}(?:-\w\w)?[ \n|/-]{1,3}[a-z][^:$]{1,60}
 export function isQuantity(text: string, { start, end }: Span): boolean {
   const before = text.slice(Math.max(0, start - 2), start);
   const after = text.slice(end, end + 2);
-  if (/\$ ?$|\d[./]$/.test(before) || /^(?:[./][\do]|%)/.test(after)) return true;
+  // A scan reads the `S` of `SC4091` as `$`.
+  const isDollars = /\$ ?$/.test(before) && /[\dilos]/.test(text.charAt(start));
+  if (isDollars || /\d[./]$/.test(before) || /^(?:[./][\do]|%)/.test(after)) return true;
   // Beside a longer value, a comma separates fields rather than thousands or cents.
   return end - start <= MAX_COMMA_GROUP_LENGTH && (/\d,$/.test(before) || /^,[\do]/.test(after));
 }

@@ -1,9 +1,6 @@
 import type { Span } from './span';
 import { isLineStart, type Word } from './words';
 
-/** The span of a street, and the index of one of its words. */
-export type Street = Span & { wordIndex: number };
-
 function createWordSet(list: string): Set<string> {
   return new Set(list.split(/\s+/));
 }
@@ -57,7 +54,7 @@ const BOX_PATTERN =
   /(?:(?:p\.? ?[o0]\.? ?|post office |(?:rr|hc|psc|route|rt) \d{1,4},? )b[o0]x|pmb) ?#?\d{1,7}\b|(?<![^\n])box \d{1,7}(?![^\n])/y;
 const APARTMENT_PATTERN = /(?:apt|apartment)\.? ?#?[a-z]?\d{1,5}[a-z]?\b/y;
 const LABELLED_STREET_PATTERN =
-  /(?:address|addr|street|lives? at|moved to)(?: is)?[ :\n]{1,3}(\d{1,6}[a-z]? [a-z][^\n,.:$]{2,40}?)(?=[\n,.]|$| [a-z]+:| and )/y;
+  /(?:address|addr|street|lives? at|moved to)(?: is)?[ :\n]{1,3}(\d{1,6}[a-z]?(?: [a-z][^\n,.:$]{2,40}?)?)(?=\n|[,.](?!\d)|$| [a-z]+(?::| #:)| and )/y;
 /** A line that starts with a unit: `Flat 12, Palm Court`. */
 const UNIT_LINE_PATTERN =
   /(?<![^\n])(?:flat|plot|house no\.?) ?#?[a-z]?-?\d{1,4}[a-z]?,? (?:\d{1,4} )?[a-z][a-z ,'-]{3,40}?(?=\n|$| (?:[a-z]+ )?[a-z]+ ?[:#]| phone)/y;
@@ -128,7 +125,8 @@ function findTypeLastStreet(text: string, words: Word[], type: Word, index: numb
   const houseNumber = findHouseNumber(words, index, isCertain || isUnit);
   if (!houseNumber) return null;
   // `99213 Maple Grove` is a procedure code and a clinic, and `2 Lateral View` a service.
-  const canBeCodeOrCount = /^(?:\d|0\d{3}|\d{5})$/.test(houseNumber.key);
+  const canBeCodeOrCount =
+    /^(?:\d|0\d{3}|\d{5})$/.test(houseNumber.key) && houseNumber.gap !== ': ';
   if (canBeCodeOrCount && (isLandscape || type.key === 'suite')) return null;
   return createStreetSpan(text, houseNumber.start, isUnit ? type.start - 1 : type.end);
 }
@@ -160,8 +158,8 @@ function findPatternStreet(text: string, { key, start }: Word): Span | null {
 }
 
 /** Finds the streets, boxes and units in lower-case `text`. The spans can overlap. */
-export function findStreets(text: string, words: Word[]): Street[] {
-  const streets: Street[] = [];
+export function findStreets(text: string, words: Word[]): Span[] {
+  const streets: Span[] = [];
   for (let wordIndex = 0; wordIndex < words.length; wordIndex += 1) {
     const word = words[wordIndex];
     if (!word || !STREET_KEYWORDS.has(word.key)) continue;
@@ -170,7 +168,7 @@ export function findStreets(text: string, words: Word[]): Street[] {
       findTypeFirstStreet(text, words, word, wordIndex) ??
       findUntypedStreet(text, word, words[wordIndex - 1]) ??
       findPatternStreet(text, word);
-    if (span) streets.push({ start: span.start, end: span.end, kind: span.kind, wordIndex });
+    if (span) streets.push(span);
   }
   return streets;
 }

@@ -1,3 +1,4 @@
+import { findIdEnd } from './id-cells';
 import { isIdInContext, type NumberToken } from './id-evidence';
 import type { NormalizedText } from './normalize';
 import { isQuantity, MEANINGFUL_NUMBER_PATTERN } from './number-shapes';
@@ -7,7 +8,7 @@ import type { Word } from './words';
 /** A value printed in groups, as in `QWX 650 344 432`, or else one token that holds a digit. */
 const TOKEN_PATTERN = new RegExp(
   [
-    '(?:(?<=[a-z]{3} )\\d{3} \\d{3} \\d{3}|[1-9]\\d{3}(?: \\d{4}){2,3}|\\d{3}(?:\\.\\d{3}){2}|\\d\\d/\\d{5,9})\\b(?![.,/-]\\d)',
+    '(?:(?<=[a-z]{3}[ \\n])\\d{1,3} \\d{3} \\d{3}|[1-9]\\d{3}(?: \\d{4}){2,3}|\\d{3}(?:\\.\\d{3}){2}|\\d\\d/\\d{5,9})\\b(?![.,/-]\\d)',
     '(?:[a-z]{1,12}[-_]){0,2}[a-z]{0,12}\\d[a-z\\d]*(?:[-_*][a-z\\d]+)*',
   ].join('|'),
   'y',
@@ -18,6 +19,8 @@ const MIN_LONG_ID_DIGIT_COUNT = 5;
 /** Letters and digits alternate this often only in a generated value: `7KQ2M9XD`. */
 const RANDOM_VALUE_PATTERN = /^[a-z]*(?:\d+[a-z]+){2,}\d*$/;
 const DOSE_PATTERN = /\d(?:mc?g|ml|meq|gm|iu|cm|mm|in|hr|x\d)/;
+/** Without a label, further groups must end in a digit, and none can be a procedure or revenue code. */
+const ID_TAIL_PATTERN = /^(?!.* (?:\w\d{4}|0\d{3})\b).*\d$/;
 const JOINER_PATTERN = /^[-_]$/;
 
 /** Whether only an identifier is shaped like `value`, so that its context does not matter. */
@@ -46,6 +49,7 @@ function canStartToken({ key, gap }: Word, next: Word | undefined): boolean {
   if (key.length > MIN_ID_LENGTH) return true;
   if (gap === '/' || gap === '.' || gap.endsWith('$')) return false;
   if (key.length === MIN_ID_LENGTH || gap === '-' || next?.gap === '-') return true;
+  if (gap === '\n' && next?.gap === ' ' && next.wordClass === 'number') return true;
   // `650 344 432`, `41/84414`
   return next?.wordClass === 'number' && key.length + next.key.length > MIN_ID_LENGTH + 1;
 }
@@ -98,7 +102,9 @@ export function findUnlabelledIds(
       : isIdInContext(normalized, token, headingIndexes[headingCount - 1]);
     if (isId || !token.value.includes(' ')) tokenEnd = token.end;
     if (!isId) continue;
-    const { previous, start, end } = token;
+    const { previous, start } = token;
+    const cellEnd = findIdEnd(text, words, token.end);
+    const end = ID_TAIL_PATTERN.test(text.slice(token.end, cellEnd)) ? cellEnd : token.end;
     const hasPrefix = previous?.end === start - 1 && word.gap === ' ' && isIdPrefix(previous);
     spans.push({ start: hasPrefix ? previous.start : start, end, kind: 'ID' });
   }

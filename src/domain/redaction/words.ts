@@ -29,6 +29,7 @@ export function splitWords({ text, reducedRunEnds }: NormalizedText): Word[] {
   const parts = text.split(WORD_PATTERN);
   let end = 0;
   let runIndex = 0;
+  let runEnd = -1;
   for (let index = 1; index < parts.length; index += 2) {
     const value = parts[index] ?? '';
     let lexeme = lexemes.get(value);
@@ -41,8 +42,8 @@ export function splitWords({ text, reducedRunEnds }: NormalizedText): Word[] {
     const start = end + gap.length;
     end = start + value.length;
     if (index === 1) gap = '\n';
-    while ((reducedRunEnds[runIndex] ?? start) < start) runIndex += 1;
-    const isAfterRun = reducedRunEnds[runIndex] === start;
+    while (runEnd < start) runEnd = reducedRunEnds[runIndex++] ?? text.length;
+    const isAfterRun = runEnd === start;
     const isColumnStart =
       gap === ' ' ? isAfterRun : (isAfterRun && gap.endsWith(' ')) || gap.includes('|');
     const { key, wordClass, letterCase } = lexeme;
@@ -52,9 +53,21 @@ export function splitWords({ text, reducedRunEnds }: NormalizedText): Word[] {
 }
 
 export function isLineStart(word: Word | undefined): boolean {
-  return word === undefined || word.gap.includes('\n');
+  return word === undefined || (word.gap !== ' ' && word.gap.includes('\n'));
 }
 
 export function isSentenceStart(word: Word): boolean {
   return /[.?!\n]/.test(word.gap);
+}
+
+/** Returns the index of the first word that starts at or after `textIndex`. */
+export function findWordIndex(words: Word[], textIndex: number): number {
+  let low = 0;
+  let high = words.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if ((words[middle]?.start ?? 0) < textIndex) low = middle + 1;
+    else high = middle;
+  }
+  return low;
 }

@@ -16,18 +16,27 @@ const STATES = `
   .split(',')
   .map((entry) => entry.trim().split(' '));
 
-/** Keyed by postal code, and by the last word of the name. */
+/** A scan confuses `I`, `l` and `1`, and `O` and `0`, so states are compared without them. */
+function getStateKey(word: string): string {
+  return word.replace(/[l1]/g, 'i').replaceAll('0', 'o');
+}
+
+/** Keyed by postal code, by the last word of the name, and by its abbreviations: `okla.` */
 const ZIP_PREFIXES_BY_STATE = new Map<string, string[]>();
 for (const [code = '', name = '', ...prefixes] of STATES) {
-  ZIP_PREFIXES_BY_STATE.set(code, prefixes);
-  ZIP_PREFIXES_BY_STATE.set(name, [...(ZIP_PREFIXES_BY_STATE.get(name) ?? []), ...prefixes]);
+  const abbreviations = [3, 4, 5].map((length) => `${name.slice(0, length)}.`);
+  for (const key of [code, name, ...abbreviations].map(getStateKey)) {
+    ZIP_PREFIXES_BY_STATE.set(key, [...(ZIP_PREFIXES_BY_STATE.get(key) ?? []), ...prefixes]);
+  }
 }
 
 export function isState(word: string): boolean {
-  return ZIP_PREFIXES_BY_STATE.has(word);
+  return ZIP_PREFIXES_BY_STATE.has(getStateKey(word));
 }
 
 /** Tells `Hartford, CT 06103` from `Head, CT 70450`, which ends in a procedure code. */
 export function isZipOfState(zip: string, state: string): boolean {
-  return ZIP_PREFIXES_BY_STATE.get(state)?.some((prefix) => zip.startsWith(prefix)) ?? false;
+  const digits = zip.replace(/[il]/g, '1').replaceAll('o', '0');
+  const prefixes = ZIP_PREFIXES_BY_STATE.get(getStateKey(state)) ?? [];
+  return prefixes.some((prefix) => digits.startsWith(prefix));
 }
