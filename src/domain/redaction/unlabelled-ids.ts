@@ -8,7 +8,7 @@ import type { Word } from './words';
 /** A value printed in groups, as in `QWX 650 344 432`, or else one token that holds a digit. */
 const TOKEN_PATTERN = new RegExp(
   [
-    '(?:(?<=[a-z]{3}[ \\n])\\d{1,3} \\d{3} \\d{3}|[1-9]\\d{3}(?: \\d{4}){2,3}|\\d{3}(?:\\.\\d{3}){2}|\\d\\d/\\d{5,9})\\b(?![.,/-]\\d)',
+    '(?:(?<=[a-z]{3}[ \\n])\\d{1,3} \\d{3} \\d{3}|[1-9]\\d{3}(?: \\d{4}){2,3}|\\d{3}(?:\\.\\d{3}){2}|\\d\\d/\\d{5,9}|\\d{6,12}/\\d{1,6})\\b(?![.,/-]\\d)',
     '(?:[a-z]{1,12}[-_]){0,2}[a-z]{0,12}\\d[a-z\\d]*(?:[-_*][a-z\\d]+)*',
   ].join('|'),
   'y',

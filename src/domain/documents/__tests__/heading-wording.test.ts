@@ -95,3 +95,8 @@ it.each([
 it('reads a claim number in spaced groups', () => {
   expect(parseDenial('Claim: K22 X04 4718').claimNumber).toBe('K22 X04 4718');
 });
+
+it('reads a hyphenated range that prints its year once', () => {
+  const { lines } = parseStatement('95004 Allergy tests 09-21 - 09-21-26 $300.00');
+  expect(lines[0]?.serviceDate).toBe('2026-09-21');
+});

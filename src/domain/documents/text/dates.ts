@@ -15,7 +15,8 @@ const NAMED_DATE_PATTERN = new RegExp(
 const NUMERIC_DATE_PATTERN =
   /\b([\dOolI]{1,4}) ?([/.-]) ?([\dOolI]{1,2}) ?\2 ?([\dOolI]{4}|[\dOolI]{1,2})(?![\w/](?<!\d{4}[A-Z](?=[a-z]{2}))|\.\d)/g;
 /** The start of a range that prints its year once, as in `02/10-02/12/2026`. */
-const RANGE_START_PATTERN = /\b(?<![/.-])(\d\d?)\/(\d\d?)(?= ?- ?(\d\d?)\/\d\d?\/(?:20)?(\d\d)\b)/g;
+const RANGE_START_PATTERN =
+  /\b(?<![/.-])(\d\d?)[/-](\d\d?)(?= ?- ?(\d\d?)[/-]\d\d?[/-](?:20)?(\d\d)\b(?![/-]\d))/g;
 const YEARLESS_DATE_PATTERN = new RegExp(
   String.raw`^(?:(\d\d?)/(\d\d?)|${MONTH} (\d\d?))(?: ?- ?\d\d?/\d\d?)?(?![\w/])|(?<![\w/])(\d\d)/(\d\d)(?![\w/])`,
   'i',

@@ -14,6 +14,8 @@ it.each([
   ['a name after a leader of underscores', 'Patient ______ «Zuleika Brandvold»'],
   ['values after bold labels', '**Patient:** «Zuleika»\n**DOB:** «03/04/2015»'],
   ['a number after a label with a note', 'Member ID (from your card): «K77120»'],
+  ['an unlisted surname before a comma', 'Pt «BRANDVOLD,KIRSTEN E»  Acct «300441»'],
+  ['a long number with a suffix after a slash', '10/12/26 «61840211/204» $20.00'],
   ['an authorization number', 'Authorization: «UM4471»'],
   ['a prescription number', 'Rx «771204»'],
   ['the last digits of a card', 'Paid by Visa x«4417»'],
