@@ -7,6 +7,7 @@ const DIGIT = '[\\dol]';
 const DAY = `${DIGIT}{1,2}(?:st|nd|rd|th)?`;
 const SEPARATOR = ' ?[-/.] ?';
 
+const CONTEXT_LENGTH = 20;
 const YEAR = `(?:${DIGIT}{4}|${DIGIT}{2})`;
 /** The part of a lower-case date before its year. A line can wrap inside it. */
 const BEFORE_YEAR = [
@@ -35,11 +36,26 @@ const OLD_DATE_PATTERN = new RegExp(
   'g',
 );
 
+/** An old date is a service's all the same after its label, or before a procedure code. */
+function isServiceDate(text: string, { start, end }: Span): boolean {
+  return (
+    /\b(?:date of service|service date|dos):?\s$/.test(
+      text.slice(Math.max(0, start - CONTEXT_LENGTH), start),
+    ) ||
+    ((start === 0 || text[start - 1] === '\n') &&
+      /^ \w\d{4} [a-z]/.test(text.slice(end, end + CONTEXT_LENGTH)))
+  );
+}
+
 export function findBirthDates({ lowerCaseText: text }: NormalizedText): Span[] {
+  const oldDates = Array.from(
+    text.matchAll(OLD_DATE_PATTERN),
+    ({ 0: value, 1: before = '', index }): Span => {
+      return { start: index - before.length, end: index + value.length, kind: 'BIRTH_DATE' };
+    },
+  );
   return [
     ...findPatternSpans(text, LABELLED_BIRTH_DATE_PATTERN, 'BIRTH_DATE'),
-    ...Array.from(text.matchAll(OLD_DATE_PATTERN), ({ 0: value, 1: before = '', index }): Span => {
-      return { start: index - before.length, end: index + value.length, kind: 'BIRTH_DATE' };
-    }),
+    ...oldDates.filter((span) => !isServiceDate(text, span)),
   ];
 }

@@ -99,7 +99,7 @@ function findCandidateEnd(
     // `Son` and `Child` are surnames, but also cues that start another name.
     if (!isDistinctive(previous.wordClass) && findNameCue(normalized, words, endIndex)) break;
     if (word.gap.includes(',')) {
-      if (hasComma || (cue === 'prose' && word.letterCase !== 'upper')) break;
+      if (hasComma || (cue === 'prose' && word.gap !== ',' && word.wordClass !== 'initial')) break;
       hasComma = true;
     }
     previous = word;

@@ -7,7 +7,7 @@ export const EPONYM_PATTERN =
 export const CREDENTIAL_PATTERN =
   /^(?:,? (?:m\.?d|d\.o|r\.?n|ph\.?d|psy\.?d|pa-c|f?np|aprn|crna|lcsw|lmft|lpc|dds|dmd|dpm|dpt|pharmd|esq|jr|sr|iii)|, (?:do|pa|pt|od|dc))\b(?! (?:you|i|we|not)\b)/;
 export const PERSONAL_DETAIL_PATTERN =
-  /^(?:(?:,| [-|•·/])? \(?(?:dob|d\.o\.b|date of birth|born|age \d|mrn|member id|relationship:|acct|(?:account|reference|claim) (?:n[ou]|#))|, you(?:r (?:claim|appeal|bill|account|payment|request))?\b| \((?:self|spouse|son|daughter|child|dependent|subscriber)\)|,? \(?my (?:son|daughter|child|wife|husband)|[.,] s?he\b|'s (?:therap|doctor|claim|appointment|visit|school|mother|father|mom|dad|surgery|plan|insurance|bill|deductible|care\b|hospital stay|pediatrician|dentist|medication|records?|account))/;
+  /^(?:(?:,| [-|•·/])? \(?(?:dob|d\.o\.b|date of birth|born|age \d|mrn|member id|relationship:|acct|account \w*\d|(?:account|reference|claim) (?:n[ou]|#))|, we (?:have |'ve )?[a-z]+ed\b|, you(?:r (?:claim|appeal|bill|account|payment|request))?\b| \((?:self|spouse|son|daughter|child|dependent|subscriber)\)|,? \(?my (?:son|daughter|child|wife|husband)|[.,] s?he\b|'s (?:therap|doctor|claim|appointment|visit|school|mother|father|mom|dad|surgery|plan|insurance|bill|deductible|care\b|hospital stay|pediatrician|dentist|medication|records?|account))/;
 export const LABEL_PATTERN =
   /^ (?:[a-z]+ ){0,2}[a-z]+ ?[:#]|^ (?:\||page \d|(?:phone|tel|fax) [\d(+]|this is not a bill)/;
 export const TABLE_CELL_PATTERN = /^\n(?:\$|[a-z]\d{4}\n|\d+(?:\n|[.,]\d))/;

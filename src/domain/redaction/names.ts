@@ -1,8 +1,9 @@
+import { isDistinctive } from './lexicon/classify-word';
 import { DATE_SOURCE } from './dates';
 import { findNameCandidates, FUNCTION_WORD_NAMES, type NameCandidate } from './name-candidates';
 import { findNameCells } from './name-cells';
 import { isName, type NameContext } from './name-evidence';
-import { widenName } from './name-extent';
+import { isJoined, widenName } from './name-extent';
 import type { NormalizedText } from './normalize';
 import type { Span } from './span';
 import type { Word } from './words';
@@ -103,8 +104,12 @@ export function findNames(
   const ranges = findNameCells(normalized, words, valueSpans);
   const isInNameCell = new Uint8Array(words.length);
   for (const [start, end] of ranges) {
-    // After a final initial, the name can continue on the next line.
-    if (words[end - 1]?.wordClass !== 'initial') isInNameCell.fill(1, start, end);
+    // The name can continue past its cell: after a final initial, or into `Dear Ann Lee Key:`.
+    const next = words[end];
+    const mayContinue =
+      words[end - 1]?.wordClass === 'initial' ||
+      (next !== undefined && isJoined(words, end) && isDistinctive(next.wordClass));
+    if (!mayContinue) isInNameCell.fill(1, start, end);
   }
   for (const candidate of findNameCandidates(normalized, words, isInNameCell)) {
     const context = readContext(candidate);

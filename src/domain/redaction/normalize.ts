@@ -66,7 +66,8 @@ export function normalizeText(source: string): NormalizedText {
   return {
     text,
     lowerCaseText: text.toLowerCase(),
-    reducedRunEnds: indexShifts.indexes,
+    // Where every space is doubled, a run marks no column.
+    reducedRunEnds: /\S[ \u00a0]\S|\t/.test(source) ? indexShifts.indexes : [],
     getSourceIndex: (index) => index + findShift(indexShifts, index),
   };
 }

@@ -148,6 +148,12 @@ describe('a column that is recognized apart from its table', () => {
     expect(parseStatement(text).lines).toMatchObject([createAmounts(130, 70, 56)]);
   });
 
+  it('takes a stack of two totals for no column', () => {
+    const text =
+      'Code\n99214\n87880\nCharge\n$300.00\n$60.00\nTotal charges\nAmount due\n$360.00\n$360.00';
+    expect(parseStatement(text)).toMatchObject({ totalBilledCents: 360_00, youOweCents: 360_00 });
+  });
+
   it('rejoins cents that are recognized as lines of their own', () => {
     expect(parseStatement('Total charges\n1,300\n00\nBalance due\n1,040\n25').youOweCents).toBe(
       1_040_25,

@@ -51,11 +51,11 @@ const ROLE_SOURCES: [Role, string][] = [
   ],
   [
     'amountDue',
-    String.raw`(?:amount|amt|balance|bal|total|payment|patient|pt) (?:now )?due|(?:please )?pay this amount|please pay|pay now|due now|debt now|${PATIENT} (?:balance|bal)|due from (?:patient|you)`,
+    String.raw`(?:amount|amt|balance|bal|total|payment|patient|pt) (?:now )?due|(?:please )?pay this amount|please (?:pay|remit)|pay now|due now|debt now|${PATIENT} (?:balance|bal)|due from (?:patient|you)`,
   ],
   [
     'otherPaidCents',
-    String.raw`(?:paid by )?(?:other|secondary) (?:ins\w*|plan|coverage|carrier|payer)(?: ${PAID})?|cob|ohi(?: paid)?`,
+    String.raw`(?:paid (?:or adjusted )?by (?:your )?)?(?:other|secondary) (?:ins\w*|plans?|coverage|carrier|payer)(?: ${PAID})?|cob|ohi(?: paid)?`,
   ],
   // Beside the plan's own payment, Medicare or the primary insurer is the other payer.
   [

@@ -1,4 +1,4 @@
-import { classifyLabel, findRoles, splitWords } from './roles';
+import { classifyLabel, findRoles, isTitle, splitWords } from './roles';
 import { scanLine, type ScannedLine } from './scan-lines';
 
 type Column = { heading: string; cells: ScannedLine[]; startIndex: number; endIndex: number };
@@ -8,6 +8,7 @@ const MAX_HEADING_WORDS = 5;
 function isColumnHeading(line: ScannedLine): boolean {
   return (
     line.isHeading &&
+    !isTitle(line.text) &&
     line.text.split(' ').length <= MAX_HEADING_WORDS &&
     !/^totals?:?$/i.test(line.text)
   );
@@ -30,7 +31,7 @@ function listColumns(lines: ScannedLine[]): Column[] {
     // A stack of totals has as many labels as amounts, and is no column of the table above it.
     const labels = lines.slice(startIndex, cellIndex);
     if (
-      labels.length > 2 &&
+      (labels.length > 2 || labels.every(({ text }) => text.includes(' '))) &&
       labels.length === index - cellIndex &&
       labels.every(({ text }) => classifyLabel(text))
     )

@@ -16,7 +16,7 @@ const LABEL_WORDS = new Set(
   negotiated net network new no non noncovered not note notes now number of off on or other our
   out outstanding over owe owed owes paid pat patient pay payable payer payment payments pays pd
   pending per place plan please pmt pmts pocket portion pos post posted price primary proc
-  procedure procedures prov provided provider providers pt qty quantity rate reason receipts received rendering npi self cash invoice stated overall discounted column pct disallow ohi mbr enclosed coinsur debit debits today todays
+  procedure procedures prov provided provider providers pt qty quantity rate reason receipts received rendering npi self cash invoice stated overall discounted column pct disallow ohi mbr enclosed coinsur debit debits visits today todays
   reduction reductions ref reference remaining remark remarks rendered resp responsibility
   responsible rev revenue rmk rx s saved savings secondary see service services share should
   statement status submitted subtotal summary surface svc that the this through thru to tooth
