@@ -9,7 +9,7 @@ const INTERNATIONAL_PHONE_PATTERN = /\+\d{1,3}(?:[ -]?\d|\n\d(?=\d\d[ -]\d{4})){
  * the digits, which are rarer than the first letters of the labels.
  */
 const LABELLED_PHONE_PATTERN =
-  /\d{3}[\d.-]\d{4}(?<=\b(?:(?:tele)?phone|tel|cell|mobile|fax|call|text|reach|line)\b[^\d$]{0,16}.{8})(?:(?<!\d{8})|(?<=\d{8})\d{2,3})\b/g;
+  /\b\d{3}[\d.-]\d{4}(?<=\b(?:(?:tele)?phone|tel|cell|mobile|fax|call|text|reach|line)\b[^\d$]{0,16}.{8})(?:(?<!\d{8})|(?<=\d{8})\d{2,3})\b/g;
 const SSN_PATTERN = /(?:\b\d{3}|xxx|\*\*\*)( ?- ?|[ .])(?:\d\d|xx|\*\*)\1\d{4}(?!\d|[.-]\d)/g;
 const EMAIL_DOMAIN_PATTERN = /@ ?[a-z\d][a-z\d-]{0,62}(?:\.[a-z\d-]{1,63}){0,4} ?\.[a-z]{2,24}/g;
 const SPELLED_DOMAIN_PATTERN =

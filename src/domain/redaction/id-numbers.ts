@@ -130,6 +130,8 @@ function listLabelIndexes(text: string, words: Word[]): number[] {
     const { key, wordClass } = word;
     // A scan reads the `I` of `ID` as `1`; no other label starts with a digit.
     if (wordClass === 'number' && key < 'a' && key !== '1' && !key.startsWith('1d')) continue;
+    // A single character starts a label only in `I.D.`
+    if (key.length === 1 && words[index + 1]?.key !== 'd') continue;
     if (wordClass === 'function' && key !== 'no') continue;
     let isLabel = isLabelByKey.get(key);
     if (isLabel === undefined) isLabelByKey.set(key, (isLabel = LABEL_START_PATTERN.test(key)));

@@ -54,7 +54,7 @@ const CUE_SOURCES: Record<NameCue, string[]> = {
 const CUE_GROUPS = NAME_CUES.map((cue) => `(${CUE_SOURCES[cue].join('|')})`);
 /** Matches backwards from a word, since few words of a document could start a name. */
 const CUE_PATTERN = new RegExp(`(?<=\\b(?:${CUE_GROUPS.join('|')}))`, 'y');
-const LITERAL_CUE_WORDS = new Set(CUE_GROUPS.join(' ').match(/[a-z]+/g));
+const LITERAL_CUE_WORDS = new Set(CUE_GROUPS.join(' ').match(/[a-z]{2,}|[os]/g));
 /** The last words of cues that `CUE_SOURCES` does not spell out in one piece. */
 const VARIABLE_CUE_WORD_PATTERN =
   /^(?:pat.ent|(?:m|rn)e(?:m|rn)ber|i'?m|estimad.|fiance|teenager|grand|step|(?:boy|girl)fr|.*(?:na(?:m|rn)e|holder)$)/;

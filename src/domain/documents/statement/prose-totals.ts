@@ -3,7 +3,7 @@ import type { Source } from '../text/source';
 
 /** A noun needs one of these words before its amount. Without one it is a label, not a sentence. */
 const LINKING_WORD = String.raw`(?: (?:a|at|for|in|is|now|of|the|to|us|was|were|you|amount|total|totaled|totaling|came|comes)\b)`;
-const AMOUNT = String.raw`(\$[\d,.]{1,14}|[\d,]{1,9}\.\d\d\b\.?)(?![\d,.-]| ?/| (?:cr|credit|per|each|an?|if)\b)`;
+const AMOUNT = String.raw`(\$[\d,.]{1,14}|\b[\d,]{1,9}\.\d\d\b\.?)(?![\d,.-]| ?/| (?:cr|credit|per|each|an?|if)\b)`;
 const CHARGE_PATTERN = new RegExp(
   String.raw`\b(?<!\b(?:be|not|never) )(?:billed|charged|charges${LINKING_WORD})${LINKING_WORD}{0,4} ${AMOUNT}`,
   'gi',

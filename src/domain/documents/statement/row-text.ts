@@ -64,10 +64,11 @@ export function readRowText(
 ): { text: string; noteText: string } {
   if (line.isAmountOnly && state.header?.isTextLast) return { text: '', noteText: '' };
   const [before = '', ...after] = line.gaps;
-  const isTextAfter = before.trim() === '' && !line.isAmountOnly;
-  const hasOnlyNotes = after.every((gap) => !/[a-z]{3}/i.test(gap));
-  if (isTextAfter && !(state.isTableOpen && (state.isTextAbove ?? hasOnlyNotes)))
-    return { text: after.join(' '), noteText: '' };
+  if (before.trim() === '' && !line.isAmountOnly) {
+    const hasOnlyNotes = after.every((gap) => !/[a-z]{3}/i.test(gap));
+    const isTextAbove = state.isTableOpen && (state.isTextAbove ?? hasOnlyNotes);
+    if (!isTextAbove) return { text: after.join(' '), noteText: '' };
+  }
 
   const noteText = after.join(' ');
   const isOwnedByPreviousRow = state.rows[state.rows.length - 1]?.noteText === lead[0]?.text;

@@ -42,7 +42,8 @@ function addBlankCells(text: string, amounts: Amount[]): Amount[] {
 
 /** Drops the amounts in a comment on another amount, as in `$0.00 (deductible met: $500)`. */
 function removeCommentAmounts(text: string, amounts: Amount[]): Amount[] {
-  const comment = amounts.length > 1 ? COMMENT_PATTERN.exec(text) : null;
+  const mayHaveComment = amounts.length > 1 && (text.includes('(') || /applied/i.test(text));
+  const comment = mayHaveComment ? COMMENT_PATTERN.exec(text) : null;
   if (!comment) return amounts;
   const endIndex = comment.index + comment[0].length;
   const outside = amounts.filter(
@@ -120,8 +121,9 @@ export function scanLines(source: Source): ScannedLine[] {
   const scanOnce = memoize((line: SourceLine) => scanLine(line, undefined, isTyped));
   for (const line of source.lines) {
     // Only a blank cell depends on the line above it.
-    const isShort = line.text.length <= MAX_BLANK_CELL_LENGTH;
-    lines.push(isShort ? scanLine(line, lines[lines.length - 1], isTyped) : scanOnce(line));
+    const previous = lines[lines.length - 1];
+    const mayBeBlankCell = previous?.isAmountOnly && line.text.length <= MAX_BLANK_CELL_LENGTH;
+    lines.push(mayBeBlankCell ? scanLine(line, previous, isTyped) : scanOnce(line));
   }
   return lines;
 }

@@ -26,8 +26,11 @@ const AMOUNT_PATTERN = new RegExp(
 const PLAIN_AMOUNT_PATTERN = /^\$?\d{1,6}\.\d\d$/;
 const DIAGNOSIS_PATTERN = /diagnos|\bdx\b|\bicd/i;
 
+/** Returns NaN for letters that only resemble digits. */
 function parseCents(printed: string): number {
-  if (/^\d+\.\d\d$/.test(printed)) return Math.round(Number(printed) * 100);
+  const cleanDollars = Number(printed);
+  if (!Number.isNaN(cleanDollars)) return Math.round(cleanDollars * 100);
+  if (!/[\d.]/.test(printed)) return NaN;
   const digits = repairDigits(printed);
   const fraction = /[.,] ?(\d\d?)$/.exec(digits);
   const dollars = (fraction ? digits.slice(0, fraction.index) : digits).replace(/[, ]/g, '');
@@ -53,10 +56,10 @@ export function findAmounts(text: string): Amount[] {
     const context = isMisreadSign ? text.slice(Math.max(0, match.index - 60), match.index) : '';
     if (isMisreadSign && DIAGNOSIS_PATTERN.test(context)) continue;
     // Letters after unsigned digits make an identifier; after `$`, a missing space or a misread digit.
-    if (/^(?:[A-Za-z](?![a-z])|[A-Za-z]\d)/.test(text.slice(endIndex, endIndex + 2)) && !match[2])
+    if (!match[2] && /^(?:[A-Za-z](?![a-z])|[A-Za-z]\d)/.test(text.slice(endIndex, endIndex + 2)))
       continue;
     const cents = parseCents(printed);
-    if (cents > MAX_AMOUNT_CENTS || !/[\d.]/.test(printed)) continue;
+    if (cents > MAX_AMOUNT_CENTS || Number.isNaN(cents)) continue;
     const isNegative =
       closing === ')' ? opening !== undefined : closing !== undefined || opening === '-';
     amounts.push({
