@@ -10,12 +10,12 @@ import type { Word } from './words';
 
 /** A statement can name the patient or the clinician after the date of each row. */
 const NAME_COLUMN_PATTERN =
-  /\b(?:date|dos)[ |]{1,3}(?:(?:patient|pt|member|provider|dr|name)[ |]{1,3}){1,3}(?:desc|code|cpt|service|proc|tooth|provider)/;
+  /\b(?:date|dos)[ \n|]{1,3}(?:(?:patient|pt|member|provider|doctor|dr|name)[ \n|]{1,3}){1,3}(?:desc|code|cpt|service|proc|tooth|provider)/;
 /** A family's ledger names the patient between the description and the amount of each row. */
 const LATE_NAME_COLUMN_PATTERN =
   /description[ |]{1,3}patient(?:(?:'s)? name)?[ |]{1,3}(?:charge|fee|amount)/;
 const ROW_AMOUNT_PATTERN = /^[ |]{1,3}[$(-]{0,2}[\d,]+\.\d\d/;
-const ROW_DATE_PATTERN = new RegExp(`\\n[ |]{0,2}${DATE_SOURCE}[ |]{1,3}$`);
+const ROW_DATE_PATTERN = new RegExp(`\\n[ |]{0,2}${DATE_SOURCE}[ \n|]{1,3}$`);
 /** The second of two name columns lies between a name and the row's code. */
 const ROW_NAME_PATTERN = new RegExp(`\\n[ |]{0,2}${DATE_SOURCE}[a-z ,|-]+$`);
 const ROW_CODE_PATTERN = /^[ |]{1,3}\w\d{4}\b/;

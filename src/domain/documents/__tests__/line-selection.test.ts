@@ -63,6 +63,12 @@ describe('is a line:', () => {
     expect(listCharges(text)).toEqual([400_00, 60_00]);
   });
 
+  it('each charge that stands beside a box of totals', () => {
+    const text =
+      'Room and board $900.00 Total charges $980.00\nPharmacy $80.00 Insurance paid -$600.00';
+    expect(listCharges(text)).toEqual([900_00, 80_00]);
+  });
+
   it('a row in whole dollars', () => {
     expect(listCharges('45378 Colonoscopy 1 2,100\n99070 Supplies 1 450')).toEqual([
       2_100_00, 450_00,

@@ -88,6 +88,12 @@ describe('headings that wrap out of order', () => {
     expect(parseStatement(text).lines[0]?.allowedCents).not.toBe(30_00);
   });
 
+  it('takes no payment from an order that puts a rate after it', () => {
+    const text =
+      'Description\nCharges Plan\nPaid by\nDeductible\nRate\nOwe\n99214\n300.00\n180.00\n150.00\n30.00\n30.00';
+    expect(parseStatement(text).lines[0]?.planPaidCents).not.toBe(180_00);
+  });
+
   it('rejoins a hyphenated heading', () => {
     const text = 'Code Billed Allowed Plan paid Coinsur-\nance\n99214 300.00 180.00 144.00 36.00';
     expect(parseStatement(text).lines[0]?.coinsuranceCents).toBe(36_00);

@@ -20,7 +20,7 @@ const MAX_DESCRIPTION_LENGTH = 120;
 const MAX_POSTING_DELAY_DAYS = 730;
 const NOISE_PATTERN =
   /\b(?:rev(?:enue)?(?: code)?:? ?\d{3,4}|0\d{3}|\d{6}|cpt|procedure:|service(?: received| \d+)?:|on ?$|hcpcs|cdt|(?:procedure )?code:|description:|(?:date of )?service:|(?:description|type) of service:?|dos:?|date:|(?:amount )?(?:billed|charged?):? ?$|(?:CO|PR|OA|PI)-\d+|(?:paid|denied|approved|processed) ?$)(?!\w)|\*\w{1,4}/gi;
-const BIRTH_DATE_PATTERN = /\b(?:born|dob):? [\d-]{10}/i;
+const OTHER_DATE_PATTERN = /\b(?:born|dob|due(?: by| date)?|pay by):? [\d-]{10}/i;
 const UNITS_PATTERN =
   /\b(?:qty|quantity|units?):? ?(\d{1,3})\b|(?:^|\s)x ?(\d{1,3})[\s@]*$|\b(\d{1,3}) (?:[a-z]+ )?@\s*$/i;
 
@@ -55,7 +55,7 @@ function selectServiceDate(dates: CalendarDate[]): CalendarDate | undefined {
 /** Reads everything in `row` but its amounts. `anchorDate` supplies a year that is not printed. */
 export function describeRow(row: Row, anchorDate: CalendarDate | undefined): RowDescription {
   const fullText = `${row.text} ${row.noteText}`;
-  const dates = findDates(fullText.replace(BIRTH_DATE_PATTERN, ''));
+  const dates = findDates(fullText.replace(OTHER_DATE_PATTERN, ''));
   const yearless = dates.length === 0 ? findYearlessDate(row.text.trim(), anchorDate) : undefined;
   const undatedText = (
     yearless ? row.text.replace(yearless.matchedText, ' ') : removeDates(row.text)

@@ -27,7 +27,8 @@ export function attachDetachedColumns(source: Source, rows: ServiceRow[]): void 
       Object.assign(rows[index]!.details, { code, modifier });
     });
   }
-  if (!rows.slice(1).some(({ details }) => details.serviceDate)) {
+  // Two dates in a row are as often the statement's date and its due date.
+  if (rows.length > 2 && !rows.slice(1).some(({ details }) => details.serviceDate)) {
     findColumn(source, rows.length, DATE_CELL_PATTERN).forEach(
       (text, index) => (rows[index]!.details.serviceDate = findDates(text)[0]),
     );

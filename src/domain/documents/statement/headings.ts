@@ -24,6 +24,8 @@ const MAX_HEADING_LINES = 40;
 const MIN_ROLE_COUNT = 4;
 const DESCRIPTION_COLUMN_PATTERN =
   /\b(?:desc\w*|services?|procedures?|proc|(?<!remark |reason )code|cpt|hcpcs|item|dos|drug|medication|treatment|activity|details?|(?<!due |statement )date)\b/;
+/** A sentence can consist of the words of headings. */
+const SENTENCE_PATTERN = /\b(?:you were|this is|or were)\b/i;
 /** A payment column under the insurer's own name, which no vocabulary can list. */
 const PAYER_HEADING_PATTERN = /^(?:[a-z]+ ){1,2}(?:pays|paid)$/i;
 
@@ -52,7 +54,9 @@ export function isHeadingLine(text: string): boolean {
 
 /** Reads consecutive heading lines. Returns undefined when they do not head a table of amounts. */
 export function readHeader(headingLines: SourceLine[]): Header | undefined {
-  const allLines = headingLines.slice(-MAX_HEADING_LINES);
+  const allLines = headingLines
+    .slice(-MAX_HEADING_LINES)
+    .filter(({ text }) => !SENTENCE_PATTERN.test(text));
   const titleCount = allLines.findIndex(
     ({ text }, index) => !isTitle(text) || index === allLines.length - 1,
   );

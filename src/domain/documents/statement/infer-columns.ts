@@ -5,27 +5,33 @@ import type { Role } from './roles';
 import { hasLargestAmountAt, solveColumns, sumColumnAt } from './solve-columns';
 import { listPrintedTotals } from './totals';
 
-/** The order of wrapped headings is a guess, which the row's arithmetic must not contradict. */
-function contradictsHeadings({ cells, amounts }: Row): boolean {
-  // A role that heads two columns of different amounts shows that one heading was cut in two.
+/** True when a column of the row is unexplained, because one heading was cut in two. */
+function hasStrayColumn({ cells, amounts }: Row): boolean {
+  // A unit price comes before the charge; further on, "Rate" is half of another heading.
+  if (cells.planPaidCents && Object.keys(cells).indexOf('unitPrice') > 1) return true;
   const placedCents = Object.values(cells).map(({ cents }) => cents);
-  const hasUnplacedAmount = amounts.some(
-    ({ cents }) => cents !== 0 && !placedCents.includes(cents),
+  return (
+    Boolean(cells.allowedCents) &&
+    amounts.some(({ cents }) => cents !== 0 && !placedCents.includes(cents))
   );
-  const isContradicted =
-    !isCoherent(cells) || (hasUnplacedAmount && Boolean(cells.allowedCents) && !isBalanced(cells));
-  return isContradicted && findMisreadRoles(cells).length === 0;
+}
+
+/** The order of wrapped headings is a guess, which the row's arithmetic must not contradict. */
+function contradictsHeadings(row: Row): boolean {
+  const isContradicted = !isCoherent(row.cells) || (!isBalanced(row.cells) && hasStrayColumn(row));
+  return isContradicted && findMisreadRoles(row.cells).length === 0;
 }
 
 /** True when the headings placed few amounts in most rows, or placed them impossibly. */
 function hasFailedReading(rows: Row[], header: Header | undefined): boolean {
   if (!header) return true;
-  const failedRows = rows.filter(
-    (row) =>
-      row.amounts.length > 2 &&
-      (Object.keys(row.cells).length < 2 || (header.isWrapped && contradictsHeadings(row))),
-  );
-  return failedRows.length * 2 >= rows.length;
+  const wideRows = rows.filter(({ amounts }) => amounts.length > 2);
+  const contradicting = header.isWrapped ? wideRows.filter(contradictsHeadings) : [];
+  // One row that contradicts a guess outweighs rows that merely fail to confirm it.
+  const isConfirmed = rows.some(({ cells }) => cells.planPaidCents && isBalanced(cells));
+  if (contradicting.length > 0 && !isConfirmed) return true;
+  const unplaced = wideRows.filter(({ cells }) => Object.keys(cells).length < 2);
+  return new Set([...contradicting, ...unplaced]).size * 2 >= rows.length;
 }
 
 /** A row of totals fills every column, so it can fit headings that its sparse rows do not. */

@@ -2,9 +2,9 @@ import { classifyLabel } from './roles';
 import type { ServiceRow } from './describe-row';
 
 const LEDGER_WORD_PATTERN = /pay|pmt|paid|adj|discount|write|balance|credit|contractual/i;
-/** A transfer, a refund, a claim sent to the insurer, or the due date above an amount. */
+/** A transfer, a refund, a claim sent to the insurer, a payer's balance, or the due date above an amount. */
 const NON_SERVICE_PATTERN =
-  /^(?:balance )?transfer(?:red)? (?:to|from) (?:pat|pt|ins|guarantor|self)|\brefund\b|\b(?:pri\w*|sec\w*|ins\w*) claim\b|\bclaim (?:filed|sent|submitted)|^(?:please )?(?:pay|due)(?: by| date| before)?$/i;
+  /^(?:balance )?transfer(?:red)? (?:to|from) (?:pat|pt|ins|guarantor|self)|\brefund\b|\b(?:pri\w*|sec\w*|ins\w*) claim\b|\bclaim (?:filed|sent|submitted)|^(?:(?:please )?(?:pay|due)(?: by| date| before)?|insurance|patient|guarantor)$/i;
 /** A total that is printed beside a service's code, in the next column of the page. */
 const TOTAL_PATTERN = /^total (?:covered|charges?|allowed|paid)$/i;
 /** The headings of a balance that is split by its age. */

@@ -18,6 +18,7 @@ import { moveLabelsAboveAmounts } from './reorder-labels';
 import { scanLines, type ScannedLine } from './scan-lines';
 import { selectServiceRows } from './select-rows';
 import { transposeServiceColumns } from './service-columns';
+import { splitSideColumns } from './side-columns';
 import { transposeColumns } from './transpose';
 
 const AMOUNT_KEYS: (keyof LineAmounts)[] = [
@@ -121,7 +122,10 @@ function assignPaymentToPlan(cells: Cells): void {
 }
 
 function readServices(lines: ScannedLine[], anchorDate: CalendarDate | undefined): Services {
-  const services = selectServiceRows(groupLabeledRows(readRows(lines)), anchorDate);
+  const rowLines = moveLabelsAboveAmounts(
+    transposeServiceColumns(transposeColumns(splitSideColumns(lines))),
+  );
+  const services = selectServiceRows(groupLabeledRows(readRows(rowLines)), anchorDate);
   const chargeColumn = services.rows.some(({ cells }) => cells.billedCents)
     ? undefined
     : readChargeColumn(lines);
@@ -134,10 +138,10 @@ function readServices(lines: ScannedLine[], anchorDate: CalendarDate | undefined
 export function readStatement(source: Source): ParsedStatement {
   const fields = readClaimFields(source);
   const statementDate = findStatementDate(source.frontMatter);
-  const scannedLines = moveLabelsAboveAmounts(
-    transposeServiceColumns(transposeColumns(scanLines(source))),
+  const { rows, labeledAmounts } = readServices(
+    scanLines(source),
+    fields.serviceDate ?? statementDate,
   );
-  const { rows, labeledAmounts } = readServices(scannedLines, fields.serviceDate ?? statementDate);
   attachDetachedColumns(source, rows);
   const cellRows = rows.map(({ cells }) => cells);
   const isReceipt =

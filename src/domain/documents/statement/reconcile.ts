@@ -118,7 +118,11 @@ function selectAmountOwed(labeledAmounts: LabeledAmount[], cellRows: Cells[]): A
     labeledAmounts.filter(({ isTotal }) => isTotal).map(({ role, amount }) => [role, amount]),
   );
   const cents = sumCostShare(totals);
-  const isComplete = cellRows.length === 0 && !totals.notCoveredCents?.cents && isBalanced(totals);
+  const isComplete =
+    cellRows.length === 0 &&
+    totals.planPaidCents &&
+    !totals.notCoveredCents?.cents &&
+    isBalanced(totals);
   return cents !== undefined && isComplete ? { ...totals.billedCents!, cents } : undefined;
 }
 

@@ -51,7 +51,7 @@ const ROLE_SOURCES: [Role, string][] = [
   ],
   [
     'amountDue',
-    String.raw`(?:amount|amt|balance|bal|total|payment|patient|pt) (?:now )?due|(?:please )?pay this amount|please (?:pay|remit)|pay now|due now|debt now|${PATIENT} (?:balance|bal)|due from (?:patient|you)`,
+    String.raw`(?:(?:total )?amount|amt|balance|bal|total|payment|patient|pt) (?:now )?due|(?:please )?pay this amount|please (?:pay|remit)|pay now|due now|debt now|${PATIENT} (?:balance|bal)|due from (?:patient|you)`,
   ],
   [
     'otherPaidCents',
@@ -84,7 +84,7 @@ const ROLE_SOURCES: [Role, string][] = [
   ],
   [
     'discountCents',
-    String.raw`(?:contractual )?(?:discounts?|disc|adjustments?|adjust|adjs?)|adjusted(?= (?:ins|you|patient|paid|payments?)\b)|savings|saved|write ?off|contractual|reductions?|disallow(?:ed)?|provider (?:resp|responsibility|liability)`,
+    String.raw`(?:contractual )?(?:discounts?|disc|adjustments?|adjust|adjs?)|adjusted(?= (?:ins|you|patient|paid|payments?)\b)|savings|saved|write ?off|contractual|(?:cost )?reductions?|disallow(?:ed)?|provider (?:resp|responsibility|liability)`,
   ],
   [
     'unitPrice',

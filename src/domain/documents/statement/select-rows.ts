@@ -88,7 +88,10 @@ function listCertainRows(rows: ServiceRow[]): ServiceRow[] {
     previous = isService(row) || continuesServices(row, previous) ? row : undefined;
     return previous !== undefined;
   });
-  return removeUnmatchedCredits(certainRows);
+  // A few described amounts among many bare ones are a fragment of a table that was read by column.
+  const isFragment =
+    !hasIdentifiedRow && certainRows.length * 2 < rows.filter(({ header }) => header).length;
+  return isFragment ? [] : removeUnmatchedCredits(certainRows);
 }
 
 /** Rows of many different lengths, without headings or at one cell per line, were read out of order. */

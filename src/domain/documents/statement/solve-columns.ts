@@ -56,6 +56,8 @@ function findRemainder(
   for (const allowed of largestFirst) {
     // Nothing is allowed on a denied line, and the patient may owe its whole charge.
     const pricedRows = rows.filter((row) => getCents(row, allowed) > 0);
+    // Where the patient owes every charge, a column that repeats them may be the amount not covered.
+    if (rows.every((row) => getCents(row, knownColumn) === getCents(row, billedColumn))) break;
     const remainder = largestFirst.find(
       (column) =>
         column !== allowed &&

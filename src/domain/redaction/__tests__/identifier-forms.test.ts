@@ -19,6 +19,7 @@ it.each([
   ['a name of three words before a colon', 'Dear «Ruth Ann Brandvold»:'],
   ['a name that opens a message', '«Zuleikha», we finished your claim.'],
   ['no old date that a procedure code follows', '11/29/2003 99213 Office visit $80.00'],
+  ['a surname in a column of doctors', 'Date\nDoctor\nCode\n02/10/26\n«Brandvold»\n99213'],
   ['an authorization number', 'Authorization: «UM4471»'],
   ['a prescription number', 'Rx «771204»'],
   ['the last digits of a card', 'Paid by Visa x«4417»'],
