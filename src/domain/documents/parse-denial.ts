@@ -15,9 +15,7 @@ const SERVICE_LINE_PATTERN =
 const DENIED_AMOUNT_PATTERN =
   /\b(?:(?:amount|total|charges?) denied|denied (?:amount|charges?)|amount in dispute|claim amount|in the amount of):?\s.{1,20}/i;
 
-const CHARGE_MENTION_PATTERN =
-  /\b(?<!\b(?:be|not) )(?:billed|charged)(?: at| for)? (\$[\d,.]{1,14})(?![\d,.]| ?\/| (?:per|each|an?)\b)/i;
-
+/** A denial names its charge in more ways than a statement does. */
 const CLAIM_MENTION_PATTERN = /(\$[\d,.]{1,14})\s(?:claim|charge|bill(?:ed)?)\b/i;
 const BILL_MENTION_PATTERN =
   /\b(?<!\b(?:payment|paid|check|refund|owe)\b[^.]{0,60})(?:(?:bill|claim|charges?|submitted|denial|denied payment|request for reimbursement)\s(?:for|of|totall?ing)|in\sthe\samount\sof)\s(\$[\dO,.]{1,14})/i;
@@ -25,10 +23,8 @@ const BILL_MENTION_PATTERN =
 /** Returns the charge that a sentence names, if it is the only amount in the letter. */
 function findMentionedCharge({ text }: Source): number | undefined {
   if (text.indexOf('$') !== text.lastIndexOf('$')) return undefined;
-  return findAmounts(
-    findFirstCapture(text, [CHARGE_MENTION_PATTERN, CLAIM_MENTION_PATTERN, BILL_MENTION_PATTERN]) ??
-      '',
-  )[0]?.cents;
+  return findAmounts(findFirstCapture(text, [CLAIM_MENTION_PATTERN, BILL_MENTION_PATTERN]) ?? '')[0]
+    ?.cents;
 }
 
 /** In a notice that shows no payment, every listed service is denied. */
