@@ -91,3 +91,8 @@ describe('the date of service', () => {
     expect(parseDenial(text).serviceDate).toBeUndefined();
   });
 });
+
+it('leaves a due date blank when it precedes the statement', () => {
+  const text = 'Statement date: 08/14/2026\nDue date: 07/17/2026';
+  expect(parseStatement(text).dueDate).toBeUndefined();
+});

@@ -28,6 +28,12 @@ describe('is not a line:', () => {
     expect(listCharges(text)).toEqual([300_00, 60_00]);
   });
 
+  it('a negative amount that reverses nothing, below a heading of credits', () => {
+    const text =
+      'Date Code Charge Credit\n04/06/2026 99214 300.00\n05/04/2026 -250.00\nAdjustment -20.00\nAmount due 30.00';
+    expect(listCharges(text)).toEqual([300_00]);
+  });
+
   it('a prescription with payments but no charge', () => {
     const text = 'Plan paid You paid\nLisinopril 10mg $6.00 $4.00\nMetformin 500mg $9.00 $4.00';
     expect(listCharges(text)).toEqual([]);

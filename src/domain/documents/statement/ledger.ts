@@ -31,13 +31,25 @@ function lowersBalance({ amounts, header }: ServiceRow, previous: ServiceRow | u
   return hasBalanceColumn && previousBalance.cents - amounts[0]!.cents === amounts[1]!.cents;
 }
 
+/** True for a negative amount that reverses no charge, in a table that has a column of payments. */
+function isUnlabeledPayment({ amounts, header }: ServiceRow, chargeCents: Set<number>): boolean {
+  const hasPaymentColumn = header?.readings.some((roles) => roles.includes('credit')) ?? false;
+  return (
+    hasPaymentColumn &&
+    amounts.length === 1 &&
+    amounts[0]!.cents < 0 &&
+    !chargeCents.has(-amounts[0]!.cents)
+  );
+}
+
 /** Removes the payments, adjustments and balances that are listed among the charges. */
 export function removeLedgerEntries(rows: ServiceRow[]): ServiceRow[] {
-  return rows.filter((row, index) =>
-    row.details.code === undefined
-      ? !hasLedgerDescription(row) && !lowersBalance(row, rows[index - 1])
-      : !TOTAL_PATTERN.test(row.details.description),
-  );
+  const chargeCents = new Set(rows.map(({ amounts }) => amounts[0]!.cents));
+  return rows.filter((row, index) => {
+    if (isUnlabeledPayment(row, chargeCents)) return false;
+    if (row.details.code) return !TOTAL_PATTERN.test(row.details.description);
+    return !hasLedgerDescription(row) && !lowersBalance(row, rows[index - 1]);
+  });
 }
 
 /** Removes the negative rows that reverse no service: payments under a payer's name. */

@@ -162,13 +162,15 @@ export function readStatement(source: Source): ParsedStatement {
   const denialCodes = new Set(remarks.filter(isDenialRemark).map(({ code }) => code));
   const lines = rows.map((row) => createLine(row, denialCodes));
   const network = NETWORK_PATTERN.exec(source.frontMatter)?.[1]?.toLowerCase();
+  const dueDate = findDueDate(source.frontMatter);
   const lineDates = lines.flatMap(({ serviceDate }) => serviceDate ?? []).sort();
   return {
     ...fields,
     ...totals,
     serviceDate: lineDates[0] ?? fields.serviceDate,
     statementDate,
-    dueDate: findDueDate(source.frontMatter),
+    // A due date before the statement's own date may have changed places with it.
+    dueDate: dueDate && statementDate && dueDate < statementDate ? undefined : dueDate,
     network: network === undefined ? undefined : network === 'in' ? 'in' : 'out',
     lines,
     remarks,
