@@ -134,3 +134,7 @@ describe('totals', () => {
     expect(parseStatement('You pay a $45.00 copayment for each visit').youOweCents).toBeUndefined();
   });
 });
+
+it.each(['$12B.00', '$72.S0', '$1Z5.00'])('reads no amount from the start of %s', (printed) => {
+  expect(parseStatement(`Amount due ${printed}`).youOweCents).toBeUndefined();
+});

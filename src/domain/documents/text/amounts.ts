@@ -24,6 +24,8 @@ const AMOUNT_PATTERN = new RegExp(
   'g',
 );
 const PLAIN_AMOUNT_PATTERN = /^\$?\d{1,6}\.\d\d$/;
+/** In `$12B.00` and `$72.S0`, a letter has replaced a digit, and `$12` is not the amount. */
+const MISREAD_REST_PATTERN = /^(?:[.,]?[a-z]\d|[a-z][.,]\d)/i;
 const DIAGNOSIS_PATTERN = /diagnos|\bdx\b|\bicd/i;
 
 /** Returns NaN for letters that only resemble digits. */
@@ -57,6 +59,8 @@ export function findAmounts(text: string): Amount[] {
     if (isMisreadSign && DIAGNOSIS_PATTERN.test(context)) continue;
     // Letters after unsigned digits make an identifier; after `$`, a missing space or a misread digit.
     if (!match[2] && /^(?:[A-Za-z](?![a-z])|[A-Za-z]\d)/.test(text.slice(endIndex, endIndex + 2)))
+      continue;
+    if (!printed.includes('.') && MISREAD_REST_PATTERN.test(text.slice(endIndex, endIndex + 3)))
       continue;
     const cents = parseCents(printed);
     if (cents > MAX_AMOUNT_CENTS || Number.isNaN(cents)) continue;
