@@ -52,6 +52,8 @@ export const RANKS = { filing: 0, named: 1, nearby: 2, special: 3 };
  * when it is not the user's time to appeal.
  */
 export function rankContext(before: string, after: string): number | undefined {
+  const context = `${before} ${after}`.replace(/\n/g, ' ');
+  if (!APPEAL_PATTERN.test(context) && !LATER_LEVEL_PATTERN.test(context)) return undefined;
   const sentenceBefore = before
     .split(/[.!?;]\s|\n[-•*]|\n(?<=days\n)(?=[a-z ]{3,30}:)/)
     .pop()!

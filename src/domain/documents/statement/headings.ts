@@ -82,7 +82,7 @@ export function readHeader(headingLines: SourceLine[]): Header | undefined {
     isWrapped: lines.length > 1,
     endsWithShare: lines.some(
       ({ text }) =>
-        findRoles(getHeadingPhrase(text)).pop()?.role === 'youOweCents' ||
+        findRoles(getHeadingPhrase(text)).at(-1)?.role === 'youOweCents' ||
         / (?:your?|patient)$/i.test(text),
     ),
     hasUnits: /\b(?:qty|quantity|units?)\b/.test(phrase),

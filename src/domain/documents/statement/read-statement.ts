@@ -15,6 +15,7 @@ import { readRows } from './read-rows';
 import type { LabeledAmount } from './reader-state';
 import { reconcileTotals } from './reconcile';
 import { moveLabelsAboveAmounts } from './reorder-labels';
+import { clearRoleCache } from './roles';
 import { scanLines, type ScannedLine } from './scan-lines';
 import { selectServiceRows } from './select-rows';
 import { transposeServiceColumns } from './service-columns';
@@ -142,6 +143,7 @@ export function readStatement(source: Source): ParsedStatement {
     scanLines(source),
     fields.serviceDate ?? statementDate,
   );
+  clearRoleCache();
   attachDetachedColumns(source, rows);
   const cellRows = rows.map(({ cells }) => cells);
   const isReceipt =

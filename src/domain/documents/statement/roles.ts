@@ -110,14 +110,25 @@ export function splitWords(text: string): string[] {
   return text.toLowerCase().match(/[a-z\d]+/g) ?? [];
 }
 
+/** Each reading of a table's headings matches the same phrases again. */
+const matchesByPhrase = new Map<string, RoleMatch[]>();
+
+/** Call after each document, so that no text outlives the parse. */
+export function clearRoleCache(): void {
+  matchesByPhrase.clear();
+}
+
 /** Returns the roles that `phrase` names, in order. `phrase` is lower-case words and spaces. */
-export function findRoles(phrase: string): RoleMatch[] {
+export function findRoles(phrase: string): readonly RoleMatch[] {
+  const cachedMatches = matchesByPhrase.get(phrase);
+  if (cachedMatches) return cachedMatches;
   const matches: RoleMatch[] = [];
   // `matchAll` would copy this large pattern on every call.
   for (let match = ROLE_PATTERN.exec(phrase); match; match = ROLE_PATTERN.exec(phrase)) {
     const [role] = ROLE_SOURCES[match.indexOf(match[0], 1) - 1]!;
     matches.push({ role, startIndex: match.index, endIndex: ROLE_PATTERN.lastIndex });
   }
+  matchesByPhrase.set(phrase, matches);
   return matches;
 }
 
@@ -139,7 +150,7 @@ const UNRELATED_LABEL_PATTERN =
   /\b(?:ytd|year|totals? for 20\d\d(?! \d)|annual|met|remaining (?:ded|out)\w*|limit|lifetime|pocket max\w*|oop|previous|prior (?:bal|state|amount)\w*|forward|last (?:payment|statement)|minimum|min due|past due(?! pay now)|overdue|enclosed|monthly|installment|if (?:you |not )?pa(?:y|id)|(?:will|would|could) (?:\w+ )?(?:reduce|increase|change|drop)\w*|prompt pay|you owed|due after|not (?:owe|responsible)|(?:hsa|fsa|hra) (?:account )?bal\w*|finance|interest|late fee (?=\D)|(?:over|\d+) \d+ days)\b|^(?:individual|family)(?: in| out|$)|(?:^|(?:ded|max|pocket|individual|family)\w* )(?:in|out of|non) network$/;
 /** Services whose names contain the words of labels. */
 const SERVICE_NAME_PATTERN =
-  /\btotal (?:knee|hip|shoulder|joint|body|protein|bili\w*|cholesterol|t[34]|psa|iron|\w+(?:ectomy|plasty))\b|\b(?:chiro\w*|spinal) adjust|\bannual (?:\w+ )?(?:visit|exam|physical)|\bdisc \w+y$/;
+  /\btotal (?:knee|hip|shoulder|joint|body|protein|bili\w*|cholesterol|t[34]|psa|iron|\w+(?:ectomy|plasty))\b|\b(?:chiro\w*|spinal) adjust|\bannual (?:\w+ )?(?:visit|exam|physical)|\bdisc \w+y$|\bcopay rx \d/;
 const FEE_NAME_PATTERN = /^(?:facility|hospital|doctor|drug|medication|late) (?:fees?|charges?)$/;
 /** These roles are named by words that descriptions use too, as in "Room charges". */
 const AMBIGUOUS_ROLES: Role[] = ['billedCents', 'generic', 'unitPrice', 'balance'];
