@@ -138,3 +138,11 @@ describe('totals', () => {
 it.each(['$12B.00', '$72.S0', '$1Z5.00'])('reads no amount from the start of %s', (printed) => {
   expect(parseStatement(`Amount due ${printed}`).youOweCents).toBeUndefined();
 });
+
+it('reads the copay of a numbered prescription as a line', () => {
+  const text = `Description Amount
+Outpatient care visit date: 02/03/2026 50.00
+Copay RX:7300152 FD:02/10/2026 8.00
+Total charges 58.00`;
+  expect(listCharges(text)).toEqual([50_00, 8_00]);
+});
