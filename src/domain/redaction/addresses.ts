@@ -3,6 +3,7 @@ import { findCellEnd, findLineStart, isCellStart, isLabelWord, MAX_CELL_WORD_COU
 import { isVocabulary } from './lexicon/classify-word';
 import { isState, isZipOfState } from './lexicon/states';
 import type { NormalizedText } from './normalize';
+import { matchAt } from './search';
 import { getMatchSpan, type Span } from './span';
 import { findStreets, isHouseNumber } from './streets';
 import { findWordIndex, isLineStart, type Word } from './words';
@@ -106,8 +107,8 @@ function findLocality(
   const text = normalized.lowerCaseText;
   const extension = ZIP_EXTENSION_PATTERN.exec(text.slice(zip.end, zip.end + 8))?.[0] ?? '';
   const end = zip.end + extension.length;
-  ZIP_LABEL_PATTERN.lastIndex = zip.start;
-  if (ZIP_LABEL_PATTERN.test(text)) return [{ start: zip.start, end, kind: 'ADDRESS' }];
+  if (matchAt(ZIP_LABEL_PATTERN, text, zip.start))
+    return [{ start: zip.start, end, kind: 'ADDRESS' }];
 
   const { state, stateIndex } = readState(words, zipIndex - 1);
   if (!state || !/^[.,]?[ \n]$/.test(zip.gap)) return [];
@@ -163,8 +164,7 @@ function findForeignLocality(
   words: Word[],
   street: Span,
 ): Span | undefined {
-  POSTAL_LINE_PATTERN.lastIndex = street.end;
-  if (!POSTAL_LINE_PATTERN.test(normalized.text)) return undefined;
+  if (!matchAt(POSTAL_LINE_PATTERN, normalized.text, street.end)) return undefined;
   const startIndex = findLineStart(words, findWordIndex(words, street.end) - 1, 1);
   if (startIndex === undefined) return undefined;
   const cell = words.slice(startIndex, findCellEnd(words, startIndex) ?? startIndex);
@@ -179,8 +179,7 @@ function findForeignLocality(
 
 /** Finds `, Salem, Oregon` after a street, where no ZIP code marks the end of the address. */
 function findCityAfterStreet(text: string, { end }: Span): Span | undefined {
-  CITY_AND_STATE_PATTERN.lastIndex = end;
-  const match = CITY_AND_STATE_PATTERN.exec(text);
+  const match = matchAt(CITY_AND_STATE_PATTERN, text, end);
   return match && isState(match[1] ?? '') ? getMatchSpan(match, 'ADDRESS') : undefined;
 }
 

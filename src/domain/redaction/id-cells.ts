@@ -3,6 +3,7 @@ import { findCellBelow, findCellEnd, isCellStart, isLabelWord, MAX_CELL_WORD_COU
 import { DATE_SOURCE } from './dates';
 import { isVocabulary } from './lexicon/classify-word';
 import { isLineItem, MEANINGFUL_NUMBER_PATTERN } from './number-shapes';
+import { matchAt } from './search';
 import type { Span } from './span';
 import { findWordIndex, type Word } from './words';
 
@@ -15,8 +16,7 @@ const OTHER_VALUE_PATTERN = new RegExp(
 );
 
 function isOtherValue(text: string, word: Word): boolean {
-  OTHER_VALUE_PATTERN.lastIndex = word.start;
-  return OTHER_VALUE_PATTERN.test(text);
+  return matchAt(OTHER_VALUE_PATTERN, text, word.start) !== null;
 }
 
 /** A number, or one short group of letters that is no ordinary word. */

@@ -4,6 +4,7 @@ import { classifyWord } from './lexicon/classify-word';
 import type { NormalizedText } from './normalize';
 import { isLineItem, isQuantity, MEANINGFUL_NUMBER_PATTERN } from './number-shapes';
 import type { IdentifierKind } from './placeholders';
+import { matchAt } from './search';
 import { findPatternSpans, getMatchSpan, matchAtIndexes, mergeSpans, type Span } from './span';
 import { findUnlabelledIds } from './unlabelled-ids';
 import type { Word } from './words';
@@ -153,12 +154,9 @@ function findLabelledIds(
   let digitIndex = -1;
   for (const index of indexes) {
     if (index < endIndex) continue;
-    if (digitIndex < index) {
-      DIGIT_PATTERN.lastIndex = index;
-      digitIndex = DIGIT_PATTERN.exec(text)?.index ?? text.length;
-    }
-    LABELLED_ID_PATTERN.lastIndex = index;
-    const match = digitIndex - index > MAX_LABEL_LENGTH ? null : LABELLED_ID_PATTERN.exec(text);
+    if (digitIndex < index) digitIndex = matchAt(DIGIT_PATTERN, text, index)?.index ?? text.length;
+    const match =
+      digitIndex - index > MAX_LABEL_LENGTH ? null : matchAt(LABELLED_ID_PATTERN, text, index);
     if (!match) {
       openIndexes.push(index);
       continue;
@@ -183,8 +181,8 @@ function isLetterId({ text, lowerCaseText }: NormalizedText, match: RegExpExecAr
   if (printedField !== field && !printedField.endsWith(value.toUpperCase())) return false;
   // `Claim: Xolair` and `Group: Acme` name a drug and an employer.
   const isExplicit = /#|\b(?:id|number|no|mrn)\b/.test(field) || /^(?:acc|rx)/.test(label);
-  FIELD_END_PATTERN.lastIndex = index + field.length;
-  const isWholeField = isExplicit && FIELD_END_PATTERN.test(lowerCaseText);
+  const isWholeField =
+    isExplicit && matchAt(FIELD_END_PATTERN, lowerCaseText, index + field.length);
   if (!isWholeField && !CONSONANT_RUN_PATTERN.test(value)) return false;
   return value.split('-').some((part) => classifyWord(part) === 'unknown');
 }

@@ -80,7 +80,7 @@ function findLabelledName(
   if (cue === 'person' || cue === 'party') return range;
   if (cue === 'prose' && words[range[1] - 1]?.wordClass === 'initial') return range;
   // `Member KEY, ORSOLYA` has no colon, but its label starts a cell.
-  return isColumnOrLineStart(words[index - 1]) ? readUncommonNameCell(words, index) : undefined;
+  return isColumnOrLineStart(words[index - 1]) ? keepUncommon(words, range) : undefined;
 }
 
 /** Finds the cell below `words[index]` if that is a column heading such as `Patient name`. */

@@ -1,4 +1,5 @@
 import type { NormalizedText } from './normalize';
+import { matchAt } from './search';
 import type { Word } from './words';
 
 /**
@@ -80,8 +81,7 @@ export function findNameCue(
   if (!word || !previous) return undefined;
   if (!canEndCue(previous) && (word.gap === ' ' || !/[:)]/.test(word.gap))) return undefined;
   const endIndex = word.start;
-  CUE_PATTERN.lastIndex = endIndex;
-  const cueTexts = CUE_PATTERN.exec(lowerCaseText)?.slice(1);
+  const cueTexts = matchAt(CUE_PATTERN, lowerCaseText, endIndex)?.slice(1);
   if (!cueTexts) return undefined;
   const cueText = cueTexts.join('');
   const index = endIndex - cueText.length;

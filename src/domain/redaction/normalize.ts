@@ -1,3 +1,5 @@
+import { countLeading } from './search';
+
 /** Character class contents for a letter of normalized text, in any script. */
 export const LETTER = 'A-Za-z\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u1fff\\u3040-\\ud7ff';
 
@@ -35,14 +37,7 @@ function normalizeFragment(fragment: string): string {
 }
 
 function findShift({ indexes, shifts }: IndexShifts, index: number): number {
-  let low = 0;
-  let high = indexes.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if ((indexes[middle] ?? 0) <= index) low = middle + 1;
-    else high = middle;
-  }
-  return shifts[low - 1] ?? 0;
+  return shifts[countLeading(indexes, (shiftIndex) => shiftIndex <= index) - 1] ?? 0;
 }
 
 /** Reduces `source` to the one spelling that the detectors match. */

@@ -1,4 +1,5 @@
 import { DATE_SOURCE } from './dates';
+import { matchAt } from './search';
 import type { Span } from './span';
 
 const MAX_COMMA_GROUP_LENGTH = 4;
@@ -38,6 +39,5 @@ export function isQuantity(text: string, { start, end }: Span): boolean {
 
 /** Whether a procedure code, a description and an amount start at `index`. */
 export function isLineItem(text: string, index: number): boolean {
-  LINE_ITEM_PATTERN.lastIndex = index;
-  return LINE_ITEM_PATTERN.test(text);
+  return matchAt(LINE_ITEM_PATTERN, text, index) !== null;
 }

@@ -1,4 +1,5 @@
 import type { IdentifierKind } from './placeholders';
+import { matchAt } from './search';
 
 /** A half-open range of text to remove. With `alias`, that text replaces it instead of a token. */
 export type Span = { start: number; end: number; kind: IdentifierKind; alias?: string };
@@ -24,8 +25,7 @@ export function matchAtIndexes(
   let endIndex = 0;
   for (const index of indexes) {
     if (index < endIndex) continue;
-    pattern.lastIndex = index;
-    const match = pattern.exec(text);
+    const match = matchAt(pattern, text, index);
     if (!match) continue;
     matches.push(match);
     endIndex = pattern.lastIndex;

@@ -1,4 +1,5 @@
-import type { Span } from './span';
+import { matchAt } from './search';
+import { getMatchSpan, type Span } from './span';
 import { isLineStart, type Word } from './words';
 
 function createWordSet(list: string): Set<string> {
@@ -82,11 +83,6 @@ const STREET_KEYWORDS = new Set([
   ...PATTERNS_BY_WORD.keys(),
 ]);
 
-function matchAt(pattern: RegExp, text: string, index: number): RegExpExecArray | null {
-  pattern.lastIndex = index;
-  return pattern.exec(text);
-}
-
 export function isHouseNumber({ key, gap }: Word): boolean {
   return /^(?:[nsew]\d{1,4})?[nsew]?\d{1,6}[a-z]?$/.test(key) && !/[$/.,]$/.test(gap);
 }
@@ -152,9 +148,7 @@ function findUntypedStreet(text: string, word: Word, previous: Word | undefined)
 function findPatternStreet(text: string, { key, start }: Word): Span | null {
   const pattern = PATTERNS_BY_WORD.get(key);
   const match = pattern && matchAt(pattern, text, start);
-  if (!match) return null;
-  const end = start + match[0].length;
-  return { start: end - (match[1] ?? match[0]).length, end, kind: 'ADDRESS' };
+  return match ? getMatchSpan(match, 'ADDRESS', match[1]) : null;
 }
 
 /** Finds the streets, boxes and units in lower-case `text`. The spans can overlap. */

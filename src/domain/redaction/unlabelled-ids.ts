@@ -2,6 +2,7 @@ import { findIdEnd } from './id-cells';
 import { isIdInContext, type NumberToken } from './id-evidence';
 import type { NormalizedText } from './normalize';
 import { isQuantity, MEANINGFUL_NUMBER_PATTERN } from './number-shapes';
+import { matchAt } from './search';
 import type { Span } from './span';
 import type { Word } from './words';
 
@@ -62,8 +63,7 @@ function readToken(text: string, words: Word[], index: number): NumberToken | un
     startIndex -= 1;
   }
   const start = words[startIndex]?.start ?? 0;
-  TOKEN_PATTERN.lastIndex = start;
-  const value = TOKEN_PATTERN.exec(text)?.[0];
+  const value = matchAt(TOKEN_PATTERN, text, start)?.[0];
   if (value === undefined || value.length < MIN_ID_LENGTH) return undefined;
   const end = start + value.length;
   let endIndex = index + 1;

@@ -1,5 +1,6 @@
 import { classifyWord, type WordClass } from './lexicon/classify-word';
 import { LETTER, type NormalizedText } from './normalize';
+import { countLeading } from './search';
 
 export type LetterCase = 'lower' | 'title' | 'upper';
 type Lexeme = { key: string; wordClass: WordClass; letterCase: LetterCase };
@@ -62,12 +63,5 @@ export function isSentenceStart(word: Word): boolean {
 
 /** Returns the index of the first word that starts at or after `textIndex`. */
 export function findWordIndex(words: Word[], textIndex: number): number {
-  let low = 0;
-  let high = words.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if ((words[middle]?.start ?? 0) < textIndex) low = middle + 1;
-    else high = middle;
-  }
-  return low;
+  return countLeading(words, ({ start }) => start < textIndex);
 }
