@@ -1,6 +1,6 @@
 import { BENEFIT_CATEGORY_LABELS, type BenefitCategory, type Copay } from '../../plan';
 import { findAmounts } from '../text/amounts';
-import type { ServiceRow } from './service-rows';
+import { getLabel, type ServiceRow } from './service-rows';
 
 /** After an amount: it is a limit, a range, or a price for each day or for a long supply. */
 const OTHER_AMOUNT_PATTERN =
@@ -15,23 +15,16 @@ const AFTER_DEDUCTIBLE_PATTERN = /after\s?(?:the |plan )?ded|deductible,? (?:the
 const WRAPPED_LINE_COUNT = 6;
 const MAX_COPAY_CENTS = 3_000_00;
 
-/** Returns the text before the first cost of `row`, and from that cost to the next. */
-function splitRow({ text, costs }: ServiceRow): { label: string; cell: string } {
-  return {
-    label: text.slice(0, costs[0]?.index),
-    cell: text.slice(costs[0]?.index, costs[1]?.index),
-  };
-}
-
 function isOtherVariant(row: ServiceRow): boolean {
   return (
-    OTHER_VARIANT_PATTERN.test(splitRow(row).label) ||
+    OTHER_VARIANT_PATTERN.test(getLabel(row)) ||
     (row.category.endsWith('_drug') && MAIL_ORDER_HEADING_PATTERN.test(row.textAbove.slice(-200)))
   );
 }
 
 function readCopay(row: ServiceRow, hasDeductibleNote: boolean): Copay | undefined {
-  const { label, cell } = splitRow(row);
+  const label = getLabel(row);
+  const cell = row.text.slice(row.costs[0]?.index, row.costs[1]?.index);
   const cents = cell.startsWith('$') ? findAmounts(cell)[0]?.cents : undefined;
   if (cents === undefined || cents > MAX_COPAY_CENTS || OTHER_AMOUNT_PATTERN.test(cell))
     return undefined;

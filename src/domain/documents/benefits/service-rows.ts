@@ -63,7 +63,8 @@ function findCosts(text: string): Cost[] {
   return [...text.matchAll(COST_PATTERN)].map((match) => ({ text: match[0], index: match.index }));
 }
 
-function getLabel(row: RowText): string {
+/** Returns the text before the first cost of `row`. */
+export function getLabel(row: RowText): string {
   return row.text.slice(0, row.costs[0]?.index);
 }
 

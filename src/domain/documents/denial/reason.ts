@@ -48,6 +48,7 @@ const PATTERN_TIERS = [
   IMPLICIT_PATTERNS,
   NOT_COVERED_PATTERNS,
 ];
+const ALL_PATTERNS = PATTERN_TIERS.flat();
 const MAX_LABELS = 4;
 const MAX_LABELED_SENTENCES = 3;
 const MAX_LABEL_SEARCH_LENGTH = 12_000;
@@ -69,7 +70,7 @@ function classify(text: string, patterns: ReasonPatterns): DenialReason | undefi
 }
 
 export function classifyDenialText(text: string): DenialReason | undefined {
-  return classify(text, PATTERN_TIERS.flat());
+  return classify(text, ALL_PATTERNS);
 }
 
 function splitSentences(text: string): string[] {

@@ -1,3 +1,4 @@
+import { sumCents } from '../../money';
 import type { Amount } from '../text/amounts';
 import type { LabeledAmount, Row, StatementContent } from './reader-state';
 import { classifyLabel } from './roles';
@@ -22,10 +23,10 @@ function listAmountsBelow(lines: ScannedLine[], index: number): Amount[] {
 
 /** Returns how many leading `amounts` sum to the next one, or 0. */
 function countCharges(amounts: Amount[]): number {
-  let sumCents = 0;
+  let runningCents = 0;
   for (const [index, { cents }] of amounts.entries()) {
-    if (index >= MIN_CHARGE_COUNT && cents > 0 && cents === sumCents) return index;
-    sumCents += cents;
+    if (index >= MIN_CHARGE_COUNT && cents > 0 && cents === runningCents) return index;
+    runningCents += cents;
   }
   return 0;
 }
@@ -50,7 +51,7 @@ function labelTotals(lines: ScannedLine[], amounts: Amount[]): LabeledAmount[] {
     .slice(startIndex, startIndex + amounts.length)
     .flatMap(({ text, amounts: own }) => (own.length === 0 && classifyLabel(text)) || []);
   const [totalCents = 0, ...laterCents] = amounts.map(({ cents }) => Math.abs(cents));
-  const addsUp = laterCents.reduce((rest, cents) => rest - cents, totalCents) === 0;
+  const addsUp = sumCents(laterCents) === totalCents;
   return labels.length === amounts.length && addsUp
     ? labels.map((label, index) => ({ ...label, amount: amounts[index]!, leadText: '' }))
     : [

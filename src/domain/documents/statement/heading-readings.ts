@@ -1,9 +1,8 @@
 import type { SourceLine } from '../text/source';
 import { interleaveHeadings } from './interleave-headings';
-import { COST_SHARE_ROLES, findRoles, splitWords, type Role } from './roles';
+import { CLAIM_ROLES, COST_SHARE_ROLES, findRoles, splitWords, type Role } from './roles';
 
 const MAX_TITLE_WORDS = 5;
-const CLAIM_ROLES: Role[] = ['billedCents', 'allowedCents', 'planPaidCents', 'youOweCents'];
 const MEDICARE_HEADING_WORDS = ['approved?', 'charged', 'medicare', 'paid', 'maximum', 'billed'];
 const BARE_INSURANCE_PATTERN =
   /\b(?<!other |secondary )insurance(?= (?:adj|disc|patient|you|bal|amount due)|$)/i;
@@ -145,8 +144,7 @@ function joinByPosition(lines: SourceLine[]): string[] {
 }
 
 /** One line can name every column, while the other only finishes a few headings. */
-function readWholeLines(texts: string[]): Role[][] {
-  const allRoles = readSequence(texts.join(' ')).flat();
+function readWholeLines(texts: string[], allRoles: Role[]): Role[][] {
   return texts
     .flatMap(readSequence)
     .filter((roles) => [...CLAIM_ROLES, ...allRoles].every((role) => roles.includes(role)));
@@ -179,21 +177,23 @@ function listReadings(lines: SourceLine[]): Role[][] {
       : [];
   const isUnaligned =
     isStacked && lines.length === 2 && cellReadings.every(({ length }) => length < 2);
-  const hasPhrase = (cells: string[]): boolean => cells.some((cell) => cell.trim().includes(' '));
+  const phraseCells = cellReadings.filter((cells) =>
+    cells.some((cell) => cell.trim().includes(' ')),
+  );
+  const joinedText = texts.join(' ');
+  const sequenceReadings = readSequence(joinedText);
   return [
-    ...cellReadings.filter(hasPhrase).map(readCells),
+    ...phraseCells.map(readCells),
     // Some headings are told apart only by their neighbors.
-    ...(lines.length > 1
-      ? cellReadings.filter(hasPhrase).flatMap((cells) => readSequence(cells.join(' ')))
-      : []),
+    ...(lines.length > 1 ? phraseCells.flatMap((cells) => readSequence(cells.join(' '))) : []),
     ...(isUnaligned ? readInterleaved(texts[0]!, texts[1]!) : []),
-    ...readSequence(texts.join(' ')),
+    ...sequenceReadings,
     // A bare "Insurance" heads its payments, unless it is part of the next heading.
-    ...(BARE_INSURANCE_PATTERN.test(texts.join(' '))
-      ? readSequence(texts.join(' ').replace(BARE_INSURANCE_PATTERN, '$& paid'))
+    ...(BARE_INSURANCE_PATTERN.test(joinedText)
+      ? readSequence(joinedText.replace(BARE_INSURANCE_PATTERN, '$& paid'))
       : []),
     readCells(texts),
-    ...(isUnaligned ? readWholeLines(texts) : []),
+    ...(isUnaligned ? readWholeLines(texts, sequenceReadings.flat()) : []),
     // Pairing words by their index is a guess, which only an EOB's arithmetic can confirm.
     wordReading.includes('youOweCents') ? wordReading : [],
   ];

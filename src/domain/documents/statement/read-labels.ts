@@ -104,11 +104,10 @@ export function readInlineLabels(block: Block): LabeledAmount[] {
     return partName ? classifyLabel(partName) : label;
   });
   // In "99213 Office visit Billed $150.00 Paid $90.00", the first label is the last word.
-  if (secondText !== undefined && (isService || !labels[0])) {
-    labels[0] = classifyLabel(firstText.trim().split(' ').pop()!);
-  }
+  const followsDescription = secondText !== undefined && (isService || !labels[0]);
   // In "Provider: Elm Clinic Charge: $80.00", the page has two columns of labels.
-  if (!labels[0] && /^[\w ]{2,20}: .* \w+: $/.test(firstText))
+  const followsField = !labels[0] && /^[\w ]{2,20}: .* \w+: $/.test(firstText);
+  if (followsDescription || followsField)
     labels[0] = classifyLabel(firstText.trim().split(' ').pop()!);
   if (labels.filter(Boolean).length < Math.min(2, labels.length)) return [];
   return pairLabels(

@@ -147,7 +147,8 @@ export function reconcileTotals(cellRows: Cells[], labeledAmounts: LabeledAmount
   const warnings: ParseWarning[] = [];
   cellRows.forEach(removeUnconfirmedBlanks);
   const lineSumCents = sumColumn(cellRows, 'billedCents');
-  const printedBilled = selectTotal(listPrintedTotals(labeledAmounts, 'billedCents'), lineSumCents);
+  const billedLabels = listPrintedTotals(labeledAmounts, 'billedCents');
+  const printedBilled = selectTotal(billedLabels, lineSumCents);
   // Lines that miss the total of charges may be only some of the lines, and confirm no other total.
   const confirmingRows =
     printedBilled && printedBilled.cents > (lineSumCents ?? Infinity) ? [] : cellRows;
@@ -196,7 +197,6 @@ export function reconcileTotals(cellRows: Cells[], labeledAmounts: LabeledAmount
   };
   const isOrderMisread = (allowed.cents ?? 0) > (billed.cents ?? Infinity);
   if (isOrderMisread) billed.cents = allowed.cents = undefined;
-  const billedLabels = listPrintedTotals(labeledAmounts, 'billedCents');
   // A charge below the amount owed is one fee, unless the lines or the word "total" confirm it.
   const isPartialCharge =
     (billed.cents ?? Infinity) < (owed.cents ?? 0) &&

@@ -21,6 +21,12 @@ export const CREDIT_ROLES: Role[] = ['planPaidCents', 'otherPaidCents', 'discoun
 
 export const COST_SHARE_ROLES: Role[] = ['copayCents', 'deductibleCents', 'coinsuranceCents'];
 
+/** The roles that state what the patient owes. */
+export const OWED_ROLES: Role[] = ['youOweCents', 'amountDue', 'balance'];
+
+/** The four amounts of a claim, in their usual order. */
+export const CLAIM_ROLES: Role[] = ['billedCents', 'allowedCents', 'planPaidCents', 'youOweCents'];
+
 const INSURER = String.raw`(?:(?:health )?plan|ins(?:urance|urer)?|medicare|medicaid|tricare|aetna|anthem|cigna|humana|bcbs\w*|delta dental|payer|carrier|benefits?|primary|we)(?: s)?`;
 const PATIENT = String.raw`(?:patient|pat|pt|member|mbr|you|your|my|i)(?: s)?`;
 const PAID = String.raw`(?:paid|pd|pays?|payments?|pmts?|receipts)`;

@@ -6,7 +6,7 @@ import { describeRow, fillDittoDates, type ServiceRow, type Services } from './d
 import { inferColumns } from './infer-columns';
 import { removeLedgerEntries, removeUnmatchedCredits } from './ledger';
 import type { LabeledAmount, StatementContent } from './reader-state';
-import { CREDIT_ROLES } from './roles';
+import { CREDIT_ROLES, OWED_ROLES } from './roles';
 import { separateSummaryRows } from './summary-rows';
 import { listPrintedTotals, sumCharges, sumCredits } from './totals';
 
@@ -74,7 +74,7 @@ function listImpliedCharges(labeledAmounts: LabeledAmount[]): number[] {
   // Without a credit, a stub that repeats the amount due would confirm itself as a line.
   if (creditCents === 0) return [];
   return labeledAmounts
-    .filter(({ role }) => role === 'amountDue' || role === 'youOweCents' || role === 'balance')
+    .filter(({ role }) => OWED_ROLES.includes(role))
     .map(({ amount }) => amount.cents + creditCents);
 }
 

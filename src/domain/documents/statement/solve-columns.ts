@@ -1,12 +1,10 @@
 import { sumCents } from '../../money';
 import type { LabeledAmount, Row } from './reader-state';
-import type { Role } from './roles';
+import { CLAIM_ROLES, type Role } from './roles';
 import { listPrintedTotals } from './totals';
 
 /** The index of the column that holds each role. */
 type Columns = Partial<Record<Role, number>>;
-
-const TOTALED_ROLES: Role[] = ['billedCents', 'allowedCents', 'planPaidCents', 'youOweCents'];
 
 function getCents(row: Row, column: number): number {
   return Math.abs(row.amounts[column]!.cents);
@@ -16,17 +14,21 @@ export function sumColumnAt(rows: Row[], column: number): number {
   return sumCents(rows.map(({ amounts }) => amounts[column]!.cents));
 }
 
+function sumEachColumn(rows: Row[]): number[] {
+  return rows[0]!.amounts.map((_, column) => sumColumnAt(rows, column));
+}
+
 export function hasLargestAmountAt(row: Row, column: number): boolean {
   return row.amounts.every(({ cents }) => Math.abs(cents) <= getCents(row, column));
 }
 
 /** Gives each role the column whose sum equals its printed total. Equal columns count as one. */
 function findTotaledColumns(rows: Row[], labeledAmounts: LabeledAmount[]): Columns {
-  const sums = rows[0]!.amounts.map((_, column) => sumColumnAt(rows, column));
+  const sums = sumEachColumn(rows);
   const columns: Columns = {};
   // A reversal cancels its charge, which leaves sums that match by chance.
   if (rows.some(({ amounts }) => amounts[0]!.cents < 0)) return columns;
-  for (const role of TOTALED_ROLES) {
+  for (const role of CLAIM_ROLES) {
     const printed = listPrintedTotals(labeledAmounts, role).map(({ amount }) => amount.cents);
     const [column, ...others] = [...sums.keys()].filter((index) => printed.includes(sums[index]!));
     if (column === undefined) continue;
@@ -47,17 +49,17 @@ function findRemainder(
   billedColumn: number,
   knownColumn: number,
 ): { allowed: number; remainder: number } | undefined {
+  // Where the patient owes every charge, a column that repeats them may be the amount not covered.
+  if (rows.every((row) => getCents(row, knownColumn) === getCents(row, billedColumn)))
+    return undefined;
   const columns = [...rows[0]!.amounts.keys()].filter(
     (column) => column !== billedColumn && column !== knownColumn,
   );
-  const largestFirst = columns.sort(
-    (first, second) => sumColumnAt(rows, second) - sumColumnAt(rows, first),
-  );
+  const sums = sumEachColumn(rows);
+  const largestFirst = columns.sort((first, second) => sums[second]! - sums[first]!);
   for (const allowed of largestFirst) {
     // Nothing is allowed on a denied line, and the patient may owe its whole charge.
     const pricedRows = rows.filter((row) => getCents(row, allowed) > 0);
-    // Where the patient owes every charge, a column that repeats them may be the amount not covered.
-    if (rows.every((row) => getCents(row, knownColumn) === getCents(row, billedColumn))) break;
     const remainder = largestFirst.find(
       (column) =>
         column !== allowed &&
@@ -83,7 +85,7 @@ function findRemainder(
 /** Takes the last column for the plan's payment if it leaves the printed share of another column. */
 function findFinalPayment(rows: Row[], labeledAmounts: LabeledAmount[]): Columns {
   const [share] = listPrintedTotals(labeledAmounts, 'youOweCents');
-  const sums = rows[0]!.amounts.map((_, column) => sumColumnAt(rows, column));
+  const sums = sumEachColumn(rows);
   const paidCents = sums[sums.length - 1]!;
   const allowedCents = sums.indexOf(paidCents + (share?.amount.cents ?? NaN), 1);
   const isConfirmed =

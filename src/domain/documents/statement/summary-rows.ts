@@ -4,6 +4,7 @@ import type { Role } from './roles';
 import { sumCharges } from './totals';
 
 const MIN_MATCHING_AMOUNT_COUNT = 3;
+const TOTAL_DESCRIPTION_PATTERN = /^(?:totals?)?$/i;
 
 function createTotals({ cells }: ServiceRow): LabeledAmount[] {
   return Object.entries(cells).map(([role, amount]) => ({
@@ -21,7 +22,7 @@ function isTotalOf(row: ServiceRow, above: ServiceRow[]): boolean {
   if (details.isIdentified || !cells.billedCents || above.length === 0) return false;
   // The footer or the stray text beside a row of totals can look like a description.
   const isUnlikeServices =
-    /^(?:totals?)?$/i.test(details.description) ||
+    TOTAL_DESCRIPTION_PATTERN.test(details.description) ||
     above.every(
       (service) =>
         service.details.isIdentified &&
@@ -48,11 +49,12 @@ function findSummaryTable(rows: ServiceRow[]): ServiceRow[] {
   const tableRows = rows.filter(({ header }) => header);
   const summary = tableRows.filter(({ header }) => header === tableRows[0]!.header);
   const details = tableRows.slice(summary.length);
+  const detailCents = sumCharges(details);
   const isSummary =
     summary.every((row) => !row.details.code) &&
     (details.length > summary.length || details.some((row) => row.details.code)) &&
-    sumCharges(details) !== undefined &&
-    sumCharges(details) === sumCharges(summary);
+    detailCents !== undefined &&
+    detailCents === sumCharges(summary);
   return isSummary ? summary : [];
 }
 
@@ -63,7 +65,7 @@ export function separateSummaryRows(rows: ServiceRow[], labeledAmounts: LabeledA
     rows.length === 1 &&
     onlyRow!.cells.billedCents &&
     !onlyRow!.details.isIdentified &&
-    /^(?:totals?)?$/i.test(onlyRow!.details.description) &&
+    TOTAL_DESCRIPTION_PATTERN.test(onlyRow!.details.description) &&
     !labeledAmounts.some(({ role }) => role === 'billedCents');
   const totalRows = isStrip ? rows : findUnlabeledTotals(rows);
   const otherRows = rows.filter((row) => !totalRows.includes(row));

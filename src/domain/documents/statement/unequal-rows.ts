@@ -7,12 +7,11 @@ import {
   sumCostShare,
   type Cells,
 } from './cells';
-import type { Role } from './roles';
+import { OWED_ROLES, type Role } from './roles';
 
 const MAX_ALIGNMENTS = 70;
 const MAX_ROW_AMOUNTS = 20;
 const MAX_UNREAD_COLUMNS = 2;
-const OWED_ROLES: Role[] = ['youOweCents', 'amountDue', 'balance'];
 
 /** Returns each way to keep `count` of `items` in order, up to one more than `MAX_ALIGNMENTS`. */
 function listSubsequences<T>(items: readonly T[], count: number): T[][] {
@@ -131,9 +130,9 @@ export function alignUnequal(roles: Role[], amounts: Amount[]): Cells {
   const [first, second] = amounts;
   const isLargest = Math.abs(first!.cents) === largestCents;
   const isRunningBalance = roles.includes('balance') && amounts.length === 2 && second;
-  const isCharge = roles[0] === 'billedCents' ? isLargest || isRunningBalance : false;
-  if (isCharge) return { billedCents: first };
-  return amounts.length === 1 && roles.join() === 'unitPrice,billedCents'
-    ? { billedCents: first }
-    : {};
+  const isCharge =
+    roles[0] === 'billedCents'
+      ? isLargest || isRunningBalance
+      : amounts.length === 1 && roles.join() === 'unitPrice,billedCents';
+  return isCharge ? { billedCents: first } : {};
 }

@@ -44,7 +44,7 @@ export function findAmounts(text: string): Amount[] {
   // With one cell per line, most lines are one clean amount, which needs none of the repairs.
   if (PLAIN_AMOUNT_PATTERN.test(text)) {
     const hasDollarSign = text[0] === '$';
-    const cents = Math.round(Number(hasDollarSign ? text.slice(1) : text) * 100);
+    const cents = parseCents(hasDollarSign ? text.slice(1) : text);
     return [{ cents, startIndex: 0, endIndex: text.length, hasDollarSign }];
   }
   const amounts: Amount[] = [];

@@ -1,5 +1,6 @@
 import { countDaysBetween, getYear, isCalendarDate, type CalendarDate } from '../../calendar-date';
 import { getMonthNumber, MONTH_NAME_SOURCE } from '../../month-names';
+import { memoize } from './memoize';
 import { repairDigits } from './ocr-repair';
 
 /** Matches a date in normalized text. */
@@ -60,14 +61,12 @@ function hasDayFirstDates(text: string): boolean {
 export function normalizeDates(rawText: string): string {
   const text = addRangeStartYears(rawText);
   const isAmbiguous = hasDayFirstDates(text);
-  const converted = new Map<string, string>();
+  const convertDate = memoize((match: string) => convertNumericDate(match) ?? match);
   return text
     .replace(NUMERIC_DATE_PATTERN, (match: string, ...groups: unknown[]) => {
       const offset = groups[4] as number;
       const isInsideIdentifier = /[a-z]-$/i.test(text.slice(Math.max(0, offset - 2), offset));
-      if (isAmbiguous || isInsideIdentifier) return match;
-      if (!converted.has(match)) converted.set(match, convertNumericDate(match) ?? match);
-      return converted.get(match)!;
+      return isAmbiguous || isInsideIdentifier ? match : convertDate(match);
     })
     .replace(NAMED_DATE_PATTERN, (match: string, ...groups: (string | undefined)[]) => {
       const month = groups[0] ?? groups[4]!;

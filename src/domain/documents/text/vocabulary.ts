@@ -2,26 +2,27 @@ import { getConfusionKey } from './ocr-repair';
 
 /** The words of which column headings and the labels of totals are made. */
 const LABEL_WORDS = new Set(
-  `a accepted account acct activity adj adjs adjust adjusted adjustment adjustments aetna after agreed all
-  allow allowable allowance allowed already amount amounts amt amts and annual anthem applied
-  approved are area at bal balance bcbs be been benefit benefits bill billed billing by can
-  carrier cdt charge charged charges chg chgs cigna claim claims co cob code codes coins
-  coinsurance contract contracted contractual copay copayment copayments copays cost costs cov
-  coverage covered cpt credit credits current date dates days ded deduct deductible delta denied
-  dental dentist desc description detail details diagnosis disallowed disc discount discounts
-  doctor dos dr drug due dx each eligible est estimated excluded expenses ext extended facility
-  fee fees final for from grand gross has have hcpcs health hospital humana i icd id in
-  ineligible ins insurance insurer is it item items its less liability line maximum may me medicaid
-  medical medicare medication member message might mod modifier modifiers my name ndc need
-  negotiated net network new no non noncovered not note notes now number of off on or other our
-  out outstanding over owe owed owes paid pat patient pay payable payer payment payments pays pd
+  `a accepted account acct activity adj adjs adjust adjusted adjustment adjustments aetna after
+  agreed all allow allowable allowance allowed already amount amounts amt amts and annual anthem
+  applied approved are area at bal balance bcbs be been benefit benefits bill billed billing by
+  can carrier cash cdt charge charged charges chg chgs cigna claim claims co cob code codes
+  coins coinsur coinsurance column contract contracted contractual copay copayment copayments
+  copays cost costs cov coverage covered cpt credit credits current date dates days debit debits
+  ded deduct deductible delta denied dental dentist desc description detail details diagnosis
+  disallow disallowed disc discount discounted discounts doctor dos dr drug due dx each eligible
+  enclosed est estimated excluded expenses ext extended facility fee fees final for from grand
+  gross has have hcpcs health hospital humana i icd id in ineligible ins insurance insurer
+  invoice is it item items its less liability line maximum may mbr me medicaid medical medicare
+  medication member message might mod modifier modifiers my name ndc need negotiated net network
+  new no non noncovered not note notes now npi number of off ohi on or other our out outstanding
+  over overall owe owed owes paid pat patient pay payable payer payment payments pays pct pd
   pending per place plan please pmt pmts pocket portion pos post posted price primary proc
-  procedure procedures prov provided provider providers pt qty quantity rate reason receipts received rendering npi self cash invoice stated overall discounted column pct disallow ohi mbr enclosed coinsur debit debits visits today todays
-  reduction reductions ref reference remaining remark remarks rendered resp responsibility
-  responsible rev revenue rmk rx s saved savings secondary see service services share should
-  statement status submitted subtotal summary surface svc that the this through thru to tooth
-  total totals treatment tricare type unit units upon us usd visit was we were what will write
-  writeoff you your`.split(/\s+/),
+  procedure procedures prov provided provider providers pt qty quantity rate reason receipts
+  received reduction reductions ref reference remaining remark remarks rendered rendering resp
+  responsibility responsible rev revenue rmk rx s saved savings secondary see self service
+  services share should stated statement status submitted subtotal summary surface svc that the
+  this through thru to today todays tooth total totals treatment tricare type unit units upon us
+  usd visit visits was we were what will write writeoff you your`.split(/\s+/),
 );
 
 /** Words outside tables whose misspelling would hide a field. */
