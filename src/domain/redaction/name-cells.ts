@@ -35,7 +35,7 @@ function readNameCell(words: Word[], index: number | undefined): WordRange | und
 }
 
 /** Drops a `range` that can be a title or a service, as it consists of vocabulary or is medical. */
-function keepUncommon(words: Word[], range: WordRange | undefined): WordRange | undefined {
+function filterUncommonRange(words: Word[], range: WordRange | undefined): WordRange | undefined {
   if (!range || range[1] - range[0] < 2) return undefined;
   const classes = words.slice(...range).map(({ wordClass }) => wordClass);
   if (classes.includes('given')) return range;
@@ -43,7 +43,7 @@ function keepUncommon(words: Word[], range: WordRange | undefined): WordRange | 
 }
 
 function readUncommonNameCell(words: Word[], index: number | undefined): WordRange | undefined {
-  return keepUncommon(words, readNameCell(words, index));
+  return filterUncommonRange(words, readNameCell(words, index));
 }
 
 /** Finds the cell before the address at `index`, or the leading cells of the lines above it. */
@@ -59,7 +59,7 @@ function findAddressees(text: string, words: Word[], index: number): (WordRange 
         ranges.length > 0
           ? readUncommonNameCell(words, lineIndex)
           : (readNameCell(words, lineIndex) ??
-            keepUncommon(words, readBlockCell(text, words, lineIndex)));
+            filterUncommonRange(words, readBlockCell(text, words, lineIndex)));
       if (!range) break;
       ranges.push(range);
     }
@@ -80,7 +80,7 @@ function findLabelledName(
   if (cue === 'person' || cue === 'party') return range;
   if (cue === 'prose' && words[range[1] - 1]?.wordClass === 'initial') return range;
   // `Member KEY, ORSOLYA` has no colon, but its label starts a cell.
-  return isColumnOrLineStart(words[index - 1]) ? keepUncommon(words, range) : undefined;
+  return isColumnOrLineStart(words[index - 1]) ? filterUncommonRange(words, range) : undefined;
 }
 
 /** Finds the cell below `words[index]` if that is a column heading such as `Patient name`. */

@@ -156,8 +156,8 @@ function findLabelledCellEnd(words: Word[], [start, end]: WordRange): number | u
     return word.wordClass !== 'number' && !isCredential(word) && !isNonNameWord(word.key);
   });
   // `dr. key ordered tests` is a sentence, and `Ann Key Knee Brace` ends in a service.
-  const isDoubtful = first?.gap === '. ' || hasMedicalWord(words, [end, cellEnd]);
-  return isName && (cellEnd - end === 1 || !isDoubtful) ? cellEnd : undefined;
+  const isAmbiguous = first?.gap === '. ' || hasMedicalWord(words, [end, cellEnd]);
+  return isName && (cellEnd - end === 1 || !isAmbiguous) ? cellEnd : undefined;
 }
 
 /** Returns the whole name that `candidate` is a part of. */

@@ -55,8 +55,9 @@ export function readCopays(rows: ServiceRow[], hasDeductibleNote: boolean): Copa
   rows.forEach((row, index) => {
     // Only a service's first row counts: later ones are other networks, supplies or plans.
     if (row.category === 'other' || copays.has(row.category)) return;
-    const isSure = row.isAligned && !isOtherVariant(row) && !hasSecondPrice(row, rows[index + 1]);
-    copays.set(row.category, isSure ? readCopay(row, hasDeductibleNote) : undefined);
+    const isUnambiguous =
+      row.isAligned && !isOtherVariant(row) && !hasSecondPrice(row, rows[index + 1]);
+    copays.set(row.category, isUnambiguous ? readCopay(row, hasDeductibleNote) : undefined);
   });
   return [...copays.values()].filter((copay) => copay !== undefined);
 }

@@ -6,7 +6,7 @@ import type { DenialReason } from '../../denial-reason';
  */
 export type ReasonPatterns = [DenialReason, RegExp][];
 
-function anyOf(...sources: string[]): RegExp {
+function createAlternation(...sources: string[]): RegExp {
   return new RegExp(sources.join('|'));
 }
 
@@ -19,7 +19,7 @@ const OTHER_PAYER = String.raw`(?:(?:other|another|different) (?:health |group )
 export const EXPLICIT_PATTERNS: ReasonPatterns = [
   [
     'step_therapy',
-    anyOf(
+    createAlternation(
       String.raw`step[- ](?:therapy|edit|protocol)|formulary|fail[- ]first|drug list|list of covered drugs`,
       String.raw`(?:must|need to|have to|that you) (?:first try|try (?=.{1,60}\b(?:first|before)\b))${NOT_A_DRUG}`,
       String.raw`${NOT} (?:yet )?tried ${NOT_A_DRUG}.{1,40} first`,
@@ -29,7 +29,7 @@ export const EXPLICIT_PATTERNS: ReasonPatterns = [
   ],
   [
     'experimental',
-    anyOf(
+    createAlternation(
       String.raw`experimental|investigational|unproven|still being (?:studied|tested)|off-label`,
       String.raw`(?:safety|effectiveness|efficacy)\b.{0,60}${NOT} (?:yet )?(?:been )?(?:established|proven)`,
       String.raw`${NOT}(?: \w+){0,3} (?:proven|fda[- ]approved|approved by the (?:fda|food)|shown to be (?:safe|effective))`,
@@ -38,7 +38,7 @@ export const EXPLICIT_PATTERNS: ReasonPatterns = [
   ],
   [
     'emergency',
-    anyOf(
+    createAlternation(
       String.raw`prudent lay|(?<!for )\bnon-?emergent\b|\b(?:was|were|as|considered|deemed) (?:a |for a )?non-?emergen|non-?emergency (?:use|visit|condition)`,
       String.raw`${NOT}(?: (?!except|unless|network|cover|authoriz)\w+){0,6} emergen(?!cy (?:room|department))`,
       String.raw`\b(?:er|emergency)\b.{0,100}could have been (?:treated|handled|seen)`,
@@ -46,7 +46,7 @@ export const EXPLICIT_PATTERNS: ReasonPatterns = [
   ],
   [
     'prior_authorization',
-    anyOf(
+    createAlternation(
       String.raw`\b(?:no(?! further)|nobody|without|lack of|absence of|missing|(?:not|never|\w+n't) (?:get|obtain|receive|request|have|find|ask|seek)\w*|fail\w* to \w+)\b(?: \w+){0,4} ${AUTHORIZATION}`,
       String.raw`${AUTHORIZATION}\S*(?: \S+){0,9}? (?:(?:not|\w+n't) (?:been )?(?:obtained|requested|received|on (?:file|record)|cover|match|found|given|secured|issued|supplied|in place)|never|none|absent|missing|expired|exceeded)`,
       String.raw`exceed\w* (?:\w+ ){0,4}(?:authorized|authorization)`,
@@ -55,7 +55,7 @@ export const EXPLICIT_PATTERNS: ReasonPatterns = [
   ],
   [
     'timely_filing',
-    anyOf(
+    createAlternation(
       String.raw`timely[- ]filing|untimely|denied as late|late (?:filing|submission)|(?:filing|submission) (?:time )?(?:limit|deadline|period|window)|(?:time limit|deadline) (?:for|to) (?:fil|submit)\w+\b(?! (?:an|your) (?:\w+ )?appeal)`,
       String.raw`(?:filed|submitted|received|sent|arrived|reached)(?: \w+){0,3} (?:too late|late\b|(?:after|past|beyond) the (?:\S+ ){0,3}(?:deadline|limit)|after that (?:period|date|time)|more than \w+ (?:days|months|years?) (?:after|from))`,
       String.raw`${NOT} (?:file|submit|receive|send|sent)(?<!\b(?:documentation|records|information)\b.*)\w* (?:(?:the|this|your) claim )?(?:timely|[io]n time|within .{0,30}(?:time limit|time ?frame|of (?:the )?(?:date of )?service))`,
@@ -67,14 +67,14 @@ export const EXPLICIT_PATTERNS: ReasonPatterns = [
   ],
   [
     'coordination_of_benefits',
-    anyOf(
+    createAlternation(
       String.raw`coordination of benefits|\bcob\b|primary (?:insur\w+|payer|carrier|plan)|covered by another|(?:we are|plan is) (?:the |your )?secondary`,
       String.raw`${OTHER_PAYER}\b.{0,40}\b(?:primary(?! care)|(?:pays?|billed) first|responsible|questionnaire)|(?:whether|if) \w+ ha(?:s|ve) (?:any )?(?:other (?:health )?(?:insurance|coverage))|(?:liability|responsibility) of (?:the |an? )?${OTHER_PAYER}`,
     ),
   ],
   [
     'eligibility',
-    anyOf(
+    createAlternation(
       String.raw`(?:coverage|policy|enrollment|membership|eligibility) (?:\w+ ){0,4}(?:terminated|termed|ended|lapsed|cancell?ed|inactive|not (?:yet )?(?:active|effective|in (?:effect|force)))`,
       String.raw`\b(?:member|patient|you|dependent|child) (?:was|were|is|are)(?: not |n't | no longer | in)(?:eligible|enrolled|covered(?! for)|(?:listed as )?an? (?:eligible|active|covered|member))`,
       String.raw`not (?:eligible|enrolled|covered) (?:on the date|at the time)|(?:no|not have) active coverage|(?:before|prior to) (?:your |the )?(?:coverage|effective date)|cannot be identified as our insured|dependent age limit`,
@@ -82,7 +82,7 @@ export const EXPLICIT_PATTERNS: ReasonPatterns = [
   ],
   [
     'medical_necessity',
-    anyOf(
+    createAlternation(
       String.raw`${NOT}.{0,140}\bmedically (?:necessary|needed|appropriate|indicated|required)|medical(?<!(?:letter of|regardless of|subject to(?: a)?|based on) medical) (?:necessity|need)|medically unnecessary`,
       String.raw`${NOT} (?:support|show|establish|justify|demonstrate) (?:the|a) need|not (?:(?:medically )?reasonable (?:and|or)|clinically) (?:necessary|appropriate|indicated)`,
       String.raw`${NOT} (?:meet|met|satisfy)\b.{0,60}\b(?:criteria|guidelines?|medical policy)|(?:criteria|guidelines) (?:\w+ ){0,5}not (?:been )?(?:met|satisfied)`,
@@ -90,7 +90,7 @@ export const EXPLICIT_PATTERNS: ReasonPatterns = [
   ],
   [
     'out_of_network',
-    anyOf(
+    createAlternation(
       String.raw`out[- ]of[- ](?:network|plan|area)|non-? ?(?:participating|network|contract|plan\b|par\b)`,
       String.raw`(?:${NOT} (?:in|part of|belong to|a member of|participate in)|outside(?: of)?) (?:\S+ ){0,4}(?:network|service area)`,
       String.raw`${NOT} (?:an? (?:approved )?)?(?:in[- ])?(?:network|participat|contracted)|${NOT} (?:have a )?contract with|${NOT} provided by (?:an? )?(?:in-)?network|only\b.{0,120}\b(?:network|participating|contracted)\)? (?:provider|doctor|facilit)`,
@@ -99,7 +99,7 @@ export const EXPLICIT_PATTERNS: ReasonPatterns = [
   ['parity', /\bparity\b|limit\w* applies only to (?:mental|behavioral)/],
   [
     'coding',
-    anyOf(
+    createAlternation(
       String.raw`\b(?:(?<!reason |denial |remark )cod(?:e|es|ing)|modifier|diagnosis|place of service)\b.{0,60}(?:\b(?:invalid|incorrect|inconsistent|error|missing|incompatible)|${NOT} (?:match|valid|consistent))|\bcodes?\b.{0,40}not support`,
       String.raw`(?:invalid|incorrect|missing|wrong|incomplete) (?:\w+ ){0,2}(?:cod(?:e|ing)|modifier|information|diagnosis|npi)|lacks information|billing error|billed incorrectly`,
       String.raw`bundl(?:ed|ing)|mutually exclusive|incidental to|included in the (?:payment|allowance)|not (?:separately (?:payable|reimburs)|paid separately)`,
@@ -123,14 +123,14 @@ export const EXCLUSION_PATTERNS: ReasonPatterns = [
 export const IMPLICIT_PATTERNS: ReasonPatterns = [
   [
     'prior_authorization',
-    anyOf(
+    createAlternation(
       String.raw`\b(?:requires?|required|needs?|needed)\b(?: \w+){0,4} ${AUTHORIZATION}|${AUTHORIZATION}\S*(?: \S+){0,7}? (?:required|needed)`,
       String.raw`be (?:approved|authorized)\b.{0,30}\b(?:before|in advance|ahead)`,
     ),
   ],
   [
     'medical_necessity',
-    anyOf(
+    createAlternation(
       String.raw`conservative (?:care|treatment|therapy|management)|(?:lower|less intensive) level of care|no longer (?:need|require)`,
       String.raw`${NOT} (?:needed|necessary|required) (?:to (?:treat|diagnose)|for your (?:condition|care))`,
       String.raw`\b(?:records?|notes?|documentation|information)\b.{0,50}${NOT} (?:show|support|establish|document|demonstrate|indicate)`,

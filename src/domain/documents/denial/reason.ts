@@ -64,13 +64,13 @@ export function classifyDenialCode(code: string): DenialReason | undefined {
   return DENIAL_REASONS.find((reason) => number && CODES_BY_REASON[reason]?.includes(number));
 }
 
-function classify(text: string, patterns: ReasonPatterns): DenialReason | undefined {
+function classifySentence(text: string, patterns: ReasonPatterns): DenialReason | undefined {
   const lowerText = text.toLowerCase();
   return patterns.find(([, pattern]) => pattern.test(lowerText))?.[0];
 }
 
 export function classifyDenialText(text: string): DenialReason | undefined {
-  return classify(text, ALL_PATTERNS);
+  return classifySentence(text, ALL_PATTERNS);
 }
 
 function splitSentences(text: string): string[] {
@@ -101,7 +101,7 @@ function listLabeledSentences(text: string): string[] {
 function findReasonIn(sentences: string[], tiers: ReasonPatterns[]): StatedReason | undefined {
   for (const patterns of tiers) {
     for (const sentence of sentences) {
-      const denialReason = classify(sentence, patterns);
+      const denialReason = classifySentence(sentence, patterns);
       if (denialReason) return { denialReason, reasonText: formatReasonText(sentence) };
     }
   }

@@ -32,11 +32,13 @@ export function alignAmounts(
     .filter((roles) => roles.length === amounts.length)
     .map((roles) => assignRoles(roles, amounts));
   if (candidates.length === 0) return alignUnequalRow(readings, amounts);
-  const rank = (cells: Cells): number =>
+  const getRank = (cells: Cells): number =>
     Object.keys(cells).length * 8 +
     scoreCells(cells) * 2 +
     Number(Object.keys(cells).join() === Object.keys(modelRow?.cells ?? {}).join());
-  const best = candidates.reduce((first, second) => (rank(second) > rank(first) ? second : first));
+  const best = candidates.reduce((first, second) =>
+    getRank(second) > getRank(first) ? second : first,
+  );
   const isShort = amounts.length < (modelRow?.amounts.length ?? 0) && !isBalanced(best);
   return isShort ? alignUnequalRow(readings, amounts) : best;
 }
@@ -64,10 +66,10 @@ export function alignAmountBlock(readings: Role[][], amounts: Amount[]): Cells[]
       ),
     )
     .filter((rows) => rows.every(isPlausible));
-  const rank = (rows: Cells[]): number =>
+  const getRank = (rows: Cells[]): number =>
     Object.keys(rows[0]!).length + rows.filter(isBalanced).length / rows.length;
   return candidates.reduce<Cells[]>(
-    (best, rows) => (best.length === 0 || rank(rows) > rank(best) ? rows : best),
+    (best, rows) => (best.length === 0 || getRank(rows) > getRank(best) ? rows : best),
     [],
   );
 }

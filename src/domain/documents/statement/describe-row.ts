@@ -84,7 +84,7 @@ export function describeRow(row: Row, anchorDate: CalendarDate | undefined): Row
 }
 
 /** A table may print a date once for the rows of that day. */
-export function fillDittoDates(rows: ServiceRow[]): void {
+export function fillOmittedDates(rows: ServiceRow[]): void {
   rows.forEach(({ header, followsRow, details }, index) => {
     if (header && followsRow) details.serviceDate ??= rows[index - 1]?.details.serviceDate;
   });

@@ -153,10 +153,10 @@ function readWholeLines(texts: string[], allRoles: Role[]): Role[][] {
 /** A repeated role or an unexplained payment shows that a word was paired with the wrong column. */
 function readInterleaved(topLine: string, bottomLine: string): Role[][] {
   const readings = readSequence(interleaveHeadings(topLine, bottomLine));
-  const isSound = readings.every(
+  const isValid = readings.every(
     (roles) => new Set(roles).size === roles.length && !roles.includes('credit'),
   );
-  return isSound ? readings : [];
+  return isValid ? readings : [];
 }
 
 function listReadings(lines: SourceLine[]): Role[][] {

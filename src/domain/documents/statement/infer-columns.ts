@@ -6,19 +6,20 @@ import { hasLargestAmountAt, solveColumns, sumColumnAt } from './solve-columns';
 import { listPrintedTotals } from './totals';
 
 /** True when a column of the row is unexplained, because one heading was cut in two. */
-function hasStrayColumn({ cells, amounts }: Row): boolean {
+function hasUnassignedColumn({ cells, amounts }: Row): boolean {
   // A unit price comes before the charge; further on, "Rate" is half of another heading.
   if (cells.planPaidCents && Object.keys(cells).indexOf('unitPrice') > 1) return true;
-  const placedCents = Object.values(cells).map(({ cents }) => cents);
+  const assignedCents = Object.values(cells).map(({ cents }) => cents);
   return (
     Boolean(cells.allowedCents) &&
-    amounts.some(({ cents }) => cents !== 0 && !placedCents.includes(cents))
+    amounts.some(({ cents }) => cents !== 0 && !assignedCents.includes(cents))
   );
 }
 
 /** The order of wrapped headings is a guess, which the row's arithmetic must not contradict. */
 function contradictsHeadings(row: Row): boolean {
-  const isContradicted = !isCoherent(row.cells) || (!isBalanced(row.cells) && hasStrayColumn(row));
+  const isContradicted =
+    !isCoherent(row.cells) || (!isBalanced(row.cells) && hasUnassignedColumn(row));
   return isContradicted && findMisreadRoles(row.cells).length === 0;
 }
 
@@ -30,12 +31,12 @@ function hasFailedReading(rows: Row[], header: Header | undefined): boolean {
   // One row that contradicts a guess outweighs rows that merely fail to confirm it.
   const isConfirmed = rows.some(({ cells }) => cells.planPaidCents && isBalanced(cells));
   if (contradicting.length > 0 && !isConfirmed) return true;
-  const unplaced = wideRows.filter(({ cells }) => Object.keys(cells).length < 2);
-  return new Set([...contradicting, ...unplaced]).size * 2 >= rows.length;
+  const unassignedRows = wideRows.filter(({ cells }) => Object.keys(cells).length < 2);
+  return new Set([...contradicting, ...unassignedRows]).size * 2 >= rows.length;
 }
 
 /** A row of totals fills every column, so it can fit headings that its sparse rows do not. */
-function hasSoundTotals(header: Header, labeledAmounts: LabeledAmount[]): boolean {
+function hasConsistentTotals(header: Header, labeledAmounts: LabeledAmount[]): boolean {
   const totals: Cells = Object.fromEntries(
     labeledAmounts
       .filter((labeled) => labeled.header === header)
@@ -64,7 +65,7 @@ export function inferColumns(rows: Row[], labeledAmounts: LabeledAmount[]): Labe
     hasFailedReading(tableRows, header),
   );
   const failedHeaders = failedTables.flatMap(([header]) =>
-    header && !hasSoundTotals(header, labeledAmounts) ? header : [],
+    header && !hasConsistentTotals(header, labeledAmounts) ? header : [],
   );
   const trusted = labeledAmounts.filter(({ header }) => !header || !failedHeaders.includes(header));
   for (const row of rows) {

@@ -2,7 +2,7 @@ import type { CalendarDate } from '../../calendar-date';
 import { isMisreadOf, type Amount } from '../text/amounts';
 import { isBalanced } from './cells';
 import { isServiceDescription, listCertainRows } from './certain-rows';
-import { describeRow, fillDittoDates, type ServiceRow, type Services } from './describe-row';
+import { describeRow, fillOmittedDates, type ServiceRow, type Services } from './describe-row';
 import { inferColumns } from './infer-columns';
 import { removeLedgerEntries, removeUnmatchedCredits } from './ledger';
 import type { LabeledAmount, StatementContent } from './reader-state';
@@ -43,13 +43,13 @@ function applyExtendedPrice({ cells, amounts, details }: ServiceRow): void {
 
 /** Rows of many different lengths, without headings or at one cell per line, were read out of order. */
 function removeScrambledCharges(rows: ServiceRow[]): void {
-  const looseRows = rows.filter(({ header, amounts, cells, text }) =>
+  const unalignedRows = rows.filter(({ header, amounts, cells, text }) =>
     header
       ? text.endsWith('\n') && header.readings[0]!.includes('allowedCents')
       : amounts.length > 1 && Object.keys(cells).length < 2,
   );
-  if (new Set(looseRows.map(({ amounts }) => amounts.length)).size > MAX_ROW_LENGTH_COUNT)
-    for (const row of looseRows) if (!isBalanced(row.cells)) row.cells = {};
+  if (new Set(unalignedRows.map(({ amounts }) => amounts.length)).size > MAX_ROW_LENGTH_COUNT)
+    for (const row of unalignedRows) if (!isBalanced(row.cells)) row.cells = {};
 }
 
 /** A bare "Total" below a payment or a discount is the balance, not the charges. */
@@ -86,7 +86,7 @@ export function selectServiceRows(
   const entries = removeLedgerEntries(
     content.rows.map((row) => Object.assign(row, { details: describeRow(row, anchorDate) })),
   );
-  fillDittoDates(entries);
+  fillOmittedDates(entries);
   const trustedAmounts = inferColumns(entries, relabelFinalTotal(content.labeledAmounts));
   entries.forEach(applyExtendedPrice);
   const { rows, labeledAmounts } = separateSummaryRows(entries, trustedAmounts);
